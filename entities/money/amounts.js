@@ -17,9 +17,10 @@ function unscaled(units, decimals) {
   return `${sign}${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`;
 }
 
-const tenTo = (power) => BigInt('1'.padEnd(power + 1, '0'));
+export const tenTo = (power) => BigInt('1'.padEnd(power + 1, '0'));
 
-function asFraction(decimal) {
+/** A decimal string as `[numerator, denominator]` BigInts. */
+export function asFraction(decimal) {
   const decimals = decimal.split('.')[1]?.length ?? 0;
   return [scaled(decimal, decimals), tenTo(decimals)];
 }

@@ -1,2 +1,4 @@
 export * from './amounts.js';
 export * from './currencies.js';
+export * from './format.js';
+export * from './parse.js';
