@@ -13,7 +13,7 @@ export const digitsOf = memoize((locale) =>
 /** Which of "." and "," the locale uses for decimals, and which (if either) for thousands. */
 export const marksOf = memoize((locale) => {
   const sample = plainTyping(plainFormat(locale).format(1234567.5)).replace(/٬/g, ',');
-  return { decimal: sample.includes(',5') ? ',' : '.', group: sample.match(/([.,])567/)?.[1] };
+  return { decimal: sample.endsWith(',5') ? ',' : '.', group: sample.match(/([.,])567/)?.[1] };
 });
 
 const decimalFormat = memoize(

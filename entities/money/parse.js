@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits.js';
 import { plainTyping } from '../text/typing.js';
 import { asFraction, divideRounded, fromMinor, tenTo } from './amounts.js';
 import { decimalsOf } from './currencies.js';
@@ -6,7 +7,7 @@ import { readNumeral, significantDecimals } from './numerals.js';
 import { currenciesOfSign, signKey } from './signs.js';
 
 const MAX_LENGTH = 200;
-const MAX_DIGITS = 15;
+const MAX_DIGITS = LIMITS.amountDigits;
 const NOT_AN_AMOUNT = 'Enter the amount in digits, such as 45.';
 
 // "12.-", "12:-" and "500/-" all say that there are no cents.
