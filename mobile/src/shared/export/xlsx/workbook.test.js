@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { documentOf, money, STATEMENT } from '../testing/documents.js';
 import { readSpreadsheet } from '../testing/readBack.js';
