@@ -1,0 +1,55 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { createGuessLimit } from './auth/guesses.js';
+import { profileRoutes } from './auth/profileRoutes.js';
+import { createSessions, requireSignIn } from './auth/sessions.js';
+import { signInRoutes } from './auth/signInRoutes.js';
+import { acceptOnlyJson } from './http/bodies.js';
+import { describeError, replyWithError } from './http/errors.js';
+import { CORS_OPTIONS, SECURITY_HEADERS } from './http/headers.js';
+import { VALIDATION_OPTIONS } from './http/schemas.js';
+import { statusRoutes } from './http/statusRoutes.js';
+import { webApp } from './http/webApp.js';
+import { openSockets } from './sync/sockets.js';
+
+const REQUEST_TIMEOUT_MS = 300_000;
+
+/** Routes reach `db`, `settings`, `clock`, `sessions`, `limitGuesses` and `sockets` on the app. */
+export async function buildApp({ db, pool }, settings) {
+  const app = Fastify({
+    ...VALIDATION_OPTIONS,
+    logger: { level: 'warn', stream: settings.logStream, serializers: { err: describeError } },
+    trustProxy: settings.trustProxy,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: replyWithError,
+  });
+  app.setErrorHandler(replyWithError);
+  acceptOnlyJson(app);
+
+  app.decorate('db', db);
+  app.decorate('settings', settings);
+  app.decorate('clock', settings.clock);
+  app.decorate('sessions', await createSessions(app));
+  app.decorate('limitGuesses', createGuessLimit(app));
+  app.decorate('sockets', await openSockets(app, pool));
+
+  await app.register(helmet, SECURITY_HEADERS);
+  await app.register(cors, CORS_OPTIONS);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+
+  app.register(webApp);
+  app.register(async (api) => {
+    api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+    api.register(statusRoutes);
+    api.register(signInRoutes);
+    api.register(signedInRoutes);
+  });
+  return app;
+}
+
+async function signedInRoutes(app) {
+  requireSignIn(app);
+  app.register(profileRoutes);
+}

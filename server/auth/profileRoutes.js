@@ -1,0 +1,53 @@
+import { invalid, RuleError } from '#entities';
+import { object } from '../http/schemas.js';
+import * as fields from './fields.js';
+import { passwordMatches } from './passwords.js';
+import { notSignedIn } from './sessions.js';
+import { findUser, newCredentials, publicUser, replaceCredentials } from './users.js';
+
+// Optional, because someone who signs in through a provider may have none.
+const currentPassword = { password: fields.secret('Your current password') };
+
+const CHANGE_PASSWORD = {
+  summary: 'Change password, and sign other devices out',
+  body: object({ newPassword: fields.newPassword }, currentPassword),
+};
+
+// Not a 401, which tells the app that its session has expired.
+const wrongPassword = () => new RuleError(403, 'wrong_password', 'That password is not right.', 'password');
+
+export async function profileRoutes(app) {
+  const { db, sockets, limitGuesses } = app;
+
+  async function userOf({ caller }) {
+    const user = await findUser(db, 'id', caller.userId);
+    if (!user) throw notSignedIn();
+    return user;
+  }
+
+  async function userWhoGavePassword(request) {
+    const user = await userOf(request);
+    if (!user.passwordHash) return user;
+    const { password } = request.body;
+    if (password === undefined) throw invalid('password', 'Enter your current password.');
+    const guess = { kind: 'password', subject: user.email, address: request.ip };
+    if (!(await limitGuesses(guess, () => passwordMatches(user.passwordHash, password))))
+      throw wrongPassword();
+    return user;
+  }
+
+  app.get('/me', { schema: { summary: 'Who is signed in, and in which household' } }, async (request) => ({
+    user: publicUser(await userOf(request)),
+    household: null,
+    member: null,
+  }));
+
+  app.post('/me/password', { schema: CHANGE_PASSWORD }, async (request) => {
+    const user = await userWhoGavePassword(request);
+    const { recoveryCode, hashes } = await newCredentials(request.body.newPassword);
+    const ended = await replaceCredentials(db, user, hashes, request.caller.sessionId);
+    if (!ended) throw wrongPassword();
+    sockets.dropSessions(ended);
+    return { recoveryCode };
+  });
+}

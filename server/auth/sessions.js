@@ -1,0 +1,103 @@
+// A session is one signed-in device. Its tokens only name it: whether it still stands, and the
+// person's household, are read from the database each time.
+import { randomUUID, subtle } from 'node:crypto';
+import { jwtVerify } from 'jose/jwt/verify';
+import { SignJWT } from 'jose/jwt/sign';
+import { RuleError } from '#entities';
+import { selectSetting } from '../db/queries.js';
+
+const ACCESS_SECONDS = 3600;
+const IDLE_SESSION_MS = 180 * 86_400_000;
+
+export const notSignedIn = () => new RuleError(401, 'not_signed_in', 'Please sign in again.');
+
+async function loadSigningKey(db) {
+  const { value } = await selectSetting(db, 'signingKey').executeTakeFirstOrThrow();
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  return subtle.importKey('raw', Buffer.from(value, 'hex'), algorithm, false, ['sign', 'verify']);
+}
+
+export async function createSessions({ db, clock }) {
+  const key = await loadSigningKey(db);
+
+  const sign = (claims) => new SignJWT(claims).setProtectedHeader({ alg: 'HS256' }).sign(key);
+
+  const claimsOf = (token, audience) =>
+    jwtVerify(token, key, { audience, algorithms: ['HS256'], currentDate: new Date(clock()) }).then(
+      ({ payload }) => payload,
+      () => null,
+    );
+
+  async function tokensOf({ id, generation }) {
+    const iat = Math.floor(clock() / 1000);
+    return {
+      accessToken: await sign({ aud: 'access', sid: id, iat, exp: iat + ACCESS_SECONDS }),
+      refreshToken: await sign({ aud: 'refresh', sid: id, generation }),
+    };
+  }
+
+  return {
+    /** Signs a device in, and gives its `accessToken` and `refreshToken`. */
+    async start(userId) {
+      const session = { id: randomUUID(), userId, generation: 0, expiresAt: clock() + IDLE_SESSION_MS };
+      await db.transaction().execute(async (trx) => {
+        await trx
+          .deleteFrom('sessions')
+          .where('userId', '=', userId)
+          .where('expiresAt', '<', clock())
+          .execute();
+        await trx.insertInto('sessions').values(session).execute();
+      });
+      return tokensOf(session);
+    },
+
+    /** A refresh token gives the same successor until that one is used, so a lost reply can be asked for again. */
+    async refresh(refreshToken) {
+      const claims = await claimsOf(refreshToken, 'refresh');
+      if (!claims) throw notSignedIn();
+      const next = claims.generation + 1;
+      const session = await db
+        .updateTable('sessions')
+        .set({ generation: next, expiresAt: clock() + IDLE_SESSION_MS })
+        .where('id', '=', claims.sid)
+        .where('generation', '<=', next)
+        .where('expiresAt', '>', clock())
+        .returning(['id', 'generation'])
+        .executeTakeFirst();
+      if (!session) throw notSignedIn();
+      return tokensOf(session);
+    },
+
+    /** Gives the ids of the sessions that it ended: one, or none. */
+    async end(refreshToken) {
+      const claims = await claimsOf(refreshToken, 'refresh');
+      if (!claims) return [];
+      await db.deleteFrom('sessions').where('id', '=', claims.sid).execute();
+      return [claims.sid];
+    },
+
+    /** Gives `{ sessionId, userId, householdId, memberId }`. The last two are null outside a household. */
+    async callerOf(accessToken) {
+      const claims = await claimsOf(accessToken, 'access');
+      const caller =
+        claims &&
+        (await db
+          .selectFrom('sessions')
+          .leftJoin('memberships', 'memberships.userId', 'sessions.userId')
+          .select(['sessions.id as sessionId', 'sessions.userId', 'householdId', 'memberId'])
+          .where('sessions.id', '=', claims.sid)
+          .executeTakeFirst());
+      if (!caller) throw notSignedIn();
+      return caller;
+    },
+  };
+}
+
+/** Sets `request.caller` on every route of `app`, before any body is read. */
+export function requireSignIn(app) {
+  app.decorateRequest('caller', null);
+  app.addHook('onRequest', async (request) => {
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1];
+    request.caller = await app.sessions.callerOf(token);
+  });
+}

@@ -1,0 +1,47 @@
+#!/usr/bin/env node
+import { parseArgs } from 'node:util';
+import { VERSION } from './settings.js';
+
+const HELP = `Usage: household-budget [--help] [--version]
+
+Serves the Family Household Budget API and web app, and prints the address.
+
+Environment:
+  PORT, HOST       where to listen (4100, 127.0.0.1)
+  DATA_DIR         the folder of the SQLite database (your user's data folder)
+  DATABASE_URL     use this PostgreSQL database instead; several servers may share it
+  ECB_URL, NBP_URL where exchange rates come from; empty turns a bank off
+  RATE_LIMITS      "off" lifts the limits on guessing, for load tests
+  TRUST_PROXY      addresses of reverse proxies whose X-Forwarded-For is believed
+  LATEST_VERSION   the newest version of the phone app (this server's version)
+  UPDATE_URL       where people get that version`;
+
+const PLAIN_CAUSES = {
+  EADDRINUSE: ({ port }) => `Port ${port} is already in use. Stop what is using it, or set PORT to another.`,
+  EADDRNOTAVAIL: ({ address }) => `This computer has no address ${address}. Check HOST.`,
+  EACCES: ({ port, path }) => `Not allowed to use ${path ?? `port ${port}`}.`,
+  ENOTFOUND: ({ hostname }) => `The name ${hostname} was not found. Check HOST.`,
+};
+
+async function serve() {
+  // Loaded here so that --help answers at once.
+  const { startServer } = await import('./start.js');
+  const server = await startServer();
+  let stopping;
+  // A terminal and a parent process may both pass on the same Ctrl+C.
+  const stop = () => (stopping ??= server.close());
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+  console.log(`Family Household Budget is running at ${server.url}`);
+}
+
+try {
+  const { values } = parseArgs({
+    options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } },
+  });
+  if (values.help) console.log(HELP);
+  else if (values.version) console.log(VERSION);
+  else await serve();
+} catch (error) {
+  console.error(`household-budget: ${PLAIN_CAUSES[error.code]?.(error) ?? error.message}`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,28 @@
+// Both engines cap the number of values in one statement.
+const CHUNK = 500;
+
+/** Runs `query` on each part of a long list in turn, and joins the rows that it returns. */
+export async function inChunks(items, query) {
+  const results = [];
+  for (let start = 0; start < items.length; start += CHUNK) {
+    results.push(await query(items.slice(start, start + CHUNK)).execute());
+  }
+  return results.flat();
+}
+
+/** Inserts rows, or overwrites the other columns of those whose `key` columns are already there. */
+export const upsert = (db, table, key, rows) =>
+  inChunks(rows, (chunk) => {
+    const others = Object.keys(chunk[0]).filter((column) => !key.includes(column));
+    const newValues = (eb) => Object.fromEntries(others.map((name) => [name, eb.ref(`excluded.${name}`)]));
+    return db
+      .insertInto(table)
+      .values(chunk)
+      .onConflict((conflict) => conflict.columns(key).doUpdateSet(newValues));
+  });
+
+/** Runs several reads against one moment of the database. */
+export const inSnapshot = (db, read) => db.transaction().setIsolationLevel('repeatable read').execute(read);
+
+/** One of the values that all servers on a database share: `signingKey` or `epoch`. */
+export const selectSetting = (db, name) => db.selectFrom('settings').select('value').where('name', '=', name);

@@ -1,0 +1,26 @@
+export const SECURITY_HEADERS = {
+  contentSecurityPolicy: {
+    directives: {
+      // SQLite and text reading run as WebAssembly in workers.
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      workerSrc: ["'self'", 'blob:'],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      frameSrc: ["'self'", 'blob:'],
+      // The assistant talks straight to whichever model provider the person chose.
+      connectSrc: ["'self'", 'https:', 'http:', 'wss:', 'ws:', 'data:', 'blob:'],
+      // The app also runs over plain HTTP on localhost.
+      upgradeInsecureRequests: null,
+    },
+  },
+  // A family's other subdomains are not ours to force onto HTTPS.
+  strictTransportSecurity: { includeSubDomains: false },
+};
+
+// Any origin may call: requests carry a bearer token and never a cookie.
+export const CORS_OPTIONS = {
+  origin: '*',
+  methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  exposedHeaders: ['retry-after'],
+  maxAge: 7200,
+  strictPreflight: false,
+};

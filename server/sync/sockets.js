@@ -1,0 +1,54 @@
+import { Server } from 'socket.io';
+import { RuleError } from '#entities';
+
+// Phones send nothing but their token.
+const LARGEST_MESSAGE = 8192;
+
+const userRoom = (id) => `user:${id}`;
+const sessionRoom = (id) => `session:${id}`;
+
+async function adapterFor(pool) {
+  if (!pool) return undefined;
+  const { createAdapter } = await import('@socket.io/postgres-adapter');
+  return createAdapter(pool);
+}
+
+function refusalOf(error) {
+  const { code, message } =
+    error instanceof RuleError ? error : { code: 'unavailable', message: 'Try later.' };
+  return Object.assign(new Error(message), { data: { code } });
+}
+
+/** Tells phones when to pull. On PostgreSQL it reaches the sockets of every server. */
+export async function openSockets(app, pool) {
+  const io = new Server(app.server, {
+    adapter: await adapterFor(pool),
+    cors: { origin: '*' },
+    maxHttpBufferSize: LARGEST_MESSAGE,
+    serveClient: false,
+  });
+
+  io.use(async (socket, next) => {
+    try {
+      socket.data = await app.sessions.callerOf(socket.handshake.auth.token);
+      next();
+    } catch (error) {
+      next(refusalOf(error));
+    }
+  });
+  // Rooms are per person, not per household: who hears of a change is decided as it is written.
+  io.on('connection', (socket) =>
+    socket.join([userRoom(socket.data.userId), sessionRoom(socket.data.sessionId)]),
+  );
+
+  // Closing the transports, rather than disconnecting, lets phones reconnect to the next server.
+  app.addHook('preClose', async () => void io.engine.close());
+  app.addHook('onClose', async () => io.of('/').adapter.close());
+
+  const drop = (room) => io.in(room).disconnectSockets();
+  return {
+    announce: (userId, ids) => io.to(userRoom(userId)).emit('household:changed', { ids }),
+    dropSessions: (sessionIds) => sessionIds.map(sessionRoom).forEach(drop),
+    dropUser: (userId) => drop(userRoom(userId)),
+  };
+}
