@@ -1,0 +1,1 @@
+export { ACCOUNT_TYPES } from './record.js';

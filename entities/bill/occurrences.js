@@ -1,0 +1,25 @@
+// Ids that follow from the bill make two phones that pay it offline agree on one payment and one
+// next occurrence.
+import { v5 } from 'uuid';
+import { occurrenceAfter, REPEAT_STEPS } from '../dates/repeats.js';
+
+// As bytes, because the library takes only some of the uuids that clients make.
+const namespaceOf = (id) => Uint8Array.from(id.match(/[0-9a-f]{2}/gi), (pair) => parseInt(pair, 16));
+
+export const nextOccurrenceId = (billId) => v5('next', namespaceOf(billId));
+
+export const paymentIdOf = (billId, accountId) => v5(accountId, namespaceOf(billId));
+
+export const anchorOf = (bill) => bill.firstDueDate ?? bill.dueDate;
+
+/** The occurrence that paying or skipping `bill` creates, or null when it does not repeat. */
+export function nextOccurrenceOf(bill) {
+  if (bill.repeat === 'none') return null;
+  return {
+    ...bill,
+    id: nextOccurrenceId(bill.id),
+    status: 'due',
+    firstDueDate: anchorOf(bill),
+    dueDate: occurrenceAfter(anchorOf(bill), REPEAT_STEPS[bill.repeat], bill.dueDate),
+  };
+}

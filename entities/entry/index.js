@@ -1,0 +1,3 @@
+export { isOneSided, maskEntry } from './bridges.js';
+export { LOAN_FLOWS } from './check.js';
+export * from './movements.js';

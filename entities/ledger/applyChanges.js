@@ -1,0 +1,122 @@
+import { isNarrower } from '../access/audiences.js';
+import { isViewer } from '../access/roles.js';
+import { isEntitled } from '../access/view.js';
+import { forbidden, invalid, RuleError } from '../errors.js';
+import { isId } from '../records/fields.js';
+import { linksOf } from '../records/links.js';
+import { authorize } from './authorize.js';
+import { deletedHomeOf, deleteRow, keepRow } from './cascades.js';
+import { isSameContent, stampedRow, timingOf } from './lastWrite.js';
+import { readEnvelope, readRecord } from './readChange.js';
+
+/** An out-of-date phone must not publish a record by moving it back to where it once was. */
+function publishesUnknowingly(change, stored, next, find) {
+  const isShared = (record) => find(record.accountId)?.visibility === 'shared';
+  return isShared(next) && !isShared(stored) && change.accountIdWas !== stored.accountId;
+}
+
+async function applyDeletion(change, row, push) {
+  const { declaration } = change;
+  const { ledger, writer } = push;
+  if (row) await authorize(declaration, { stored: row.record }, writer, ledger);
+  else if (isViewer(writer)) throw forbidden('Viewers can record only on their own only-me accounts.');
+  if (declaration.archivedOnly) {
+    throw invalid('deleted', `This ${declaration.noun} can be archived, but not deleted.`);
+  }
+  if (!row) return 'applied';
+
+  const timing = timingOf(change, row, writer);
+  if (timing !== 'later') return timing === 'same' && row.deleted ? 'applied' : 'stale';
+  await declaration.checkDeletion?.(row.record, ledger);
+  await deleteRow(ledger, stampedRow(change, row.record, row, push));
+  return 'applied';
+}
+
+/** Narrowing wins even from a write that lost. The rest of that write does not. */
+async function applyLosingWrite({ type, declaration }, row, next, { ledger }) {
+  if (!isNarrower(next.visibility, row.record.visibility)) return 'stale';
+  const narrowed = { ...row.record, visibility: next.visibility };
+  await declaration.checkAgainst?.(narrowed, row.record, ledger);
+  ledger.put({ ...row, record: narrowed });
+  return !row.deleted && isSameContent(type, narrowed, next) ? 'applied' : 'stale';
+}
+
+async function applyWrite(change, row, push) {
+  const { type, declaration } = change;
+  const { ledger, writer } = push;
+  const stored = row?.record;
+  const refuseMasked = stored && declaration.mask?.(stored, writer, ledger.find);
+  if (refuseMasked) throw forbidden(`You are not allowed to change this ${declaration.noun}.`);
+
+  const next = readRecord(change, stored, writer, ledger);
+  if (
+    stored &&
+    isNarrower(stored.visibility, next.visibility) &&
+    change.visibilityWas !== stored.visibility
+  ) {
+    next.visibility = stored.visibility;
+  }
+  const timing = timingOf(change, row, writer);
+  const isRetry = timing === 'same' && !row.deleted && isSameContent(type, stored, next);
+  if (push.alreadyDone.delete(change.id) && stored) return isRetry ? 'applied' : 'stale';
+
+  await authorize(declaration, { stored, next }, writer, ledger);
+  if (isRetry) return 'applied';
+  if (timing !== 'later') return applyLosingWrite(change, row, next, push);
+  if (push.staleIds.has(next.entryId) || deletedHomeOf(type, next, ledger)) return 'stale';
+  if (stored && publishesUnknowingly(change, stored, next, ledger.find)) return 'stale';
+
+  await declaration.checkAgainst?.(next, stored, ledger);
+  await keepRow(ledger, stampedRow(change, next, row, push));
+  return 'applied';
+}
+
+function applyChange(change, push) {
+  const row = push.ledger.row(change.id);
+  if (row && !isEntitled(row, push.writer, push.ledger))
+    throw forbidden('You are not allowed to use this id.');
+  if (row && row.type !== change.type) throw invalid('id', 'This id belongs to another type of record.');
+  return change.isDeletion ? applyDeletion(change, row, push) : applyWrite(change, row, push);
+}
+
+function blame(error, change) {
+  if (error instanceof RuleError && isId(change?.record?.id)) error.id = change.record.id;
+  return error;
+}
+
+/**
+ * Applies a push to a ledger and gives `{ id, status }` for each change. On a RuleError the ledger
+ * must be thrown away, which makes the push all or nothing. The server and the phone both run this.
+ *
+ * `writer` is a member record, and `now` is the present in milliseconds.
+ */
+export async function applyChanges(ledger, inputs, { writer, now }) {
+  const changes = inputs.map((input) => {
+    try {
+      return readEnvelope(input);
+    } catch (error) {
+      throw blame(error, input);
+    }
+  });
+  await ledger.load(
+    changes.flatMap(({ id, type, record }) => [id, ...linksOf(type, record).map((link) => link.id)]),
+  );
+
+  const records = changes.map(({ record }) => record);
+  const alreadyDone = changes.flatMap(
+    ({ declaration, record }) => declaration.firstWriteWins?.(record, records, ledger) ?? [],
+  );
+  const push = { ledger, writer, now, alreadyDone: new Set(alreadyDone), staleIds: new Set() };
+
+  const results = [];
+  for (const change of changes) {
+    try {
+      const status = await applyChange(change, push);
+      push.staleIds[status === 'stale' ? 'add' : 'delete'](change.id);
+      results.push({ id: change.id, status });
+    } catch (error) {
+      throw blame(error, change);
+    }
+  }
+  return results;
+}

@@ -1,0 +1,39 @@
+import { everyone } from '../access/audiences.js';
+
+/**
+ * Declares a record type. Validation, permissions, views, storage and sync are all driven from it;
+ * docs/architecture.md explains each key.
+ */
+export function declareRecord(declaration) {
+  const { fields, derived = {}, seenBy, mayCreate = seenBy ?? everyone } = declaration;
+  const fieldList = Object.entries(fields);
+  const derivedList = Object.entries(derived);
+  const stamps = ['id', 'householdId', 'createdBy', 'updatedBy', 'updatedAt'];
+  return {
+    seenBy: everyone,
+    mayCreate,
+    mayChange: mayCreate,
+    currencyOf: (record) => record.currency,
+    accountsOf: (record, find) => (record.accountId ? [find(record.accountId)] : []),
+    addsTo: () => [],
+    goesWith: [],
+    livesIn: null,
+    viewFields: [...stamps, ...(declaration.owned ? ['ownerMemberId'] : [])].concat(
+      Object.keys(fields),
+      Object.keys(derived),
+    ),
+    ...declaration,
+    fieldList,
+    derivedList,
+    linkFields: [...fieldList, ...derivedList].filter(([, kind]) => kind.mapLinks),
+    hideableFields: fieldList.filter(([, kind]) => kind.hideable),
+  };
+}
+
+/** A derived field: the sum of what other records declare in `addsTo`. */
+export const total = { isTotal: true };
+
+/** A derived field that starts as `unset`, and that clients cannot write. */
+export const serverSet = (unset = null) => ({ unset });
+
+export const currencyOfAccount = (record, find) => find(record.accountId)?.currency;

@@ -1,0 +1,3 @@
+export { isId } from './fields.js';
+export * from './links.js';
+export * from './types.js';
