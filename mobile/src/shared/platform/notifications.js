@@ -32,9 +32,11 @@ export async function isAllowed({ ask }) {
       importance: Notifications.AndroidImportance.DEFAULT,
     });
   }
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted || !ask || !canAskAgain) return granted;
-  return (await Notifications.requestPermissionsAsync()).granted;
+  const current = await Notifications.getPermissionsAsync();
+  const shouldAsk = ask && current.canAskAgain && current.status !== 'granted';
+  const { status } = shouldAsk ? await Notifications.requestPermissionsAsync() : current;
+  // On Android, `granted` stays true when notifications are switched off in the settings.
+  return status === 'granted';
 }
 
 export async function schedule({ id, title, body, path, at }) {
