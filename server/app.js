@@ -12,6 +12,7 @@ import { CORS_OPTIONS, SECURITY_HEADERS } from './http/headers.js';
 import { VALIDATION_OPTIONS } from './http/schemas.js';
 import { statusRoutes } from './http/statusRoutes.js';
 import { webApp } from './http/webApp.js';
+import { rateRoutes } from './rates/routes.js';
 import { openSockets } from './sync/sockets.js';
 
 const REQUEST_TIMEOUT_MS = 300_000;
@@ -51,5 +52,6 @@ export async function buildApp({ db, pool }, settings) {
 
 async function signedInRoutes(app) {
   requireSignIn(app);
+  app.register(rateRoutes);
   app.register(profileRoutes);
 }

@@ -17,6 +17,14 @@ function switchOf(name, text) {
   return word === 'on';
 }
 
+function bankUrlOf(name, text) {
+  const url = text.trim();
+  if (url && !(/^https?:\/\//i.test(url) && URL.canParse(url))) {
+    throw new Error(`${name} must be an http or https address, or empty, not "${text}".`);
+  }
+  return url;
+}
+
 /** Every setting of the server, from the environment. `startServer` takes any of them as an override. */
 export const settingsFrom = (env) => ({
   port: portOf(env.PORT?.trim() || '4100'),
@@ -26,6 +34,8 @@ export const settingsFrom = (env) => ({
   inMemory: false,
   rateLimits: switchOf('RATE_LIMITS', env.RATE_LIMITS || 'on'),
   trustProxy: env.TRUST_PROXY || false,
+  ecbUrl: bankUrlOf('ECB_URL', env.ECB_URL ?? 'https://www.ecb.europa.eu/stats/eurofxref'),
+  nbpUrl: bankUrlOf('NBP_URL', env.NBP_URL ?? 'https://api.nbp.pl/api'),
   latestVersion: env.LATEST_VERSION || VERSION,
   updateUrl: env.UPDATE_URL || null,
   webDir: fileURLToPath(new URL('../mobile/dist', import.meta.url)),

@@ -34,6 +34,8 @@ export async function startTestServer(t, settings = {}) {
     inMemory: !settings.dataDir,
     rateLimits: true,
     webDir: null,
+    ecbUrl: '',
+    nbpUrl: '',
     ...settings,
     clock: now,
   });
