@@ -1,0 +1,3 @@
+export function feelSuccess() {}
+
+export function feelFailure() {}

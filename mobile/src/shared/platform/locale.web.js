@@ -1,0 +1,2 @@
+// Chromium on Linux can report "en-US@posix", which Intl refuses.
+export const locale = navigator.language.split('@')[0];

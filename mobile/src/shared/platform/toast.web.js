@@ -1,0 +1,2 @@
+// A browser has no toast of its own, so the app's bar shows every message.
+export const showSystemToast = null;

@@ -1,0 +1,2 @@
+export * from './ThemeProvider.js';
+export * from './tokens.js';

@@ -1,0 +1,43 @@
+// A tone has four shades: `text` for words, `fill` under white text, `bar` for bars and charts,
+// and `tint` as a pale ground under any text.
+
+export const lightColors = {
+  page: '#ffffff',
+  card: '#f8fafc',
+  raised: '#ffffff',
+  border: '#e5e5e5',
+  outline: '#cbd5e1',
+  track: '#e2e8f0',
+  text: '#1e293b',
+  muted: '#5b6b82',
+  onFill: '#ffffff',
+  scrim: 'rgba(15, 23, 42, 0.5)',
+  shadow: '0 1px 2px rgba(15, 23, 42, 0.06)',
+  hero: ['#0369a1', '#075985'],
+  series: ['#0ea5e9', '#22c55e', '#f59e0b', '#8b5cf6', '#ef4444', '#14b8a6', '#ec4899', '#94a3b8'],
+  primary: { text: '#0369a1', fill: '#0369a1', bar: '#0ea5e9', tint: '#e0f2fe' },
+  positive: { text: '#15803d', fill: '#15803d', bar: '#22c55e', tint: '#ecfdf3' },
+  warning: { text: '#b45309', fill: '#b45309', bar: '#f59e0b', tint: '#fffbeb' },
+  negative: { text: '#cf2020', fill: '#dc2626', bar: '#ef4444', tint: '#fef2f2' },
+  neutral: { text: '#1e293b', fill: '#475569', bar: '#94a3b8', tint: '#f1f5f9' },
+};
+
+export const darkColors = {
+  ...lightColors,
+  page: '#0b1220',
+  card: '#141d2e',
+  raised: '#1a2539',
+  border: '#243044',
+  outline: '#3b4a63',
+  track: '#2b384e',
+  text: '#f1f5f9',
+  muted: '#a0aec2',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  shadow: '0 1px 2px rgba(0, 0, 0, 0.4)',
+  hero: ['#075985', '#0c3f60'],
+  primary: { text: '#56c5f9', fill: '#0673b0', bar: '#0ea5e9', tint: '#0e2d47' },
+  positive: { text: '#4ade80', fill: '#15803d', bar: '#22c55e', tint: '#0f2c22' },
+  warning: { text: '#fbbf24', fill: '#b45309', bar: '#f59e0b', tint: '#30250f' },
+  negative: { text: '#fb8585', fill: '#dc2626', bar: '#ef4444', tint: '#371a20' },
+  neutral: { text: '#f1f5f9', fill: '#3f4e66', bar: '#64748b', tint: '#1c273b' },
+};

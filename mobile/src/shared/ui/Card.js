@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useTheme } from '../theme/index.js';
+import { Button } from './Button.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** Beside the title goes either an `action` ({ label, onPress }) or a `value`. */
+export function Card({ icon, title, action, value, valueTone, style, children, ...props }) {
+  const { colors } = useTheme();
+  const surface = { backgroundColor: colors.card, borderColor: colors.border, boxShadow: colors.shadow };
+  return (
+    <Touchable style={[styles.card, surface, style]} {...props}>
+      {Boolean(title) && (
+        <View style={styles.header}>
+          {icon && <Icon name={icon} />}
+          <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+            {title}
+          </Text>
+          {value != null && (
+            <Text variant="strong" tone={valueTone} align="right" style={styles.value}>
+              {value}
+            </Text>
+          )}
+          {action && <Button variant="link" style={styles.action} {...action} />}
+        </View>
+      )}
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 6,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1 },
+  value: { maxWidth: '55%', fontVariant: ['tabular-nums'] },
+  // Keeps a full-size target without making the header taller.
+  action: { marginVertical: -10 },
+});

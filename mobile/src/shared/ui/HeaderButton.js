@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../theme/index.js';
+import { Button } from './Button.js';
+
+/** For the navigation bar: a word, or an icon that is read out as `label`. */
+export function HeaderButton({ icon, ...props }) {
+  return (
+    <Button variant="link" icon={icon} iconOnly={Boolean(icon)} style={!icon && styles.word} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({ word: { paddingHorizontal: space.md } });

@@ -1,0 +1,72 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext } from 'react';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space, useTheme } from '../theme/index.js';
+import { Button } from './Button.js';
+import { Text } from './Text.js';
+
+export const InSheetContext = createContext(false);
+
+const ANIMATION = { duration: 200 };
+const TALL = ['90%'];
+
+/**
+ * Open for as long as it is rendered. It sits in a Modal, which keeps the screen's contexts, holds
+ * the focus, and closes on Escape and on Android's back. A `tall` sheet keeps its height as its content changes.
+ */
+export function Sheet({ title, onClose, tall, draggable = true, children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const surface = [styles.surface, { backgroundColor: colors.page }];
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION}
+          backgroundComponent={null}
+          handleComponent={null}
+          enableDynamicSizing={!tall}
+          snapPoints={tall ? TALL : undefined}
+          enablePanDownToClose
+          enableContentPanningGesture={draggable}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + space.lg}
+          onClose={onClose}
+          style={[surface, { marginHorizontal: Math.max(0, (width - size.page) / 2) }]}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+              <View style={styles.header}>
+                <Text variant="title" role="heading" aria-level={2} style={styles.fill}>
+                  {title}
+                </Text>
+                <Button variant="link" tone="muted" iconOnly icon="close" label="Close" onPress={onClose} />
+              </View>
+              <InSheetContext value>{children}</InSheetContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  surface: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, overflow: 'hidden' },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
+  header: { flexDirection: 'row', alignItems: 'center', marginEnd: -space.md },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { Button } from './Button.js';
+import { Stack } from './Stack.js';
+import { Text } from './Text.js';
+
+/** ‹ label ›. An arrow without a handler is disabled. `unit` completes "Previous …" and "Next …". */
+export function Stepper({ label, unit = 'period', onPrevious, onNext }) {
+  const arrow = (icon, word, onPress) => (
+    <Button
+      variant="link"
+      iconOnly
+      icon={icon}
+      label={`${word} ${unit}`}
+      disabled={!onPress}
+      onPress={onPress}
+    />
+  );
+  return (
+    <Stack row align="center">
+      {arrow('left', 'Previous', onPrevious)}
+      <Text variant="heading" align="center" aria-live="polite" style={styles.label}>
+        {label}
+      </Text>
+      {arrow('right', 'Next', onNext)}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flex: 1 } });

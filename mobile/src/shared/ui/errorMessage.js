@@ -1,0 +1,1 @@
+export const errorMessage = (error) => error?.message || 'Something went wrong. Try again.';

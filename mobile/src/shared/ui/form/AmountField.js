@@ -1,0 +1,103 @@
+import { toBigMinor } from '@household-budget/entities';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { money } from '../../format.js';
+import { radius, size, space, useTheme } from '../../theme/index.js';
+import { Button } from '../Button.js';
+import { Input } from '../Input.js';
+import { Text } from '../Text.js';
+import { readAmount } from './amounts.js';
+import { Field } from './Field.js';
+import { useFormField } from './FormContext.js';
+
+const ARITHMETIC = /.[-+−×x*/÷]/;
+const SIGN_KEY = {
+  icon: '±',
+  label: 'Change sign',
+  apply: (text) => (/^[-−]/.test(text) ? text.slice(1) : `-${text}`),
+};
+const OPERATOR_KEYS = [
+  { icon: 'plus', label: 'Plus', apply: (text) => text && `${text}+` },
+  { icon: 'close', label: 'Times', apply: (text) => text && `${text}×` },
+];
+const LARGE_SIZES = [
+  { upTo: 8, fontSize: 40 },
+  { upTo: 12, fontSize: 28 },
+  { upTo: Infinity, fontSize: 20 },
+];
+
+/** Holds the text as typed, for `readAmount`. A phone's number pad has no + × or −, so they are keys here. */
+export function AmountField({
+  name = 'amount',
+  label = 'Amount',
+  currency,
+  large,
+  allowNegative,
+  hint,
+  action,
+  grow,
+  onChange,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const inputRef = useRef(null);
+  const { value, setValue, error } = useFormField(name, inputRef, onChange);
+  const text = value ?? '';
+  const result = currency && ARITHMETIC.test(text) && readAmount(text, currency);
+  const note = result ? `= ${money(toBigMinor(result, currency), currency)}` : hint;
+
+  function type(next) {
+    setValue(next);
+    inputRef.current.focus();
+  }
+
+  // Half a row has no room for the operators.
+  const keys = [...(allowNegative ? [SIGN_KEY] : []), ...(grow ? [] : OPERATOR_KEYS)];
+  const { fontSize } = LARGE_SIZES.find(({ upTo }) => text.length <= upTo);
+  const largeStyle = [styles.large, { fontSize, backgroundColor: colors.card }];
+
+  return (
+    <Field label={!large && label} hint={note} {...{ error, action, grow }}>
+      <View style={styles.box}>
+        <Input
+          ref={inputRef}
+          label={label}
+          invalid={Boolean(error)}
+          inputMode="decimal"
+          autoComplete="off"
+          placeholder="0"
+          value={text}
+          onChangeText={setValue}
+          style={[styles.input, { paddingEnd: size.target * keys.length + space.sm }, large && largeStyle]}
+          {...props}
+        />
+        <View style={styles.currency}>
+          <Text variant="label" tone="muted" maxFontSizeMultiplier={1.2}>
+            {currency}
+          </Text>
+        </View>
+        <View style={styles.keys}>
+          {keys.map(({ apply, ...key }) => (
+            <Button
+              key={key.label}
+              variant="link"
+              iconOnly
+              onPress={() => type(apply(text))}
+              style={styles.key}
+              {...key}
+            />
+          ))}
+        </View>
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
+  input: { paddingStart: 52, fontVariant: ['tabular-nums'] },
+  large: { minHeight: 76, paddingStart: 58, borderRadius: radius.card, fontWeight: '700' },
+  currency: { position: 'absolute', start: space.md, pointerEvents: 'none' },
+  keys: { position: 'absolute', end: space.xs, flexDirection: 'row' },
+  key: { width: size.target },
+});

@@ -1,0 +1,16 @@
+export * from './amounts.js';
+export { AmountField } from './AmountField.js';
+export { ChipsField } from './ChipsField.js';
+export { CurrencyField } from './CurrencyField.js';
+export { DateField } from './DateField.js';
+export { Field } from './Field.js';
+export { Form } from './Form.js';
+export { FormError } from './FormError.js';
+export { FormScreen } from './FormScreen.js';
+export { PickerField } from './PickerField.js';
+export { SegmentedField } from './SegmentedField.js';
+export { SelectField } from './SelectField.js';
+export { SubmitButton } from './SubmitButton.js';
+export { SwitchField } from './SwitchField.js';
+export { TextField } from './TextField.js';
+export { useForm, useFormField } from './FormContext.js';
