@@ -25,6 +25,10 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline: 2px solid #0284c7;
+        outline-offset: -1px;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b1220;

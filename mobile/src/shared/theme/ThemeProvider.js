@@ -5,11 +5,15 @@ import { useColorScheme } from 'react-native';
 import { setAppearance } from '../platform/appearance';
 import { darkColors, lightColors } from './palettes.js';
 
+// The header's title, in the same face as the rest of the app.
+const TITLE_FONT = { fontFamily: 'System', fontWeight: '700' };
+
 const themeOf = (colors, navigationBase) => ({
   colors,
   dark: navigationBase.dark,
   navigationTheme: {
     ...navigationBase,
+    fonts: { ...navigationBase.fonts, medium: TITLE_FONT, bold: TITLE_FONT },
     colors: {
       primary: colors.primary.text,
       background: colors.page,

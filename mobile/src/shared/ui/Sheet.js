@@ -17,10 +17,10 @@ const TALL = ['90%'];
  * the focus, and closes on Escape and on Android's back. A `tall` sheet keeps its height as its content changes.
  */
 export function Sheet({ title, onClose, tall, draggable = true, children }) {
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const surface = [styles.surface, { backgroundColor: colors.page }];
+  const surface = [styles.surface, { backgroundColor: dark ? colors.card : colors.page }];
   return (
     <Modal
       transparent

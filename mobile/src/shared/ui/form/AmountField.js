@@ -1,6 +1,6 @@
 import { toBigMinor } from '@household-budget/entities';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { money } from '../../format.js';
 import { radius, size, space, useTheme } from '../../theme/index.js';
 import { Button } from '../Button.js';
@@ -17,14 +17,14 @@ const SIGN_KEY = {
   apply: (text) => (/^[-−]/.test(text) ? text.slice(1) : `-${text}`),
 };
 const OPERATOR_KEYS = [
-  { icon: 'plus', label: 'Plus', apply: (text) => text && `${text}+` },
-  { icon: 'close', label: 'Times', apply: (text) => text && `${text}×` },
+  { icon: '+', label: 'Plus', apply: (text) => text && `${text}+` },
+  { icon: '×', label: 'Times', apply: (text) => text && `${text}×` },
 ];
-const LARGE_SIZES = [
-  { upTo: 8, fontSize: 40 },
-  { upTo: 12, fontSize: 28 },
-  { upTo: Infinity, fontSize: 20 },
-];
+const CURRENCY_WIDTH = 52;
+// About how wide a bold digit is, as a share of the font size.
+const DIGIT_WIDTH = 0.6;
+
+const sizeToFit = (text, room) => Math.max(16, Math.min(40, room / (Math.max(1, text.length) * DIGIT_WIDTH)));
 
 /** Holds the text as typed, for `readAmount`. A phone's number pad has no + × or −, so they are keys here. */
 export function AmountField({
@@ -40,6 +40,7 @@ export function AmountField({
   ...props
 }) {
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const inputRef = useRef(null);
   const { value, setValue, error } = useFormField(name, inputRef, onChange);
   const text = value ?? '';
@@ -53,8 +54,9 @@ export function AmountField({
 
   // Half a row has no room for the operators.
   const keys = [...(allowNegative ? [SIGN_KEY] : []), ...(grow ? [] : OPERATOR_KEYS)];
-  const { fontSize } = LARGE_SIZES.find(({ upTo }) => text.length <= upTo);
-  const largeStyle = [styles.large, { fontSize, backgroundColor: colors.card }];
+  const paddingEnd = size.target * keys.length + space.lg;
+  const fontSize = sizeToFit(text, Math.min(width, size.page) - 2 * space.lg - CURRENCY_WIDTH - paddingEnd);
+  const largeStyle = [styles.large, { fontSize }];
 
   return (
     <Field label={!large && label} hint={note} {...{ error, action, grow }}>
@@ -68,7 +70,8 @@ export function AmountField({
           placeholder="0"
           value={text}
           onChangeText={setValue}
-          style={[styles.input, { paddingEnd: size.target * keys.length + space.sm }, large && largeStyle]}
+          style={[styles.input, { paddingEnd }, large && largeStyle]}
+          {...(large && { allowFontScaling: false })}
           {...props}
         />
         <View style={styles.currency}>
@@ -76,7 +79,7 @@ export function AmountField({
             {currency}
           </Text>
         </View>
-        <View style={styles.keys}>
+        <View style={[styles.keys, large && { end: space.sm }, { backgroundColor: colors.neutral.tint }]}>
           {keys.map(({ apply, ...key }) => (
             <Button
               key={key.label}
@@ -95,9 +98,9 @@ export function AmountField({
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },
-  input: { paddingStart: 52, fontVariant: ['tabular-nums'] },
-  large: { minHeight: 76, paddingStart: 58, borderRadius: radius.card, fontWeight: '700' },
+  input: { paddingStart: CURRENCY_WIDTH, fontVariant: ['tabular-nums'] },
+  large: { minHeight: 76, borderRadius: radius.card, fontWeight: '700' },
   currency: { position: 'absolute', start: space.md, pointerEvents: 'none' },
-  keys: { position: 'absolute', end: space.xs, flexDirection: 'row' },
+  keys: { position: 'absolute', end: 2, flexDirection: 'row', borderRadius: radius.control },
   key: { width: size.target },
 });

@@ -1,0 +1,45 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { MOBILE, ROOT, runQuietly, sourceFiles } from './run.js';
+
+export const WEB_DIR = join(MOBILE, 'dist');
+
+const STAMP = join(WEB_DIR, '.inputs-hash');
+const TEST_CODE = /\.test\.js$|\/(tests|testing)\//;
+
+/** By content, since a checkout or a copy changes every file's time. */
+export function hashOfInputs(root = ROOT) {
+  const sources = ['entities', 'mobile'].flatMap((folder) => sourceFiles(folder, root));
+  const hash = createHash('sha256');
+  for (const file of ['package-lock.json', ...sources.filter((source) => !TEST_CODE.test(source))]) {
+    hash.update(`\0${file}\0`).update(readFileSync(join(root, file)));
+  }
+  return hash.digest('hex');
+}
+
+const expoExport = (label, args) =>
+  runQuietly(label, process.execPath, [join(ROOT, 'node_modules/expo/bin/cli'), 'export', ...args], {
+    cwd: MOBILE,
+  });
+
+export async function buildWebIfStale() {
+  const hash = hashOfInputs();
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === hash) return;
+  await expoExport('Building the web app', ['--platform', 'web', '--output-dir', WEB_DIR]);
+  writeFileSync(STAMP, hash);
+}
+
+/** Catches imports and syntax that only the web build accepts. The bundles are thrown away. */
+export async function exportPhoneBundles() {
+  const folder = mkdtempSync(join(tmpdir(), 'household-bundles-'));
+  // Hermes ships no compiler for Linux on Arm.
+  const noCompiler = process.platform === 'linux' && process.arch !== 'x64';
+  const args = ['--platform', 'ios', '--platform', 'android', '--output-dir', folder];
+  try {
+    await expoExport('Exporting the iOS and Android bundles', noCompiler ? [...args, '--no-bytecode'] : args);
+  } finally {
+    rmSync(folder, { recursive: true, force: true });
+  }
+}
