@@ -1,0 +1,18 @@
+export const endpoints = {
+  register: '/auth/register',
+  login: '/auth/login',
+  refresh: '/auth/refresh',
+  logout: '/auth/logout',
+  recover: '/auth/recover',
+  me: '/me',
+  password: '/me/password',
+  household: '/household',
+  transferOwnership: '/household/transfer',
+  member: (id) => `/household/members/${id}`,
+  invites: '/invites',
+  redeemInvite: '/invites/redeem',
+  sync: '/sync',
+  attachment: (entryId) => `/attachments/${entryId}`,
+  rates: '/rates',
+  version: '/version',
+};

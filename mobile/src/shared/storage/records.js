@@ -1,0 +1,60 @@
+// The reader's view of the household, as ledger rows.
+import { JSON_LIST } from './connection.js';
+import { INDEXES } from './indexes.js';
+
+/** One statement for any number of rows: each statement is a trip to another thread. */
+function insertAll(sql, table, rows) {
+  if (rows.length === 0) return undefined;
+  const columns = rows[0].map((_, index) => `value->>${index}`);
+  return sql.run(`INSERT INTO ${table} SELECT ${columns} FROM json_each(?)`, [JSON.stringify(rows)]);
+}
+
+export async function indexRows(sql, rows) {
+  for (const { table, rowsOf, keepsDeleted } of INDEXES) {
+    const indexed = rows.filter((row) => keepsDeleted || !row.deleted);
+    await insertAll(
+      sql,
+      table,
+      indexed.flatMap(({ type, record }) => rowsOf(type, record)),
+    );
+  }
+}
+
+/** Replaces the rows with these `ids` by `rows`. An id with no row is removed. */
+export async function replaceRows(sql, ids, rows) {
+  if (ids.length === 0) return;
+  const removed = await sql.run(`DELETE FROM records WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+  for (const { table } of removed.changes > 0 ? INDEXES : []) {
+    await sql.run(`DELETE FROM ${table} WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+  }
+  await insertAll(
+    sql,
+    'records',
+    rows.map(({ type, record, deleted = false, deletedWith }) => [
+      record.id,
+      type,
+      deleted,
+      deletedWith,
+      record,
+    ]),
+  );
+  await indexRows(sql, rows);
+}
+
+export const asRow = ({ type, body, deleted, deleted_with: deletedWith }) => ({
+  type,
+  record: JSON.parse(body),
+  ...(deleted ? { deleted: true, deletedWith } : null),
+});
+
+/** What a Ledger reads from. */
+export function sourceOf(sql) {
+  const where = async (condition, param) =>
+    (await sql.all(`SELECT * FROM records WHERE ${condition}`, [param])).map(asRow);
+  return {
+    byIds: (ids) => where(`id IN ${JSON_LIST}`, JSON.stringify(ids)),
+    linkingTo: (ids) =>
+      where(`id IN (SELECT id FROM links WHERE target_id IN ${JSON_LIST})`, JSON.stringify(ids)),
+    ofType: (type) => where(`type = ? AND type != 'entry'`, type),
+  };
+}

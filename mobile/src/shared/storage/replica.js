@@ -1,0 +1,89 @@
+import { DECLARATIONS } from '@household-budget/entities';
+import { observable } from '../observable.js';
+import { liftOff, replay } from './overlay.js';
+import { forgetPhoto, prunePhotos } from './photos.js';
+import { replaceRows, sourceOf } from './records.js';
+import { forgetHousehold, prepare, readNotes, writeNotes } from './schema.js';
+
+const ALL_TYPES = DECLARATIONS.map(({ type }) => type);
+
+const fingerprintOf = (saves) => `${saves.length} ${saves[0]?.id} ${saves.at(-1)?.id}`;
+
+/**
+ * The phone's copy of the household, kept equal to the server's records plus the outbox. `changed`
+ * announces the types of record that each write touched.
+ */
+export async function openReplica({ connection, outbox, userId }) {
+  const changed = observable(new Set());
+  let notes = await connection.use((sql) => prepare(sql, userId));
+
+  async function findMe(sql) {
+    const members = await sourceOf(sql).ofType('member');
+    return members.map(({ record }) => record).find((member) => member.userId === userId && !member.leftAt);
+  }
+
+  /** Runs `work` in a transaction that leaves the database showing `saves`. It gives the types touched. */
+  async function commit(sql, saves, work) {
+    let types;
+    await sql.transaction(async () => {
+      types = await work();
+      await writeNotes(sql, { appliedSaves: fingerprintOf(saves) });
+    });
+    if (types.length > 0) changed.set(new Set(types));
+  }
+
+  /** Runs `work` on the server's records alone, then applies the Saves that are not in `settled`. */
+  async function rebase(sql, work, settled = []) {
+    const saves = outbox.waiting().filter(({ id }) => !settled.some((save) => save.id === id));
+    await commit(sql, saves, async () => {
+      const lifted = await liftOff(sql);
+      const written = await work();
+      const me = saves.length > 0 && (await findMe(sql));
+      const ours = saves.filter(({ householdId }) => householdId === me?.householdId);
+      return lifted.concat(written, await replay(sql, ours, me));
+    });
+    notes = await readNotes(sql);
+  }
+
+  async function storePage(sql, { changes, cursor, more, clockOffset }) {
+    const rows = changes.filter(({ removed }) => !removed);
+    const ids = changes.map(({ id }) => id);
+    await replaceRows(sql, ids, rows);
+    await prunePhotos(sql);
+    await writeNotes(sql, { cursor, clockOffset, isComplete: Boolean(notes.isComplete) || !more });
+    return changes.map(({ type }) => type);
+  }
+
+  async function discard(sql, save) {
+    await outbox.remove(save.id);
+    if (save.photo) await forgetPhoto(sql, save.id);
+  }
+
+  const refresh = () => connection.use((sql) => rebase(sql, async () => []));
+
+  // The phone may have been killed between writing the outbox and writing the database.
+  if (notes.appliedSaves !== fingerprintOf(outbox.waiting())) await refresh();
+
+  return {
+    changed,
+    findMe,
+    commit,
+    discard,
+    notes: () => notes,
+
+    /** Stores a pulled page. `settled` are the Saves that the server's records now include. */
+    receive: (page, settled) =>
+      connection.use(async (sql) => {
+        await rebase(sql, () => storePage(sql, page), settled);
+        for (const save of settled) await (save.problem ? outbox.update(save) : discard(sql, save));
+      }),
+
+    /** Takes a Save out of the queue, undoes it here, and keeps it with its reason. */
+    async setAside(save, problem) {
+      await outbox.update({ ...save, problem });
+      await refresh();
+    },
+
+    forget: () => connection.use((sql) => rebase(sql, () => forgetHousehold(sql).then(() => ALL_TYPES))),
+  };
+}

@@ -1,0 +1,66 @@
+import { LIMITS } from '@household-budget/entities';
+import { endpoints } from '../api/endpoints.js';
+import { lostEditOf } from './lostEdits.js';
+
+// A small first page puts the balances on screen while the history is still arriving.
+const FIRST_PAGE = 100;
+const CLOCK_TOLERANCE_MS = 1000;
+
+/** One round with the server: send what is waiting, then pull until nothing is left. */
+export function createExchange({ api, outbox, replica, pusher, confirmedRecord, now, onProgress }) {
+  async function fetchPage() {
+    const { cursor: since } = replica.notes();
+    const params = since ? { since, limit: LIMITS.changesPerPull / 2 } : { limit: FIRST_PAGE };
+    const page = await api.get(endpoints.sync, { params });
+    return { ...page, clockOffset: Date.parse(page.serverTime) - now() };
+  }
+
+  function isNews({ changes, cursor, clockOffset }) {
+    const notes = replica.notes();
+    const clockMoved = Math.abs(clockOffset - notes.clockOffset) > CLOCK_TOLERANCE_MS;
+    return changes.length > 0 || cursor !== notes.cursor || !notes.isComplete || clockMoved;
+  }
+
+  /** The accepted Saves, each with a `problem` if it lost to someone's later edit. */
+  async function settle(lastPage) {
+    const pulled = new Map(lastPage.changes.map(({ id, record }) => [id, record]));
+    const current = (id) => (pulled.has(id) ? pulled.get(id) : confirmedRecord(id));
+    const waiting = outbox.waiting();
+    const settled = [];
+    for (const [index, save] of waiting.entries()) {
+      const stale = pusher.accepted.get(save.id);
+      if (!stale) continue;
+      const problem = stale.length > 0 && (await lostEditOf(save, stale, waiting.slice(index + 1), current));
+      settled.push(problem ? { ...save, problem } : save);
+    }
+    return settled;
+  }
+
+  async function pullPage() {
+    const page = await fetchPage();
+    const settled = page.more ? [] : await settle(page);
+    if (settled.length > 0 || isNews(page)) await replica.receive(page, settled);
+    if (!page.more) pusher.accepted.clear();
+    onProgress(page);
+    return page.more;
+  }
+
+  async function forget() {
+    // The server may have been restored from a backup that lacks what it had accepted.
+    pusher.accepted.clear();
+    await replica.forget();
+  }
+
+  return async function exchange() {
+    for (let more = true; more;) {
+      try {
+        await pusher.push();
+        more = await pullPage();
+      } catch (error) {
+        const isOutdated = ['cursor_reset', 'no_household'].includes(error.code) && replica.notes().cursor;
+        if (!isOutdated) throw error;
+        await forget();
+      }
+    }
+  };
+}

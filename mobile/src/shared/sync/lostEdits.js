@@ -1,0 +1,25 @@
+import { isSameContent } from '@household-budget/entities';
+
+function stillDiffers({ type, record }, current) {
+  if (record.deleted || !current) return Boolean(record.deleted) === Boolean(current);
+  return !isSameContent(type, { ...current, ...record }, current);
+}
+
+/**
+ * The problem to report for a Save whose `stale` changes lost to later ones, or null when nothing
+ * was lost: this phone changed the record again itself, or the winner says the same.
+ */
+export async function lostEditOf(save, stale, laterSaves, confirmedRecord) {
+  if (save.mayLose) return null;
+  const isRewritten = (id) =>
+    laterSaves.some(({ changes }) => changes.some(({ record }) => record.id === id));
+  for (const change of stale.filter(({ record }) => !isRewritten(record.id))) {
+    const current = await confirmedRecord(change.record.id);
+    if (!save.photo && !stillDiffers(change, current)) continue;
+    const message = current
+      ? 'A later change replaced this one.'
+      : 'It was deleted before this reached the server.';
+    return { kind: 'overtaken', message, byMemberId: current?.updatedBy ?? null };
+  }
+  return null;
+}

@@ -1,0 +1,85 @@
+import { LIMITS } from '@household-budget/entities';
+import { endpoints } from '../api/endpoints.js';
+
+// A character takes at most three bytes.
+const MAX_PUSH_CHARACTERS = Math.floor(LIMITS.bytesPerPush / 4);
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+const LOST_PHOTO = {
+  kind: 'refused',
+  message: 'The entry was saved, but its photo is no longer on this phone.',
+};
+
+/** Whether sending the same thing again would get the same answer. */
+const isRefusal = ({ status, code }) =>
+  status === 413 || (Boolean(code) && [400, 403, 404, 422].includes(status));
+
+function problemOf(error) {
+  if (isRefusal(error)) return { kind: 'refused', message: error.message };
+  if (error.code !== 'wrong_household') throw error;
+  return { kind: 'otherHousehold', message: 'This was saved in a household that you are no longer in.' };
+}
+
+/** As many of the first Saves as fit in one request. */
+function firstBatch(saves) {
+  let [changes, characters] = [0, 0];
+  const end = saves.findIndex((save, index) => {
+    changes += save.changes.length;
+    characters += JSON.stringify(save.changes).length;
+    const isFull = changes > LIMITS.changesPerPush || characters > MAX_PUSH_CHARACTERS;
+    // A photo goes up before any later Save can delete or hide its entry.
+    return index > 0 && (isFull || save.householdId !== saves[0].householdId || saves[index - 1].photo);
+  });
+  return end < 0 ? saves : saves.slice(0, end);
+}
+
+/**
+ * Sends waiting Saves. An accepted one stays in the outbox until a pull has brought its result, so
+ * `accepted` maps the id of each to the changes in it that came back stale.
+ */
+export function createPusher({ api, outbox, replica, unsentPhoto }) {
+  const accepted = new Map();
+  const unsent = () => outbox.waiting().filter(({ id }) => !accepted.has(id));
+
+  async function sendPhoto(save) {
+    const url = endpoints.attachment(save.photo.entryId);
+    if (!save.photo.mimeType) return api.delete(url);
+    const bytes = await unsentPhoto(save.id);
+    if (!bytes) return replica.setAside({ ...save, photo: null }, LOST_PHOTO);
+    const headers = { 'Content-Type': save.photo.mimeType };
+    return api.put(url, new Uint8Array(bytes).buffer, { headers, timeout: UPLOAD_TIMEOUT_MS });
+  }
+
+  async function send(saves) {
+    const changes = saves.flatMap((save) => save.changes);
+    const { results } = await api.post(endpoints.sync, { householdId: saves[0].householdId, changes });
+    let index = 0;
+    for (const save of saves) {
+      const stale = save.changes.filter(() => results[index++].status === 'stale');
+      if (save.photo && stale.length === 0) await sendPhoto(save);
+      accepted.set(save.id, stale);
+    }
+  }
+
+  async function sendOrSetAside(batch) {
+    try {
+      await send(batch);
+    } catch (error) {
+      const problem = problemOf(error);
+      const left = batch.filter(({ id }) => !accepted.has(id));
+      const holders = left.filter(({ changes }) => changes.some(({ record }) => record.id === error.id));
+      const suspects = holders.length > 0 ? holders : left;
+      if (suspects.length === 1) await replica.setAside(suspects[0], problem);
+      else await sendOrSetAside(left.slice(0, Math.ceil(left.length / 2)));
+    }
+  }
+
+  return {
+    accepted,
+    unsent,
+    async push() {
+      while (unsent().length > 0) await sendOrSetAside(firstBatch(unsent()));
+    },
+  };
+}
