@@ -4,6 +4,7 @@ export * from './bill/index.js';
 export * from './dates/index.js';
 export * from './entry/index.js';
 export * from './errors.js';
+export * from './household/index.js';
 export * from './ledger/index.js';
 export * from './limits.js';
 export * from './money/index.js';

@@ -2,10 +2,13 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
+import { attachmentRoutes } from './attachments/routes.js';
 import { createGuessLimit } from './auth/guesses.js';
 import { profileRoutes } from './auth/profileRoutes.js';
 import { createSessions, requireSignIn } from './auth/sessions.js';
 import { signInRoutes } from './auth/signInRoutes.js';
+import { inviteRoutes } from './household/inviteRoutes.js';
+import { householdRoutes } from './household/routes.js';
 import { acceptOnlyJson } from './http/bodies.js';
 import { describeError, replyWithError } from './http/errors.js';
 import { CORS_OPTIONS, SECURITY_HEADERS } from './http/headers.js';
@@ -13,6 +16,7 @@ import { VALIDATION_OPTIONS } from './http/schemas.js';
 import { statusRoutes } from './http/statusRoutes.js';
 import { webApp } from './http/webApp.js';
 import { rateRoutes } from './rates/routes.js';
+import { syncRoutes } from './sync/routes.js';
 import { openSockets } from './sync/sockets.js';
 
 const REQUEST_TIMEOUT_MS = 300_000;
@@ -54,4 +58,8 @@ async function signedInRoutes(app) {
   requireSignIn(app);
   app.register(rateRoutes);
   app.register(profileRoutes);
+  app.register(householdRoutes);
+  app.register(inviteRoutes);
+  app.register(syncRoutes);
+  app.register(attachmentRoutes);
 }

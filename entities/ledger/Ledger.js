@@ -50,10 +50,10 @@ export class Ledger {
     );
   }
 
-  /** The live rows of one type. */
-  async ofType(type) {
+  /** The rows of one type: only the live ones, unless `withDeleted`. */
+  async ofType(type, { withDeleted = false } = {}) {
     const rows = await this.#withChanges(await this.#source.ofType(type), this.#changed.keys());
-    return rows.filter((row) => row.type === type && !row.deleted);
+    return rows.filter((row) => row.type === type && (withDeleted || !row.deleted));
   }
 
   async #withChanges(storedRows, changedIds) {

@@ -1,5 +1,8 @@
 import { invalid, RuleError } from '#entities';
+import { erasePerson } from '../household/moves.js';
 import { object } from '../http/schemas.js';
+import { readMembership } from '../sync/Books.js';
+import { inTransaction } from '../sync/turns.js';
 import * as fields from './fields.js';
 import { passwordMatches } from './passwords.js';
 import { notSignedIn } from './sessions.js';
@@ -12,6 +15,7 @@ const CHANGE_PASSWORD = {
   summary: 'Change password, and sign other devices out',
   body: object({ newPassword: fields.newPassword }, currentPassword),
 };
+const ERASE = { summary: "Erase the sign-in and the person's own data", body: object({}, currentPassword) };
 
 // Not a 401, which tells the app that its session has expired.
 const wrongPassword = () => new RuleError(403, 'wrong_password', 'That password is not right.', 'password');
@@ -38,8 +42,7 @@ export async function profileRoutes(app) {
 
   app.get('/me', { schema: { summary: 'Who is signed in, and in which household' } }, async (request) => ({
     user: publicUser(await userOf(request)),
-    household: null,
-    member: null,
+    ...(await readMembership(db, request.caller)),
   }));
 
   app.post('/me/password', { schema: CHANGE_PASSWORD }, async (request) => {
@@ -49,5 +52,11 @@ export async function profileRoutes(app) {
     if (!ended) throw wrongPassword();
     sockets.dropSessions(ended);
     return { recoveryCode };
+  });
+
+  app.delete('/me', { schema: ERASE }, async (request, reply) => {
+    const user = await userWhoGavePassword(request);
+    await inTransaction(app, (work) => erasePerson(work, user.id));
+    return reply.status(204).send();
   });
 }

@@ -10,16 +10,14 @@ export async function inChunks(items, query) {
   return results.flat();
 }
 
-/** Inserts rows, or overwrites the other columns of those whose `key` columns are already there. */
-export const upsert = (db, table, key, rows) =>
-  inChunks(rows, (chunk) => {
-    const others = Object.keys(chunk[0]).filter((column) => !key.includes(column));
-    const newValues = (eb) => Object.fromEntries(others.map((name) => [name, eb.ref(`excluded.${name}`)]));
-    return db
-      .insertInto(table)
-      .values(chunk)
-      .onConflict((conflict) => conflict.columns(key).doUpdateSet(newValues));
-  });
+/** A query that inserts rows, or overwrites the `columns` of those whose `key` columns are already there. */
+export function upsert(db, table, rows, key, columns) {
+  const newValues = (eb) => Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)]));
+  return db
+    .insertInto(table)
+    .values(rows)
+    .onConflict((clash) => clash.columns(key).doUpdateSet(newValues));
+}
 
 /** Runs several reads against one moment of the database. */
 export const inSnapshot = (db, read) => db.transaction().setIsolationLevel('repeatable read').execute(read);

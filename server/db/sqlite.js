@@ -5,7 +5,7 @@ import { SqliteDialect, sql } from 'kysely';
 
 export const TRAITS = { name: 'sqlite', serial: 'integer', bytes: 'blob', keyedTable: sql`without rowid` };
 
-const STATEMENTS_KEPT = 200;
+const STATEMENTS_KEPT = 100;
 
 export const databaseFileIn = (dataDir) => join(dataDir, 'household-budget.sqlite');
 
@@ -38,5 +38,7 @@ export function connect({ dataDir, inMemory }) {
   // In WAL mode only FULL puts a commit on disk before it is acknowledged.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // What a person erases must not linger in the file's free pages.
+  database.pragma('secure_delete = ON');
   return { dialect: new SqliteDialect({ database: reusingStatements(database) }) };
 }

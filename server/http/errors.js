@@ -15,6 +15,7 @@ const CONNECTION_LOST = /connection (terminated|error)|timeout exceeded when try
 const sizeOf = (bytes) => `${bytes / 1024 / 1024} MB`;
 
 function asRuleError(error, request) {
+  if (error.validationContext === 'body' && request.body === undefined) return notJson();
   if (error instanceof RuleError) return error;
   if (error.statusCode === 413) {
     const limit = sizeOf(request.routeOptions.bodyLimit);

@@ -1,6 +1,5 @@
 // Every field has a `title` and a `description` that finish the sentence "<title> must be <description>."
 import { invalid, LIMITS } from '#entities';
-import { notJson } from './errors.js';
 
 // No control characters or halves of a surrogate pair: PostgreSQL refuses the one and mangles the other.
 const PRINTABLE = '^[^\\p{Cc}\\p{Cs}]*$';
@@ -24,8 +23,7 @@ export const text = (title, maxLength = LIMITS.nameLength) => ({
 
 export const oneOf = (title, values) => ({ title, description: `one of ${values.join(', ')}`, enum: values });
 
-function explain([{ data, instancePath, params, parentSchema }]) {
-  if (data === undefined) return notJson();
+function explain([{ instancePath, params, parentSchema }]) {
   const missing = params.missingProperty;
   const { title, description } = missing ? parentSchema.properties[missing] : parentSchema;
   return invalid(missing ?? instancePath.split('/')[1], `${title} must be ${description}.`);

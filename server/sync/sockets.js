@@ -49,6 +49,6 @@ export async function openSockets(app, pool) {
   return {
     announce: (userId, ids) => io.to(userRoom(userId)).emit('household:changed', { ids }),
     dropSessions: (sessionIds) => sessionIds.map(sessionRoom).forEach(drop),
-    dropUser: (userId) => drop(userRoom(userId)),
+    dropUsers: (userIds) => userIds.map(userRoom).forEach(drop),
   };
 }

@@ -46,7 +46,11 @@ async function createRecords(db, engine) {
     .addColumn('data', 'text', required)
     .addUniqueConstraint('recordsById', ['householdId', 'id'])
     .execute();
-  await db.schema.createIndex('recordsByType').on('records').columns(['householdId', 'type']).execute();
+  await db.schema
+    .createIndex('recordsByType')
+    .on('records')
+    .columns(['householdId', 'type', 'key'])
+    .execute();
 
   await db.schema
     .createTable('links')
@@ -67,7 +71,13 @@ async function createRecords(db, engine) {
     .addPrimaryKeyConstraint('feedByRecord', ['memberId', 'recordKey'])
     .modifyEnd(engine.keyedTable)
     .execute();
-  await db.schema.createIndex('feedInOrder').on('feed').columns(['memberId', 'section', 'seq']).execute();
+  await db.schema.createIndex('feedInOrder').on('feed').columns(['memberId', 'seq']).execute();
+  await db.schema
+    .createIndex('feedEssentials')
+    .on('feed')
+    .columns(['memberId', 'seq'])
+    .where(sql.ref('section'), '=', 0)
+    .execute();
 
   await db.schema
     .createTable('photos')

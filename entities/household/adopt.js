@@ -1,0 +1,31 @@
+import { mapLinks } from '../records/links.js';
+import { declarationOf } from '../records/types.js';
+
+/** These are archived when they lose a category or member, since they would quietly count something else. */
+const SCOPED_TYPES = ['budget', 'pledge'];
+
+/**
+ * A row as it is in the household that a person moves to, where they are the member `to` and all of it
+ * is theirs. `idOf` gives the id that a record has there, or null for one that is not there.
+ */
+export function adopt({ type, record }, { from, to, idOf }) {
+  let hasLostLink = false;
+  const adopted = mapLinks(type, record, (id) => {
+    const newId = id === from.id ? to.id : idOf(id);
+    hasLostLink ||= newId === null;
+    return newId;
+  });
+  Object.assign(adopted, {
+    id: idOf(record.id),
+    householdId: to.householdId,
+    createdBy: to.id,
+    updatedBy: to.id,
+  });
+  if (declarationOf(type).owned) adopted.ownerMemberId = to.id;
+  if (hasLostLink && SCOPED_TYPES.includes(type)) adopted.archived = true;
+  if (type === 'entry') {
+    const attachmentPath = record.attachmentPath?.replace(record.id, adopted.id) ?? null;
+    Object.assign(adopted, { memberId: to.id, otherMemberId: null, attachmentPath });
+  }
+  return { type, record: adopted };
+}
