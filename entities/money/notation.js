@@ -16,10 +16,14 @@ export const marksOf = memoize((locale) => {
   return { decimal: sample.endsWith(',5') ? ',' : '.', group: sample.match(/([.,])567/)?.[1] };
 });
 
+// Their symbols, "FCFA" and "F CFA", differ only by a thin space.
+const SHOWN_AS_CODE = ['XAF', 'XOF'];
+
 const decimalFormat = memoize(
   (locale, currency, decimals) =>
     new Intl.NumberFormat(locale, {
       ...(currency && { style: 'currency', currency }),
+      currencyDisplay: SHOWN_AS_CODE.includes(currency) ? 'code' : 'symbol',
       minimumFractionDigits: decimals,
       maximumFractionDigits: decimals,
     }),

@@ -1,3 +1,5 @@
+import { INVISIBLE } from './typing.js';
+
 // Letters that Unicode does not split into a base letter and an accent.
 const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ', '’': "'" };
 
@@ -6,6 +8,7 @@ export const foldText = (text) =>
   text
     .normalize('NFKD')
     .toLowerCase()
+    .replace(INVISIBLE, '')
     .replace(/[\u0300-\u036f\u064b-\u065f]/g, '')
     .replace(/[ßæœøłđıς’]/g, (letter) => PLAIN_LETTERS[letter])
     .replace(/\s+/g, ' ')
