@@ -9,4 +9,5 @@ export * from './ledger/index.js';
 export * from './limits.js';
 export * from './money/index.js';
 export * from './records/index.js';
+export * from './sentence/index.js';
 export * from './text/index.js';
