@@ -8,6 +8,7 @@ export * from './household/index.js';
 export * from './ledger/index.js';
 export * from './limits.js';
 export * from './money/index.js';
+export * from './receipt/index.js';
 export * from './records/index.js';
 export * from './sentence/index.js';
 export * from './text/index.js';
