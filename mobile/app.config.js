@@ -34,7 +34,6 @@ export default ({ projectRoot }) => ({
     },
     // Libraries ask for these by default. The system's photo picker needs no storage permission.
     blockedPermissions: [
-      'DETECT_SCREEN_CAPTURE',
       'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_IMAGES',
       'RECORD_AUDIO',
