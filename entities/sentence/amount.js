@@ -50,6 +50,9 @@ export function readFigure(sentence, { categories, currencies }) {
   if (likeliest.length !== 1) return null;
 
   const [figure] = likeliest;
+  // "Twelve fifty" is 12.50 for a lunch and 1250 for the rent.
+  if (figure.isSpelled && figures.some(({ start, end }) => end === figure.start || start === figure.end))
+    return null;
   const isJustAWord = figure.isSpelled && isCount(figure, 1);
   if (isJustAWord || (isCounting(figure) && isCount(figure, SURE_COUNT))) return null;
   claim(sentence.slice(figure.start, figure.end), 'amount');

@@ -2,7 +2,7 @@ import { readAccounts } from './accounts.js';
 import { amountOf, currencyOf, readFigure } from './amount.js';
 import { findCategory, givingCategory, isCategoryWord, kindOfCategory, namesIncome } from './category.js';
 import { readDate } from './date.js';
-import { readBorrower, readShop } from './shop.js';
+import { readShop } from './shop.js';
 import { readTransfer } from './transfer.js';
 import { CUES, FILLERS } from './vocabulary.js';
 import { claim, keyOf, phraseKey, phrasesOf, textOf, wordsOf } from './words.js';
@@ -46,7 +46,9 @@ function notesOf(sentence) {
     else stretches.at(-1).push(word);
   }
   const kept = stretches.flatMap((words) => {
-    const telling = words.map(({ text }) => !FILLERS.has(text));
+    const isParticle = (index) =>
+      words[index].text === 'out' && index > 0 && !FILLERS.has(words[index - 1].text);
+    const telling = words.map(({ text }, index) => !FILLERS.has(text) || isParticle(index));
     return words.slice(telling.indexOf(true), telling.lastIndexOf(true) + 1);
   });
   return textOf(kept) || null;
@@ -71,9 +73,9 @@ function readPurpose(sentence, text, { categories }) {
   return { kind, categoryId: category?.id ?? null, isRefund: stated.isRefund, isGiving };
 }
 
-function readLoan(sentence, text, shop) {
+function readLoan(text, counterparty) {
   const direction = ['borrowed', 'lent'].find((cue) => CUES[cue].test(text));
-  return direction ? { direction, counterparty: shop ?? readBorrower(sentence) } : null;
+  return direction ? { direction, counterparty } : null;
 }
 
 /**
@@ -95,7 +97,7 @@ export function parseSentence(typed, context) {
   const likelyCurrency = currencyOf(figure, household.currencies) ?? context.currency;
   const mentions = readAccounts(sentence, { ...household, currency: likelyCurrency });
   const purpose = readPurpose(sentence, text, household);
-  const loan = readLoan(sentence, text, shop);
+  const loan = readLoan(text, shop);
 
   const mayBeTransfer = purpose.kind === 'expense' && !purpose.isRefund && !loan;
   const hasPurpose = Boolean(purpose.categoryId || shop);

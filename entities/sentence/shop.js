@@ -3,7 +3,7 @@ import { CUES, DETERMINERS, FILLERS } from './vocabulary.js';
 import { claim, isCapitalised, keyOf, textOf } from './words.js';
 
 const JOINERS = /^(and|&|of|the)$/;
-const PLACES = /^(home|work|school|night|noon|least|shop|shops|store|mall|airport|station|atm)$/;
+const PLACES = /^(home|work|school|night|noon|least|shop|shops|store|mall|airport|station|atm|charity)$/;
 
 function nameFrom(sentence, start, { allAccounts, isCategoryWord }) {
   const name = [];
@@ -58,8 +58,7 @@ function isOtherField(name, preposition, { allAccounts, isCategoryWord }) {
   );
 }
 
-/** Claims and returns the shop, payee or payer, as it was typed. */
-export function readShop(sentence, text, household) {
+function nameAfterPreposition(sentence, text, household) {
   for (const preposition of ['at', 'to', 'from']) {
     for (const [index, word] of sentence.entries()) {
       if (word.role || word.text !== preposition) continue;
@@ -67,17 +66,27 @@ export function readShop(sentence, text, household) {
       const name = nameFrom(sentence, index + (article ? 2 : 1), household);
       if (name.length === 0 || !leadsToName(sentence, index, name, text)) continue;
       if (isOtherField(name, preposition, household)) continue;
-      if (article?.raw === 'The') name.unshift(article);
-      claim(name, 'shop');
-      return textOf(name);
+      if (article && preposition === 'at' && !name.some(isCapitalised)) continue;
+      return article?.raw === 'The' ? [article, ...name] : name;
     }
   }
   return null;
 }
 
-/** The person in "lent Sam 50". */
-export function readBorrower(sentence) {
-  const verb = sentence.findIndex(({ text }) => CUES.lent.test(text));
-  const word = sentence[verb + 1];
-  return verb >= 0 && word?.role === null && !FILLERS.has(word.text) && word.text !== 'us' ? word.raw : null;
+/** The person in "paid Sam 20" or "lent dad 50". */
+function nameAfterVerb(sentence, household) {
+  const verb = sentence.findIndex(({ text }) => CUES.paying.test(text) || CUES.lent.test(text));
+  const name = verb < 0 ? [] : nameFrom(sentence, verb + 1, household);
+  if (name.length === 0 || sentence[verb + 1 + name.length]?.role !== 'amount') return null;
+  const isPerson = isCapitalised(name[0]) || CUES.lent.test(sentence[verb].text);
+  return isPerson && !isOtherField(name, 'to', household) && !household.isCategoryWord(keyOf(name), {})
+    ? name
+    : null;
+}
+
+/** Claims and returns the shop, payee or payer, as it was typed. */
+export function readShop(sentence, text, household) {
+  const name = nameAfterPreposition(sentence, text, household) ?? nameAfterVerb(sentence, household) ?? [];
+  claim(name, 'shop');
+  return textOf(name) || null;
 }

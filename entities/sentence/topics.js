@@ -82,7 +82,7 @@ export const TOPICS = [
   spending('repairs maintenance', 'home house household housing', 'plumber electrician diy'),
   spending('household home house', 'housing', 'furniture cleaning cleaner detergent laundry garden'),
   spending('fees bank_fees charges', '', 'atm_fee bank_charge'),
-  income('salary wages paycheck', 'pay work income', 'paycheque payday payroll got_paid was_paid'),
+  income('salary wages paycheck', 'pay work', 'paycheque payday payroll got_paid was_paid'),
   income('bonus', 'salary wages', ''),
   income('interest dividends', 'investments', ''),
   income('pension benefits', '', 'child_benefit'),

@@ -8,14 +8,15 @@ export const PREPOSITIONS = setOf('at from to into onto in on with by using via 
 export const FILLERS = new Set([
   ...DETERMINERS,
   ...PREPOSITIONS,
-  ...setOf(`i we me it just and was were is each cost costs total spent spend paid pay bought buy got
-    received gave sent move moved transfer transferred withdrew withdraw deposited donated refund refunded`),
+  ...setOf(`i we me us it just and was were is each cost costs total spent spend paid pay bought buy got
+    received gave sent move moved transfer transferred withdrew withdraw deposited donated refund refunded
+    put add took back earned income withdrawal deposit payment w/`),
 ]);
 
 export const ACCOUNT_DIRECTIONS = new Map([
   ...[...setOf('from of')].map((word) => [word, 'from']),
   ...[...setOf('to into onto towards')].map((word) => [word, 'to']),
-  ...[...setOf('with by using via on in through')].map((word) => [word, 'with']),
+  ...[...setOf('with w/ by using via on in through')].map((word) => [word, 'with']),
 ]);
 
 /** What people call an account, and the types that it can mean, the likeliest first. */
@@ -41,7 +42,7 @@ export const NOT_ACCOUNTS = new Set(
 
 export const UNITS =
   setOf(`kg kgs kilo kilos g grams lb lbs oz l litre litres liter liters gal gallon gallons ml km
-  miles pack packs pcs pieces people persons nights days weeks months years hours hrs minutes percent am pm`);
+  miles pack packs pcs pieces people persons nights days weeks months years hours hrs minutes percent`);
 
 /** Words that a number names or counts, as in "bus 42". */
 export const NUMBER_LABELS = setOf('no number room pump table route gate grade size invoice order ending');
@@ -79,17 +80,18 @@ export const DOUBTFUL_SIGNS = setOf(
 export const CUES = {
   borrowed: /\b(borrow(ed)?|(lent|loaned) (me|us))\b/,
   lent: /\b(lent|lend|loaned)\b/,
-  refund: /\b(refund(ed|s)?|returned|money back|got .*back)\b/,
+  refund: /\b(refund(ed|s)?|returned(?! from| home)|money back|got .*back)\b/,
   income:
-    /\b(receive[ds]?|recieved|earn(ed|t)?|sold|won|income|(got|get|was|been) paid|(paid|gave|sent) (me|us)|got \S*\d\S* (\w+ )?(from|for)|tax (refund|rebate))\b|^\+/,
+    /\b(receive[ds]?|recieved|earn(ed|t)?|sold|won|income|(got|get|was|been) paid|(paid|gave|sent) (me|us)|got \S*\d\S*( cash| dollars| euros| pounds| bucks| quid)?( from| for| in| into|$)|cashback|tax (refund|rebate))\b|^\+/,
   spending:
     /^((i|we) )?(just )?(paid|pay|spent|spend|bought|buy)\b(?! (in|into|me|us)\b)|\b(fees?|charges?)\b/,
-  withdrawal: /\b(withdr[ae]wn?|withdrawal|atm|cash ?point|cash(ed)? out|(took|take|drew) (\S+ ){0,2}out)\b/,
+  withdrawal:
+    /\b(withdr[ae]wn?|withdrawal|atm|cash ?point|cash(ed)? out|(took|take|drew) (\S+ ){0,2}out|took \S*\d\S* from)\b/,
   moving: /\b(transfer(r?ed)?|move[d]?|xfer)\b/,
   payingIn: /\b(deposit(ed)?|top(ped)?[ -]?up|put|add(ed)?|paid in(to)?|loaded)\b/,
   saving: /^((i|we) )?(saved?|(set|put) (\S+ )?aside)\b/,
   giving:
-    /\b(donat(e|ed|ions?)|tith(e|es|ed|ing)|zaka[th]|sadaqah?|offering|charity|gave .*(church|mosque|temple))\b/,
+    /\b(donat(e|ed|ions?)|tith(e|es|ed|ing)|zaka[th]|sadaqah?|offering|charity|(gave|\d to) (.* )?(church|mosque|temple|food ?bank))\b/,
   paying: /\b(paid|pay|gave|give|sent|send|transfer(red)?)\b/,
   buying: /\b(bought|buy|ordered|got)\b/,
   payingOff: /\b(paid|pay|paying|repaid|repay|cleared|settled?)( off| down)?( the| my| our)?$/,

@@ -1,5 +1,6 @@
 // A sentence is a list of words. Each reader claims the words that it understands, by setting their
 // `role`, so that no word fills two fields.
+import { memoize } from '../memoize.js';
 import { foldText } from '../text/index.js';
 import { plainTyping } from '../text/typing.js';
 
@@ -18,6 +19,7 @@ export function wordsOf(sentence) {
   const spaced = plainTyping(sentence)
     .replace(/->|=>|→|>/g, ' to ')
     .replace(/(^| )@/g, ' at ')
+    .replace(/(\d) ([ap]m)\b/gi, '$1$2')
     .replace(/([^\d ][,;:])|([,;:])(?=[^\d -])/g, '$& ')
     .replace(/(^| )([\d.,]*\d)(\p{L}{4,})/gu, '$1$2 $3')
     .replace(/(^| )(\p{L}{4,})-?(\d+(?:[.,]\d+)?)(?= |$)/gu, '$1$2 $3');
@@ -32,7 +34,7 @@ export function wordsOf(sentence) {
 /** What a name or phrase is compared by. */
 export const keyOf = (words) => words.map(({ stem }) => (stem === '&' ? 'and' : stem)).join(' ');
 
-export const phraseKey = (phrase) => keyOf(wordsOf(phrase));
+export const phraseKey = memoize((phrase) => keyOf(wordsOf(phrase)));
 
 export const textOf = (words) => words.map(({ raw }) => raw).join(' ');
 

@@ -124,6 +124,16 @@ card bill 250 from savings | transfer 250.00 savings>card -
 paid 20 with visa | expense 20.00 card -
 transferred 900 rent from joint | expense 900.00 joint rent
 gave 20 to church | expense 20.00 - giving | shop=church | isGiving=true
+gave 20 to Food Bank | expense 20.00 - giving | shop=Food Bank | isGiving=true
+30 to charity | expense 30.00 - giving | isGiving=true
+got 2 coffees for 7 | expense 7.00 - eating-out
+got 20 cash | income 20.00 cash -
+took 40 from savings | transfer 40.00 savings>cash -
+spent twelve fifty on lunch | expense - - eating-out
+medicine 12.30 at 5 pm | expense 12.30 - health
+20 at the gas station | expense 20.00 - fuel
+paid Northway 30 for fuel | expense 30.00 - fuel | shop=Northway
+Paid Rent 900 | expense 900.00 - rent
 tithe 300 from joint | expense 300.00 joint giving | isGiving=true
 50 donation to the Red Cross by card | expense 50.00 card giving | shop=Red Cross | isGiving=true
 `;
