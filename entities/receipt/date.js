@@ -4,9 +4,10 @@ import { DATE_LABEL, OTHER_DATE } from './vocabulary.js';
 
 // Each has the date as its first group. They look ahead, so that a false start does not hide a real date.
 const SPELLINGS = [
+  /date\D{0,10}(?=(20\d{6})(?!\d))/gi,
   /(?:^|[^\d.])(?=((?:19|20)\d\d ?([/.年-]) ?\d\d? ?[/.月-] ?\d\d?))/g,
   /(?:^|[^\d/-])(?=(\d\d? ?([/.-]) ?\d\d? ?\2 ?(?:20\d\d|\d\d(?![\d/]|[.-]\d))))/g,
-  /(?:^|[^\d.:])(?=(\d\d?(?:st|nd|rd|th|\.| de)?[ /-]{0,2}\p{L}{3,10}(?: de)?[ .,/'-]{0,3}(?:20\d\d|\d\d(?![\d:]|[.,]\d))))/gu,
+  /(?:^|[^\d.:])(?=(\d\d?(?:st|nd|rd|th|\.| de)?[ /-]{0,2}\p{L}{3,10}(?: de)?[ .,/'-]{0,3}(?:20\d\d|\d\d(?![\d:]|[.,]\d|,? 20\d\d))))/gu,
   /(?:^|[^a-z])(?=(\p{L}{3,10}[ .-]{0,2}\d\d?(?:st|nd|rd|th)?(?:[ ,/-]{1,3}20\d\d|[ ,]{0,2}'\d\d)))/giu,
 ];
 const WITHOUT_YEAR =

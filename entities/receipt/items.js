@@ -7,7 +7,7 @@ const SUMMARY = ['subtotal', 'total', 'due'];
 
 /** The words of a row, without its codes and the figures that end it. */
 function nameIn(text) {
-  const words = text.split(/\s+/).filter((word) => !/^\d{5,}$/.test(word));
+  const words = text.split(/\s+/).filter((word) => !/\d{5}/.test(word));
   const name = words.slice(0, words.findLastIndex((word) => /\p{L}{3}/u.test(word)) + 1).join(' ');
   return name.replace(/^[^\p{L}\d]+/u, '');
 }
@@ -26,7 +26,7 @@ function readItem(row, above) {
   const amount = row.prices.findLast(({ isClear }) => isClear);
   if (!amount || amount.minor === 0 || amount.isNegative || labelOf(row)) return null;
   const hasOwnName = /\p{L}{3}/u.test(row.text);
-  if (!hasOwnName && (!above || above.prices.some(({ isClear }) => isClear))) return null;
+  if (!hasOwnName && (!above || labelOf(above) || above.prices.some(({ isClear }) => isClear))) return null;
   const text = hasOwnName ? row.text : above.text;
   const count = Number(text.match(COUNT_BEFORE_NAME)?.[1]);
   const counted = count > 0 &&

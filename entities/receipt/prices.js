@@ -6,7 +6,7 @@ const LOOKS_LIKE_DIGIT = { O: '0', o: '0', I: '1', l: '1' };
 
 /** Mends what a text reader does to figures: "1O.5O". */
 export const mendDigits = (text) =>
-  text.replace(/[\dOoIl]+(?:[.,/-][\dOoIl]+)+(?![a-z])/g, (run, at) =>
+  text.replace(/[\dOoIl]+(?:[.,/-] ?[\dOoIl]+)+(?![a-z])/g, (run, at) =>
     /\d.*\d/.test(run) && !/[a-z]/i.test(text[at - 1] ?? '')
       ? run.replace(/[OoIl]/g, (letter) => LOOKS_LIKE_DIGIT[letter])
       : run,

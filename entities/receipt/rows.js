@@ -2,8 +2,11 @@
 import { foldText } from '../text/index.js';
 import { plainTyping } from '../text/typing.js';
 
-const MAX_LINES = 1000;
+const MAX_LINES = 600;
 const MAX_LINE_LENGTH = 200;
+const MAX_PIECES = 12;
+// How far apart two pieces of one row may be, in line heights.
+const MAX_OFFSET = 0.55;
 // A photo is seldom straight. Slopes of up to about five degrees either way are tried, the flattest first.
 const SLOPES = Array.from({ length: 19 }, (_, step) => Math.ceil(step / 2) * (step % 2 ? 0.01 : -0.01));
 
@@ -29,26 +32,28 @@ function groupAlong(lines, slope) {
     const group = groups.at(-1);
     const last = group?.at(-1);
     const offset = last ? (piece.level - last.level) / Math.min(piece.height, last.height) : Infinity;
-    if (offset < 0.55 && !group.some((other) => overlaps(other, piece))) {
+    if (offset < MAX_OFFSET && group.length < MAX_PIECES && !group.some((other) => overlaps(other, piece))) {
       group.push(piece);
-      fit += (1 - offset / 0.55) ** 2;
+      fit += 1 - (offset / MAX_OFFSET) ** 2;
     } else groups.push([piece]);
   }
-  return { groups, fit };
+  // A steep slope can line each label up with its neighbour's price, so it has to fit better to win.
+  return { groups, fit: fit * (1 - 3 * Math.abs(slope)) };
 }
 
 function rowOf(pieces) {
-  const cells = pieces.map(({ text }) => text);
-  const text = cells.join('  ');
+  const text = pieces
+    .map((piece) => piece.text)
+    .join('  ')
+    .slice(0, MAX_LINE_LENGTH);
   return {
-    cells,
     text,
     folded: foldText(text),
     height: Math.max(...pieces.map(({ height }) => height ?? 0)),
   };
 }
 
-/** Rows from top to bottom, each `{ cells, text, folded, height }`. The height is 0 without frames. */
+/** Rows from top to bottom, each `{ text, folded, height }`. The height is 0 without frames. */
 export function rowsOf(allLines) {
   const lines = allLines
     .slice(0, MAX_LINES)

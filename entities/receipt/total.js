@@ -3,8 +3,8 @@
 import { sum } from '../money/index.js';
 import { LABELS, TAX_TABLE } from './vocabulary.js';
 
-const WEIGHTS = { due: 6, total: 4, paid: 2.5, amount: 2, subtotal: 1, cash: 1 };
-const ADDS_UP = 3;
+const LABEL_WEIGHTS = { due: 6, total: 4, paid: 2.5, amount: 2, subtotal: 1, cash: 1 };
+const RESULT_WEIGHTS = { change: 3, rounding: 3, tip: 3, tax: 1.5 };
 
 export const labelOf = (row) => LABELS.find(([, pattern]) => pattern.test(row.folded))?.[0];
 
@@ -25,23 +25,27 @@ function labelledFigures(rows) {
     if (!figure) return [];
     const isInTable = label === 'total' && tableAt >= 0 && index > tableAt && index <= tableAt + 5;
     const isDoubtful = isInTable || !figure.isClear || row.prices.filter(({ isClear }) => isClear).length > 1;
-    return { ...figure, label, index, weight: (WEIGHTS[label] ?? 0) * (isDoubtful ? 0.4 : 1) };
+    return { ...figure, label, index, weight: (LABEL_WEIGHTS[label] ?? 0) * (isDoubtful ? 0.4 : 1) };
   });
 }
 
-/** The results of the receipt's own sums: cash less change, and a figure plus what is added after it. */
+/** What the receipt's own sums come to, as `{ minor, label }`: cash less change, or a figure plus what follows it. */
 function resultsOf(figures) {
   const all = (...labels) => figures.filter(({ label }) => labels.includes(label));
   const afterChange = all('change').flatMap((change) =>
-    all('cash', 'paid').map(({ minor }) => minor - change.minor),
+    all('cash', 'paid').map(({ minor }) => ({ label: 'change', minor: minor - change.minor })),
   );
-  const afterAdding = (label) =>
-    all(label).flatMap(({ minor: extra, index }) => {
-      const base = all('subtotal', 'total', 'due', 'amount').findLast((figure) => figure.index < index);
-      if (!base || extra === 0) return [];
-      return label === 'rounding' ? [base.minor + extra, base.minor - extra] : base.minor + extra;
-    });
-  return [afterChange, ...['tax', 'tip', 'rounding'].map(afterAdding)];
+  const afterExtras = all('tax', 'tip', 'rounding').flatMap(({ label, minor: extra, index }) => {
+    const base = all('subtotal', 'total', 'due', 'amount').findLast((figure) => figure.index < index);
+    if (!base || extra === 0) return [];
+    // The sign of a rounding is often left out.
+    const extras = label === 'rounding' ? [extra, -extra] : [extra];
+    return extras.map((minor) => ({ label, minor: base.minor + minor }));
+  });
+  return [...afterChange, ...afterExtras].map((result) => ({
+    ...result,
+    weight: RESULT_WEIGHTS[result.label],
+  }));
 }
 
 /** A payment screen shows its amount in the largest type; on an unlabelled slip it is the largest figure. */
@@ -59,19 +63,18 @@ function mostProminent(rows) {
 /** The amount paid in minor units, or null. */
 export function findTotal(rows) {
   const figures = labelledFigures(rows);
-  const results = resultsOf(figures);
-  const candidates = figures.filter(({ weight, minor }) => weight > 0 && minor > 0);
-  const scoreOf = ({ minor }) => {
-    const weights = Object.keys(WEIGHTS).map((label) =>
-      Math.max(
-        0,
-        ...candidates.filter((one) => one.minor === minor && one.label === label).map(({ weight }) => weight),
-      ),
-    );
-    return sum(weights) + ADDS_UP * results.filter((values) => values.includes(minor)).length;
-  };
-  const [best] = candidates
-    .map((figure) => ({ ...figure, score: scoreOf(figure) }))
+  const printed = new Set(rows.flatMap(({ prices }) => prices.map(({ minor }) => minor)));
+  const evidence = [...figures, ...resultsOf(figures)].filter(
+    ({ minor, weight }) => minor > 0 && weight > 0 && printed.has(minor),
+  );
+  // A figure printed twice under one label counts once.
+  const weightsByFigure = new Map(evidence.map(({ minor }) => [minor, {}]));
+  for (const { minor, label, weight } of evidence) {
+    const weights = weightsByFigure.get(minor);
+    weights[label] = Math.max(weights[label] ?? 0, weight);
+  }
+  const [best] = [...weightsByFigure]
+    .map(([minor, weights]) => ({ minor, score: sum(Object.values(weights)) }))
     .sort((a, b) => b.score - a.score || b.minor - a.minor);
   return best?.minor ?? mostProminent(rows);
 }

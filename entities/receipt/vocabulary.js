@@ -3,8 +3,8 @@ const anyOf = (words) =>
   new RegExp(`(?:^|[^a-z])(?:${words.trim().split(/\s+/).join('|').replace(/_/g, '[ .-]*')})(?![a-z])`);
 
 const TOTAL =
-  't[o0]ta[l1i]e?|totaal|summe|gesamt(?:betrag)?|suma|razem|jumlah|toplam|итого|合計|合计|الاجمالي';
-const TAX = 'tax(?:es)?|gst|sst|hst|vat|iva|tva|mwst|ust|btw';
+  't[o0a]t[a4][l1i]e?|totaal|summe|gesamt(?:betrag)?|suma|razem|jumlah|toplam|итого|合計|合计|الاجمالي';
+const TAX = 'tax(?:es)?|gst|sst|hst|vat|iva|i\\.v\\.a|tva|mwst|ust|btw';
 
 /** What a row's figure is. The first label that matches counts. */
 export const LABELS = [
@@ -16,7 +16,7 @@ export const LABELS = [
   [
     'discount',
     anyOf(
-      'savings? saved poupanca poupou (?:total_)?disc(?:ount)?s?(?!.*total) descontos? descuento rabatt remise coupon',
+      'savings? saved poupanca poupou ^(?!.*after).*disc(?:ount)?s?(?!.*total) descontos? descuento rabatt remise coupon',
     ),
   ],
   ['change', anyOf('change cg troco cambio ruckgeld rendu baki')],
@@ -29,12 +29,12 @@ export const LABELS = [
   [
     'due',
     anyOf(`(?:grand|nett?|final|rounded|round_d)_(?:${TOTAL}) (?:${TOTAL}|amount|amt|balance)_(?:due|payable|rounded|to_pay)
-    after_(?:adj[a-z]*|rounding) a_pagar a_payer zu_zahlen te_betalen to_pay nett?_(?:amount|amt) total_ttc`),
+    after_(?:adj[a-z]*|rounding|discount) a_pagar a_payer zu_zahlen te_betalen to_pay nett?_(?:amount|amt) total_ttc`),
   ],
   ['rounding', anyOf('round(?:ing)? rnd adj(?:ustment)? arredondamento')],
   ['total', new RegExp(`(?:${TOTAL}|amount|amt).*(?:\\binc|with|c/ ?iva|com iva)`)],
   ['tax', anyOf(`${TAX} service_(?:charge|chg) svc`)],
-  ['tip', anyOf('tip gratuity gorjeta')],
+  ['tip', anyOf('tip grat(?:uity)? gorjeta')],
   ['cash', anyOf('cash tender(?:ed)? tunai numerario dinheiro entregue efectivo especes gegeben')],
   [
     'paid',
@@ -59,6 +59,9 @@ export const TRADE =
   anyOf(`enterprises? trading company restaurante? restoran cafe bakery bistro grill tavern pizzeria diner kitchen bar
   store shop mart market supermarket supermercados? pharmacy farmacia hardware stationery hotel kedai`);
 
+/** Words that finish a name and never start one. */
+export const NAME_ENDING = /^(?:enterprises?|trading|company|sdn|ltd|limited)\b|^&|^[^(]*\)/;
+
 export const ADDRESS =
   anyOf(`street st road rd avenue ave av blvd drive hwy highway lane suite floor level lot jalan jln taman rua avenida
   estrada praca calle rue [a-z]*strasse`);
@@ -66,8 +69,8 @@ export const ADDRESS =
 export const NOT_A_NAME =
   anyOf(`receipt invoice bill fac?tura recibo talao rechnung ticket welcome thanks? obrigado bem_vindo copy copia
   original duplicado reprint tel telf phone fax www https? e_mail reg gst vat nif nipc contribuinte capital order table
-  cashier server guests? check date time survey chance feedback goods please logo formerly customer qty
-  payment pagamento transaction transfer success(?:ful)? completed? details amount paid (?:sub)?total$`);
+  cashier server guests? check date time survey chance feedback goods please logo formerly company_no customer qty
+  payment pagamento transaction transfer success(?:ful)? completed? details purchase (?:sale|sales)$ [a-z]+\\.com$ amount paid (?:sub)?total$`);
 
 /** What stands before the payee on a payment app's screen. */
 export const PAYEE_LABEL =
