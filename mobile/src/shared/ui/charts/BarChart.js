@@ -19,19 +19,21 @@ export function BarChart({ summary, bars, height = 110 }) {
     const slot = width / bars.length;
     const barWidth = Math.min(WIDEST_BAR, slot * 0.8);
     return (
-      <Bars
-        {...BARE}
-        data={data}
-        width={width}
-        height={height}
-        maxValue={Math.max(1, ...data.map(({ value }) => value))}
-        barWidth={barWidth}
-        spacing={slot - barWidth}
-        initialSpacing={(slot - barWidth) / 2}
-        barBorderTopLeftRadius={4}
-        barBorderTopRightRadius={4}
-        disablePress
-      />
+      <View style={{ paddingLeft: (slot - barWidth) / 2 }}>
+        <Bars
+          {...BARE}
+          data={data}
+          width={width}
+          height={height}
+          maxValue={Math.max(1, ...data.map(({ value }) => value))}
+          barWidth={barWidth}
+          spacing={slot - barWidth}
+          initialSpacing={0}
+          barBorderTopLeftRadius={4}
+          barBorderTopRightRadius={4}
+          disablePress
+        />
+      </View>
     );
   }
 
