@@ -69,6 +69,7 @@ test('the total is what was paid in the end', () => {
     ['Total 50.00\nDiscount 5.00\nTotal after discount 45.00', '45.00'],
     ['Total items 12\nTOTAL\n$1,204.50', '1204.50'],
     ['T0TAL 1O. 5O', '10.50'],
+    ['Total 30.91\nRounding 0.01\nTotal rounded 80.90\nCash 51.00\nChange 20.10', '30.90'],
     ['~#?L 7.25\nCash 10.00\nChange 2.75', '7.25'],
     ['Total 10.60\nVAT summary\nTotal 10.00 0.60', '10.60'],
   ];

@@ -4,7 +4,7 @@ import { sum } from '../money/index.js';
 import { LABELS, TAX_TABLE } from './vocabulary.js';
 
 const LABEL_WEIGHTS = { due: 6, total: 4, paid: 2.5, amount: 2, subtotal: 1, cash: 1 };
-const RESULT_WEIGHTS = { change: 3, rounding: 3, tip: 3, tax: 1.5 };
+const RESULT_WEIGHTS = { change: 3.5, rounding: 3, tip: 3, tax: 1.5 };
 
 export const labelOf = (row) => LABELS.find(([, pattern]) => pattern.test(row.folded))?.[0];
 
@@ -64,16 +64,16 @@ function mostProminent(rows) {
 export function findTotal(rows) {
   const figures = labelledFigures(rows);
   const printed = new Set(rows.flatMap(({ prices }) => prices.map(({ minor }) => minor)));
-  const evidence = [...figures, ...resultsOf(figures)].filter(
-    ({ minor, weight }) => minor > 0 && weight > 0 && printed.has(minor),
-  );
+  const evidence = [...figures, ...resultsOf(figures)].filter(({ minor, weight }) => minor > 0 && weight > 0);
   // A figure printed twice under one label counts once.
   const weightsByFigure = new Map(evidence.map(({ minor }) => [minor, {}]));
   for (const { minor, label, weight } of evidence) {
     const weights = weightsByFigure.get(minor);
     weights[label] = Math.max(weights[label] ?? 0, weight);
   }
+  // A figure that was misread is still believed when two of the sums arrive at it.
   const [best] = [...weightsByFigure]
+    .filter(([minor, weights]) => printed.has(minor) || Object.keys(weights).length > 1)
     .map(([minor, weights]) => ({ minor, score: sum(Object.values(weights)) }))
     .sort((a, b) => b.score - a.score || b.minor - a.minor);
   return best?.minor ?? mostProminent(rows);

@@ -52,7 +52,7 @@ export const DATE_LABEL = anyOf('date dated data datum fecha tarikh');
 export const OTHER_DATE = anyOf('due expir[a-z]* exp valid[a-z]* until before vencimento return_by since');
 
 export const COMPANY = anyOf(
-  `sdn bhd s/b ltd limited llc inc plc gmbh pty pvt plt lda ltda unipessoal s\\.a sa$ s\\.l sarl srl b\\.v`,
+  `sdn [b8]hd s/b ltd limited llc inc plc gmbh pty pvt plt lda ltda unipessoal s\\.a sa$ s\\.l sarl srl b\\.v`,
 );
 
 export const TRADE =

@@ -10,7 +10,7 @@ export const FILLERS = new Set([
   ...PREPOSITIONS,
   ...setOf(`i we me us it just and was were is each cost costs total spent spend paid pay bought buy got
     received gave sent move moved transfer transferred withdrew withdraw deposited donated refund refunded
-    put add took back earned income withdrawal deposit payment w/`),
+    put add took send receive donate lent borrowed back earned income withdrawal deposit payment w/`),
 ]);
 
 export const ACCOUNT_DIRECTIONS = new Map([
@@ -42,7 +42,7 @@ export const NOT_ACCOUNTS = new Set(
 
 export const UNITS =
   setOf(`kg kgs kilo kilos g grams lb lbs oz l litre litres liter liters gal gallon gallons ml km
-  miles pack packs pcs pieces people persons nights days weeks months years hours hrs minutes percent`);
+  miles pack packs pcs pieces people persons nights days weeks months years hours hrs min mins minutes percent`);
 
 /** Words that a number names or counts, as in "bus 42". */
 export const NUMBER_LABELS = setOf('no number room pump table route gate grade size invoice order ending');
@@ -84,7 +84,7 @@ export const CUES = {
   income:
     /\b(receive[ds]?|recieved|earn(ed|t)?|sold|won|income|(got|get|was|been) paid|(paid|gave|sent) (me|us)|got \S*\d\S*( cash| dollars| euros| pounds| bucks| quid)?( from| for| in| into|$)|cashback|tax (refund|rebate))\b|^\+/,
   spending:
-    /^((i|we) )?(just )?(paid|pay|spent|spend|bought|buy)\b(?! (in|into|me|us)\b)|\b(fees?|charges?)\b/,
+    /^((i|we) )?(just )?(paid|pay|spent|spend|bought|buy)\b(?! (in|me|us)\b|.* into\b)|\b(fees?|charges?)\b/,
   withdrawal:
     /\b(withdr[ae]wn?|withdrawal|atm|cash ?point|cash(ed)? out|(took|take|drew) (\S+ ){0,2}out|took \S*\d\S* from)\b/,
   moving: /\b(transfer(r?ed)?|move[d]?|xfer)\b/,

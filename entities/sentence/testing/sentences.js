@@ -127,6 +127,8 @@ gave 20 to church | expense 20.00 - giving | shop=church | isGiving=true
 gave 20 to Food Bank | expense 20.00 - giving | shop=Food Bank | isGiving=true
 30 to charity | expense 30.00 - giving | isGiving=true
 got 2 coffees for 7 | expense 7.00 - eating-out
+paid 3200 salary into joint | income 3200.00 joint salary
+5 min parking 2 | expense 2.00 - -
 got 20 cash | income 20.00 cash -
 took 40 from savings | transfer 40.00 savings>cash -
 spent twelve fifty on lunch | expense - - eating-out
