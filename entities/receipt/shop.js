@@ -52,7 +52,7 @@ function headerLineOf(row) {
   const name = tidy(row.text);
   const folded = foldText(name);
   const isHeading = NOT_A_NAME.test(folded) || isTownAndState(name) || /^\(.*\)$/.test(name);
-  const isRuledOut = isAddress(folded) || (isHeading && !COMPANY.test(folded));
+  const isRuledOut = (isAddress(folded) || isHeading) && !COMPANY.test(folded);
   const isCandidate = isName(name) && !isRuledOut;
   return {
     name,
