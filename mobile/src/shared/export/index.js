@@ -1,0 +1,2 @@
+export { ExportButton } from './ExportButton.js';
+export { ExportSheet } from './ExportSheet.js';
