@@ -34,7 +34,13 @@ export const createRateStore = (db) => ({
       .executeTakeFirst(),
 
   recordFetch: (source, file, outcome) =>
-    upsert(db, 'rateFetches', ['source', 'file'], [{ source, file, ...outcome }]),
+    upsert(
+      db,
+      'rateFetches',
+      [{ source, file, ...outcome }],
+      ['source', 'file'],
+      Object.keys(outcome),
+    ).execute(),
 
   async failuresSince(source, time) {
     const { count } = await db
