@@ -11,10 +11,10 @@ export const sees = (row, reader, records) => row != null && !row.deleted && isE
 /** The reader's view of a row, built from the list of fields that they may have, or null. */
 export function viewOf(row, reader, records) {
   if (!sees(row, reader, records)) return null;
-  const { viewFields, hideableFields, mask } = declarationOf(row.type);
+  const { viewFields, blank, hideableFields, mask } = declarationOf(row.type);
   const { only = viewFields, replace } = mask?.(row.record, reader, records.find) ?? {};
 
-  const view = {};
+  const view = only === viewFields ? { ...blank } : {};
   for (const key of only) view[key] = row.record[key] ?? null;
   const ifSeen = (id) => (sees(records.row(id), reader, records) ? id : null);
   for (const [key, kind] of hideableFields) {

@@ -32,7 +32,7 @@ async function isPayingOrSkipping({ stored, next }, writer, ledger) {
     return isSameOccurrence(stored, next) && anchorOf(stored) === anchorOf(next);
   }
   if (stored && next && stored.status !== next.status) return isSameOccurrence(stored, next);
-  return (await ledger.ofType('plannedPayment')).some(({ record: previous }) => {
+  return (await ledger.ofType('plannedPayment', { withDeleted: true })).some(({ record: previous }) => {
     const following = previous.name === bill.name && nextOccurrenceOf(previous);
     return following && isSameOccurrence(following, bill) && (next || previous.status === 'due');
   });

@@ -4,7 +4,8 @@ import { sees, viewOf } from '../access/view.js';
 function exposureOf(id, members, records) {
   const row = records.row(id);
   const audience = members.map((member) => sees(row, member, records));
-  return `${audience} ${row.record.visibility} ${row.record.ownerMemberId}`;
+  const { visibility, ownerMemberId } = row.record;
+  return `${audience} ${visibility} ${visibility === 'shared' || ownerMemberId}`;
 }
 
 /** The changed rows, and every row that they may have hidden, revealed or unlinked. */

@@ -63,7 +63,12 @@ function keepHiddenLinks(declaration, record, stored, writer, ledger) {
 /** The whole record that a change asks for: its checked fields, with what only the server sets. */
 export function readRecord(change, stored, writer, ledger) {
   const { declaration, id } = change;
-  const record = { id, householdId: writer.householdId, createdBy: stored?.createdBy ?? writer.id };
+  const record = {
+    ...declaration.blank,
+    id,
+    householdId: writer.householdId,
+    createdBy: stored?.createdBy ?? writer.id,
+  };
   if (declaration.owned) record.ownerMemberId = stored?.ownerMemberId ?? writer.id;
 
   readFields(change, record, writer, ledger);

@@ -9,6 +9,11 @@ export function declareRecord(declaration) {
   const fieldList = Object.entries(fields);
   const derivedList = Object.entries(derived);
   const stamps = ['id', 'householdId', 'createdBy', 'updatedBy', 'updatedAt'];
+  const viewFields = declaration.viewFields ?? [
+    ...stamps,
+    ...(declaration.owned ? ['ownerMemberId'] : []),
+    ...Object.keys({ ...fields, ...derived }),
+  ];
   return {
     seenBy: everyone,
     mayCreate,
@@ -18,11 +23,10 @@ export function declareRecord(declaration) {
     addsTo: () => [],
     goesWith: [],
     livesIn: null,
-    viewFields: [...stamps, ...(declaration.owned ? ['ownerMemberId'] : [])].concat(
-      Object.keys(fields),
-      Object.keys(derived),
-    ),
     ...declaration,
+    viewFields,
+    // Records and views start as a copy of this. Grown key by key, each would turn into a slow hash table.
+    blank: Object.fromEntries(viewFields.map((field) => [field, null])),
     fieldList,
     derivedList,
     linkFields: [...fieldList, ...derivedList].filter(([, kind]) => kind.mapLinks),
