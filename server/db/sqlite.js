@@ -37,6 +37,8 @@ export function connect({ dataDir, inMemory }) {
   database.pragma('journal_mode = WAL');
   // In WAL mode only FULL puts a commit on disk before it is acknowledged.
   database.pragma('synchronous = FULL');
+  // Index pages that many commits rewrite are then copied out of the log once, not after each.
+  database.pragma('wal_autocheckpoint = 10000');
   database.pragma('foreign_keys = ON');
   // What a person erases must not linger in the file's free pages.
   database.pragma('secure_delete = ON');

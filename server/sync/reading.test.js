@@ -1,14 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
-import { assertRefused, bodyOf, createFamily, make, startTestServer } from '../testing/index.js';
+import { assertHas, assertRefused, bodyOf, createFamily, make, startTestServer } from '../testing/index.js';
 
 const server = await startTestServer({ after });
 const family = await createFamily(server);
 const { owner, admin, member, viewer } = family;
 
-const seenBy = async (person, { id }) => (await person.pull()).get(id);
-const pick = (record, expected) => Object.fromEntries(Object.keys(expected).map((key) => [key, record[key]]));
-const assertHas = (record, expected) => assert.deepEqual(pick(record, expected), expected);
+const pick = (record, keys) => Object.fromEntries(keys.map((key) => [key, record[key]]));
 const IN_EUROS = { toAmount: '9', rate: '0.9', rateSource: 'manual', rateDate: make.DAY };
 const NO_RATE = { toAmount: null, rate: null, rateSource: null, rateDate: null };
 
@@ -67,8 +65,8 @@ describe('who gets a record', () => {
   test('others get only the card of a balance-only account (acceptance 2)', async () => {
     const { account, contents } = await fillAccount(member, 'balance');
     await assertReaders(contents, [member]);
-    assert.deepEqual(await seenBy(owner, account), {
-      ...pick(account, { id: 0, name: 0, type: 0, currency: 0, visibility: 0 }),
+    assert.deepEqual(await owner.view(account), {
+      ...pick(account, ['id', 'name', 'type', 'currency', 'visibility']),
       ownerMemberId: member.member.id,
       archived: false,
       balance: '80.00',
@@ -122,13 +120,10 @@ describe('links to what the reader does not get', () => {
     const linked = await member.save('entry', make.expense(shared, { isRefund: true, ...links }));
     const plain = await member.save('entry', make.expense(shared, { isRefund: true }));
 
-    const view = await seenBy(admin, linked);
-    assert.deepEqual(
-      { ...view, id: 0, updatedAt: 0 },
-      { ...(await seenBy(admin, plain)), id: 0, updatedAt: 0 },
-    );
+    const view = await admin.view(linked);
+    assert.deepEqual({ ...view, id: 0, updatedAt: 0 }, { ...(await admin.view(plain)), id: 0, updatedAt: 0 });
     await admin.save('entry', { ...view, notes: 'Checked' });
-    assertHas(await seenBy(member, linked), { ...links, notes: 'Checked' });
+    assertHas(await member.view(linked), { ...links, notes: 'Checked' });
   });
 
   test('an income-plan rule with a hidden target is left out, and kept', async () => {
@@ -136,10 +131,10 @@ describe('links to what the reader does not get', () => {
     const open = make.rule('pocket', await member.save('pocket', make.pocket(shared)));
     const hidden = make.rule('budget', await member.save('budget', make.budget('private')));
     const plan = await member.save('incomePlan', make.incomePlan(shared, { rules: [hidden, open] }));
-    const targetsFor = async (person) => (await seenBy(person, plan)).rules.map(({ targetId }) => targetId);
+    const targetsFor = async (person) => (await person.view(plan)).rules.map(({ targetId }) => targetId);
 
     assert.deepEqual(await targetsFor(admin), [open.targetId]);
-    await admin.save('incomePlan', { ...(await seenBy(admin, plan)), name: 'Renamed' });
+    await admin.save('incomePlan', { ...(await admin.view(plan)), name: 'Renamed' });
     assert.deepEqual((await targetsFor(member)).sort(), [hidden.targetId, open.targetId].sort());
   });
 
@@ -155,8 +150,8 @@ describe('links to what the reader does not get', () => {
       await member.save('pocketMove', make.pocketMove(pocket, { entryId: wages.id })),
       await member.save('budgetMove', make.budgetMove(budget, { entryId: wages.id })),
     ];
-    for (const move of moves) assertHas(await seenBy(owner, move), { amount: '5.00', entryId: null });
-    assertHas(await seenBy(owner, pocket), { allocated: '5.00' });
+    for (const move of moves) assertHas(await owner.view(move), { amount: '5.00', entryId: null });
+    assertHas(await owner.view(pocket), { allocated: '5.00' });
   });
 });
 
@@ -185,7 +180,7 @@ describe('a transfer as a bridge', () => {
     assertHas(got.get(back.id), { ...masked, accountId: null, toAccountId: dollars.id, amount: '12.00' });
     assert.equal(got.get(dollars.id).balance, '102.00');
     assert.doesNotMatch(JSON.stringify([...got]), new RegExp(euros.id));
-    assertHas(await seenBy(member, out), { toAccountId: euros.id, toAmount: '9.00', otherMemberId: null });
+    assertHas(await member.view(out), { toAccountId: euros.id, toAmount: '9.00', otherMemberId: null });
   });
 
   test('into a balance-only account it is whole for its maker only', async () => {
@@ -195,25 +190,25 @@ describe('a transfer as a bridge', () => {
     const fromShared = await admin.save('entry', make.transfer(shared, card));
     const fromHidden = await admin.save('entry', make.transfer(hidden, card));
 
-    assertHas(await seenBy(admin, fromShared), { accountId: shared.id, toAccountId: card.id });
-    assertHas(await seenBy(owner, fromShared), { toAccountId: null, otherMemberId: member.member.id });
-    assertHas(await seenBy(member, fromHidden), { accountId: null, otherMemberId: admin.member.id });
+    assertHas(await admin.view(fromShared), { accountId: shared.id, toAccountId: card.id });
+    assertHas(await owner.view(fromShared), { toAccountId: null, otherMemberId: member.member.id });
+    assertHas(await member.view(fromHidden), { accountId: null, otherMemberId: admin.member.id });
     await assertReaders([fromHidden], [admin, member]);
-    assertHas(await seenBy(owner, card), { balance: '120.00' });
+    assertHas(await owner.view(card), { balance: '120.00' });
   });
 
   test('a masked one cannot be edited or deleted by the reader, even the owner', async () => {
     const shared = await owner.save('account', make.account('shared'));
     const hidden = await member.save('account', make.account('private'));
     const transfer = await member.save('entry', make.transfer(shared, hidden));
-    const view = await seenBy(owner, transfer);
+    const view = await owner.view(transfer);
     assertRefused(await owner.trySave('entry', { ...view, amount: '1' }), 403);
     assertRefused(
       await owner.trySave('entry', { id: view.id, updatedAt: view.updatedAt, deleted: true }),
       403,
     );
     await member.delete('entry', transfer);
-    assertHas(await seenBy(owner, shared), { balance: '100.00' });
+    assertHas(await owner.view(shared), { balance: '100.00' });
   });
 
   test('its author may delete it after its other side was hidden from them', async () => {
@@ -221,7 +216,7 @@ describe('a transfer as a bridge', () => {
     const target = await admin.save('account', make.account('shared'));
     const transfer = await member.save('entry', make.transfer(shared, target));
     await admin.save('account', { ...target, visibility: 'private' });
-    const view = await seenBy(member, transfer);
+    const view = await member.view(transfer);
     assertHas(view, { toAccountId: null, otherMemberId: admin.member.id });
     assertRefused(await member.trySave('entry', { ...view, notes: 'Edited' }), 403);
     await member.delete('entry', view);
@@ -236,9 +231,9 @@ describe('money moved on a loan as a bridge', () => {
     await admin.save('entry', make.lending(euros, loan, { amount: '9' }));
     const repaid = await member.save('entry', make.repayment(hidden, loan, { ...IN_EUROS, notes: 'Secret' }));
 
-    const stub = await seenBy(owner, repaid);
+    const stub = await owner.view(repaid);
     assert.deepEqual(stub, {
-      ...pick(repaid, { id: 0, kind: 0, date: 0, direction: 0, loanId: 0 }),
+      ...pick(repaid, ['id', 'kind', 'date', 'direction', 'loanId']),
       noCash: false,
       forgiven: false,
       memberId: member.member.id,
@@ -246,7 +241,7 @@ describe('money moved on a loan as a bridge', () => {
       amount: '9.00',
       currency: 'EUR',
     });
-    assertHas(await seenBy(owner, loan), { principal: '9.00', status: 'settled' });
+    assertHas(await owner.view(loan), { principal: '9.00', status: 'settled' });
     assertRefused(await owner.trySave('entry', { ...stub, updatedAt: repaid.updatedAt, amount: '1' }), 403);
 
     const { cursor } = await owner.changesSince();
@@ -259,7 +254,7 @@ describe('money moved on a loan as a bridge', () => {
     const hidden = await member.save('account', make.account('private', { currency: 'EUR' }));
     const loan = await member.save('loan', make.loan(hidden));
     const lent = await member.save('entry', make.lending(shared, loan, IN_EUROS));
-    const view = await seenBy(owner, lent);
+    const view = await owner.view(lent);
     assertHas(view, { ...NO_RATE, loanId: null, accountId: shared.id, amount: '10.00', direction: 'out' });
     assertRefused(await owner.trySave('entry', { ...view, notes: 'Edited' }), 403);
   });
@@ -305,9 +300,9 @@ describe('when visibility changes', () => {
     await assertReaders([account], [member]);
 
     for (const extras of [{}, { visibilityWas: 'balance' }]) {
-      const stored = await seenBy(member, account);
+      const stored = await member.view(account);
       await member.save('account', { ...stored, visibility: 'shared', name: 'Renamed' }, extras);
-      assertHas(await seenBy(member, account), { name: 'Renamed', visibility: 'private' });
+      assertHas(await member.view(account), { name: 'Renamed', visibility: 'private' });
     }
   });
 
@@ -354,6 +349,6 @@ describe('when visibility changes', () => {
     assert.equal(bodyOf(await member.trySave('entry', back)).results[0].status, 'stale');
     await assertReaders([entry], [member]);
     await member.save('entry', back, { accountIdWas: hidden.id });
-    assertHas(await seenBy(owner, shared), { balance: '90.00' });
+    assertHas(await owner.view(shared), { balance: '90.00' });
   });
 });

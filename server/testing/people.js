@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { io } from 'socket.io-client';
+import { bodyOf } from './assertions.js';
 
 /** Sends bytes as they are and anything else as JSON. Gives `{ status, headers, body }`, the body likewise. */
 export async function send(server, method, path, body, headers = {}) {
@@ -18,18 +19,6 @@ export async function send(server, method, path, body, headers = {}) {
     headers: response.headers,
     body: repliedJson ? JSON.parse(bytes) : bytes,
   };
-}
-
-/** The body of a reply that had to succeed. */
-export function bodyOf({ status, body }) {
-  assert.ok(status < 300, `Got ${status}: ${JSON.stringify(body?.error)}`);
-  return body;
-}
-
-export function assertRefused({ status, body }, expectedStatus, expectedCode) {
-  assert.equal(status, expectedStatus, `Got ${status}: ${JSON.stringify(body)}`);
-  assert.match(body.error.message, /\w/);
-  if (expectedCode) assert.equal(body.error.code, expectedCode);
 }
 
 /** One signed-in device, with `email`, `password`, `user`, `recoveryCode`, the tokens and, in a household, `member`. */
@@ -123,6 +112,11 @@ export class Person {
       else if (!type || change.type === type) records.set(change.id, change.record);
     }
     return records;
+  }
+
+  /** The person's view of one record, if they get it. */
+  async view({ id }) {
+    return (await this.pull()).get(id);
   }
 
   /** Connects a socket. Its `events` lists each `household:changed` so far. */
