@@ -129,6 +129,23 @@ describe('passwords', () => {
     assertRefused(await post('/auth/recover', { email, recoveryCode, password }), 401);
   });
 
+  test('a sign-in that overlaps a change does not outlive it', async () => {
+    const phone = await register(server);
+    let isChanged = false;
+    const tokens = [];
+    const signingIn = times(2, async () => {
+      while (!isChanged) tokens.push((await login(phone)).body.accessToken);
+    });
+    bodyOf(
+      await phone.request('POST', '/me/password', { password: phone.password, newPassword: 'a better one' }),
+    );
+    isChanged = true;
+    await signingIn;
+    for (const token of tokens) {
+      assertRefused(await send(server, 'GET', '/me', undefined, { authorization: `Bearer ${token}` }), 401);
+    }
+  });
+
   test('a recovery code works once, however it is typed, and signs out other devices', async () => {
     const phone = await register(server);
     const recoveryCode = phone.recoveryCode.toLowerCase().replaceAll('-', ' ');

@@ -5,6 +5,7 @@ import { jwtVerify } from 'jose/jwt/verify';
 import { SignJWT } from 'jose/jwt/sign';
 import { RuleError } from '#entities';
 import { selectSetting } from '../db/queries.js';
+import { lockUser } from './users.js';
 
 const ACCESS_SECONDS = 3600;
 const IDLE_SESSION_MS = 180 * 86_400_000;
@@ -37,10 +38,13 @@ export async function createSessions({ db, clock }) {
   }
 
   return {
-    /** Signs a device in, and gives its `accessToken` and `refreshToken`. */
-    async start(userId) {
+    /** Signs a device in as a row of `users`, and gives its `accessToken` and `refreshToken`. */
+    async start({ id: userId, passwordHash }) {
       const session = { id: randomUUID(), userId, generation: 0, expiresAt: clock() + IDLE_SESSION_MS };
       await db.transaction().execute(async (trx) => {
+        // A password that was changed while it was being checked must not leave a session behind.
+        const user = await lockUser(trx, userId);
+        if (!user || user.passwordHash !== passwordHash) throw notSignedIn();
         await trx
           .deleteFrom('sessions')
           .where('userId', '=', userId)

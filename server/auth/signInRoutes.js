@@ -39,7 +39,7 @@ const wrong = (what) => new RuleError(401, 'wrong_credentials', `The email or ${
 export async function signInRoutes(app) {
   const { db, clock, sessions, sockets, limitGuesses } = app;
 
-  const signIn = async (user) => ({ ...(await sessions.start(user.id)), user: publicUser(user) });
+  const signIn = async (user) => ({ ...(await sessions.start(user)), user: publicUser(user) });
 
   function findUserWhoKnows(kind, { body, ip }, knowsSecret) {
     const email = normalEmail(body.email);

@@ -62,7 +62,7 @@ export const replaceCredentials = (db, user, hashes, keptSessionId = '') =>
     return ended.map(({ id }) => id);
   });
 
-/** Makes a person's other requests to create, join or erase wait. Gives the user, if they still exist. */
+/** Makes a person's other requests to sign in, create, join or erase wait. Gives the user, if they still exist. */
 export const lockUser = (trx, id) =>
   trx
     .updateTable('users')

@@ -34,11 +34,14 @@ function reusingStatements(database) {
 
 export function connect({ dataDir, inMemory }) {
   const database = new Database(inMemory ? ':memory:' : privateFileIn(dataDir));
+  // Several entries to a page, where 4 KB would waste a third of each.
+  database.pragma('page_size = 16384');
   database.pragma('journal_mode = WAL');
   // In WAL mode only FULL puts a commit on disk before it is acknowledged.
   database.pragma('synchronous = FULL');
   // Index pages that many commits rewrite are then copied out of the log once, not after each.
-  database.pragma('wal_autocheckpoint = 10000');
+  database.pragma('wal_autocheckpoint = 4000');
+  database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
   // What a person erases must not linger in the file's free pages.
   database.pragma('secure_delete = ON');
