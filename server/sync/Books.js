@@ -1,5 +1,5 @@
 import { changedViews, DECLARATIONS, Ledger, sees, viewOf } from '#entities';
-import { appendToFeed } from './feed.js';
+import { appendToFeeds } from './feed.js';
 import { RecordStore } from './RecordStore.js';
 
 /** The `household` and `member` records of a caller, or nulls. */
@@ -64,12 +64,8 @@ export class Books {
     const rows = ledger.changedRows();
     const changes = await changedViews(ledger, members);
     await store.save(rows, ledger.before.row);
-    for (const member of members) {
-      const ids = changes.get(member.id);
-      if (!ids) continue;
-      await appendToFeed(this.#work.trx, member, ids, this);
-      this.#work.announce(member.userId, ids);
-    }
+    await appendToFeeds(this.#work.trx, changes, this);
+    for (const [memberId, ids] of changes) this.#work.announce(ledger.find(memberId).userId, ids);
   }
 
   /** Makes someone whose record is saved a current member, with a feed of all that they get. */
@@ -83,7 +79,7 @@ export class Books {
         const ledger = new Ledger(store);
         await ledger.include(rows);
         const ids = rows.filter((row) => sees(row, member, ledger)).map(({ record }) => record.id);
-        await appendToFeed(trx, member, ids, { ledger, store });
+        await appendToFeeds(trx, new Map([[member.id, ids]]), { ledger, store });
       }
     }
     this.members.push(member);

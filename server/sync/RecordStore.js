@@ -11,6 +11,7 @@ export class RecordStore {
   #db;
   #householdId;
   #keys = new Map();
+  #linkingRows = new Map();
 
   constructor(db, householdId) {
     this.#db = db;
@@ -34,17 +35,22 @@ export class RecordStore {
     return (await inChunks(ids, (chunk) => this.#select().where('id', 'in', chunk))).map(this.parse);
   }
 
+  /** Hiding an account or leaving asks for its whole history several times over, so rows are read once. */
   async linkingTo(ids) {
-    const linkingKeys = (chunk) =>
+    const links = await inChunks(ids, (chunk) =>
       this.#db
         .selectFrom('links')
         .select('recordKey')
         .where('householdId', '=', this.#householdId)
-        .where('targetId', 'in', chunk);
-    const found = await inChunks(ids, (chunk) =>
-      this.#db.selectFrom('records').select(['key', 'data']).where('key', 'in', linkingKeys(chunk)),
+        .where('targetId', 'in', chunk),
     );
-    return found.sort((a, b) => a.key - b.key).map(this.parse);
+    const keys = [...new Set(links.map(({ recordKey }) => recordKey))].sort((a, b) => a - b);
+    const unread = await inChunks(
+      keys.filter((key) => !this.#linkingRows.has(key)),
+      (chunk) => this.#db.selectFrom('records').select(['key', 'data']).where('key', 'in', chunk),
+    );
+    for (const found of unread) this.#linkingRows.set(found.key, this.parse(found));
+    return keys.map((key) => this.#linkingRows.get(key));
   }
 
   async ofType(type) {
@@ -78,6 +84,7 @@ export class RecordStore {
       ]);
     });
     for (const { id, key } of saved) this.#keys.set(id, key);
+    this.#linkingRows.clear();
 
     const relinkedKeys = [];
     const links = [];

@@ -12,20 +12,28 @@ function sectionOf(row, member, ledger) {
   return ESSENTIAL_TYPES.includes(row.type) ? SECTIONS.essential : SECTIONS.history;
 }
 
-/** Moves the records with these ids to the end of a member's feed. The household must be locked. */
-export async function appendToFeed(trx, member, ids, { ledger, store }) {
-  const { seq: last } = await trx
+/** Takes the next numbers of each member's sequence, and gives the `{ memberId, seq }` of the last one. */
+function advance(trx, idsByMember) {
+  const counts = [...idsByMember].map(([memberId, ids]) => sql`when ${memberId} then ${sql.lit(ids.length)}`);
+  return trx
     .updateTable('memberships')
-    .set((eb) => ({ seq: eb('seq', '+', ids.length) }))
-    .where('memberId', '=', member.id)
-    .returning('seq')
-    .executeTakeFirstOrThrow();
-  const lines = ids.map((id, index) => ({
-    memberId: member.id,
-    recordKey: store.keyOf(id),
-    section: sectionOf(ledger.row(id), member, ledger),
-    seq: last - ids.length + index + 1,
-  }));
+    .set({ seq: sql`seq + case "memberId" ${sql.join(counts, sql` `)} end` })
+    .where('memberId', 'in', [...idsByMember.keys()])
+    .returning(['memberId', 'seq'])
+    .execute();
+}
+
+/** Moves records to the end of feeds, given a Map from member id to record ids. The household must be locked. */
+export async function appendToFeeds(trx, idsByMember, { ledger, store }) {
+  if (idsByMember.size === 0) return;
+  const lines = (await advance(trx, idsByMember)).flatMap(({ memberId, seq: last }) =>
+    idsByMember.get(memberId).map((id, index, ids) => ({
+      memberId,
+      recordKey: store.keyOf(id),
+      section: sectionOf(ledger.row(id), { id: memberId }, ledger),
+      seq: last - ids.length + index + 1,
+    })),
+  );
   await inChunks(lines, (chunk) => upsert(trx, 'feed', chunk, ['memberId', 'recordKey'], ['section', 'seq']));
 }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
+import { sql } from 'kysely';
 import {
   assertHas,
   assertRefused,
@@ -61,5 +62,16 @@ test('servers that share a PostgreSQL database act as one', { skip }, async (t) 
     const dropped = once(await member.listen(), 'disconnect');
     bodyOf(await owner.request('DELETE', `/household/members/${member.member.id}`));
     assert.equal((await dropped)[0], 'io server disconnect');
+  });
+
+  await t.test('both carry on, and can still stop, after losing their connections', async () => {
+    await sql`select pg_terminate_backend(pid, 5000) from pg_stat_activity
+      where datname = current_database() and pid <> pg_backend_pid()`.execute(first.db);
+    for (const person of [owner, viewer]) {
+      let status;
+      do ({ status } = await person.request('GET', '/sync'));
+      while (status === 503);
+      assert.equal(status, 200);
+    }
   });
 });

@@ -10,7 +10,14 @@ const sessionRoom = (id) => `session:${id}`;
 async function adapterFor(pool) {
   if (!pool) return undefined;
   const { createAdapter } = await import('@socket.io/postgres-adapter');
-  return createAdapter(pool);
+  return createAdapter({
+    query: (...args) => pool.query(...args),
+    // The adapter never hands a lost connection back, so each outage would shrink the pool for good.
+    async connect() {
+      const client = await pool.connect();
+      return client.once('end', () => client.release(true));
+    },
+  });
 }
 
 function refusalOf(error) {
