@@ -23,6 +23,8 @@ function reusingStatements(database) {
   return {
     close: () => database.close(),
     prepare(text) {
+      // On a full disk SQLite rolls back by itself. A second rollback would fail and hide the cause.
+      if (text === 'rollback' && !database.inTransaction) return database.prepare('select 1');
       const statement = statements.get(text) ?? database.prepare(text);
       statements.delete(text);
       statements.set(text, statement);
