@@ -1,1 +1,2 @@
 export { ACCOUNT_TYPES } from './record.js';
+export * from './totals.js';

@@ -3,3 +3,4 @@ export { LOAN_FLOWS } from './check.js';
 export * from './movements.js';
 export * from './postings.js';
 export * from './search.js';
+export * from './conversion.js';

@@ -5,24 +5,26 @@ import { observable } from '../observable.js';
 const SECRET_NAME = 'session';
 
 /**
- * Who is signed in, and to which server. `state` is `{ address, user, isExpired }`. `guest` calls the
- * routes that need no sign-in, and `api` all the others.
+ * Who is signed in, and to which server. `state` is `{ address, user, isExpired, recoveryCode }`.
+ * `guest` calls the routes that need no sign-in, and `api` all the others.
  */
 export async function openSession({ secrets, defaultAddress, httpConfig }) {
-  const saved = JSON.parse(await secrets.get(SECRET_NAME)) ?? {};
-  let tokens = saved.tokens ?? null;
+  const { tokens: savedTokens, ...saved } = JSON.parse(await secrets.get(SECRET_NAME)) ?? {};
+  let tokens = savedTokens;
   let refreshing = null;
   const state = observable({
-    address: saved.address ?? defaultAddress,
-    user: saved.user ?? null,
+    address: defaultAddress,
+    user: null,
     isExpired: false,
+    recoveryCode: null,
+    ...saved,
   });
   const guest = createClient(() => state.get().address, httpConfig);
 
-  async function update(changes, newTokens) {
+  async function update(changes, newTokens = tokens) {
     const next = { ...state.get(), ...changes };
     tokens = newTokens && { accessToken: newTokens.accessToken, refreshToken: newTokens.refreshToken };
-    await secrets.set(SECRET_NAME, JSON.stringify({ address: next.address, user: next.user, tokens }));
+    await secrets.set(SECRET_NAME, JSON.stringify({ ...next, tokens }));
     state.set(next);
   }
 
@@ -55,11 +57,15 @@ export async function openSession({ secrets, defaultAddress, httpConfig }) {
     setAddress: (address) => update({ address, user: null }, null),
 
     /** Takes the reply to a registration, sign-in or recovery. */
-    begin: ({ user, ...newTokens }) => update({ user, isExpired: false }, newTokens),
+    begin: ({ user, recoveryCode = null, ...newTokens }) =>
+      update({ user, recoveryCode, isExpired: false }, newTokens),
+
+    /** A new recovery code stays here until the person says that they have kept it. */
+    setRecoveryCode: (recoveryCode) => update({ recoveryCode }),
 
     async end() {
       const { refreshToken } = tokens ?? {};
-      await update({ user: null, isExpired: false }, null);
+      await update({ user: null, recoveryCode: null, isExpired: false }, null);
       // Signing out must work offline, where the server cannot be told.
       guest.post(endpoints.logout, { refreshToken }).catch(() => {});
     },

@@ -18,6 +18,7 @@ export async function openStore(device, session) {
   const vault = createVault(device.storage, await deviceKey(device.secrets, 'vault-key'), userId);
   const outbox = await openOutbox(vault);
   const connection = connect(await device.database.open(await deviceKey(device.secrets, 'database-key')));
+  await connection.use((sql) => sql.exec(device.database.settings));
   const replica = await openReplica({ connection, outbox, userId });
 
   const parts = { api, connection, outbox, replica, now: device.now };

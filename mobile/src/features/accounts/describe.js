@@ -1,0 +1,25 @@
+import { balanceOf, cardFiguresOf, isDebt, isOpen } from '@household-budget/entities';
+import { money } from '../../shared/format.js';
+import { ACCOUNT_KINDS, accountIcon } from './labels.js';
+
+function subtitleOf(account, { me, find }) {
+  if (!isOpen(account, me)) return `Only ${find(account.ownerMemberId)?.displayName} sees the entries`;
+  if (account.visibility === 'private') return 'Hidden from everyone else';
+  return account.dueDay ? `Due on day ${account.dueDay}` : ACCOUNT_KINDS[account.type].label;
+}
+
+/** An account, or the card of a balance-only one, as a Row's props. */
+export function describeAccount(account, directory) {
+  const { name, type, currency } = account;
+  const about = { icon: accountIcon(account), title: name, subtitle: subtitleOf(account, directory) };
+  const { owed, available } = cardFiguresOf(account);
+  const detail = type === 'card' && available !== null && `${money(available, currency)} available`;
+  if (isDebt(type) && owed > 0n)
+    return { ...about, value: `${money(owed, currency)} owed`, valueTone: 'negative', detail };
+  return {
+    ...about,
+    value: money(balanceOf(account), currency),
+    valueTone: owed > 0n ? 'negative' : undefined,
+    detail,
+  };
+}

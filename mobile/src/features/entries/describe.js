@@ -1,0 +1,70 @@
+import { amountReceived, isInflow, isLoanEntry, toMinor } from '@household-budget/entities';
+import { money } from '../../shared/format.js';
+import { accountLabel } from '../accounts/labels.js';
+import { categoryIcon } from '../categories/labels.js';
+
+const LOAN_TITLES = { loanOut: 'Money lent', loanIn: 'Money borrowed', repayment: 'Loan repayment' };
+
+function transferTitle({ accountId, toAccountId, otherMemberId }, find) {
+  const other = find(otherMemberId)?.displayName ?? 'another household';
+  if (!accountId) return `Transfer from ${other}`;
+  return toAccountId ? 'Transfer' : `Transfer to ${other}`;
+}
+
+function headingOf(entry, categories, find) {
+  if (entry.kind === 'transfer') return { icon: '🔁', title: transferTitle(entry, find) };
+  if (isLoanEntry(entry))
+    return { icon: '🤝', title: entry.forgiven ? 'Loan forgiven' : LOAN_TITLES[entry.kind] };
+  if (entry.isCorrection) return { icon: '⚖️', title: 'Balance correction' };
+  const [fallbackIcon, fallbackTitle] = entry.kind === 'income' ? ['💰', 'Income'] : ['🧾', 'Expense'];
+  const icon = categories[0] ? categoryIcon(categories[0], find) : fallbackIcon;
+  return {
+    icon: entry.isRefund ? '↩️' : icon,
+    title: entry.giving?.recipient ?? entry.shop ?? categories[0]?.name ?? fallbackTitle,
+  };
+}
+
+/** A transfer between two accounts that the reader sees is neither in nor out, except from one of them. */
+function figureOf(entry, find, fromAccountId) {
+  const isIncoming = entry.kind === 'transfer' && (!entry.accountId || entry.toAccountId === fromAccountId);
+  const [amount, currency] = isIncoming
+    ? [amountReceived(entry), find(entry.toAccountId)?.currency ?? entry.currency]
+    : [entry.amount, entry.currency];
+  const minor = toMinor(amount, currency);
+  const isInternal = entry.accountId && entry.toAccountId && !fromAccountId;
+  if (isInternal || entry.noCash) return { value: money(minor, currency), valueTone: 'muted' };
+  if (isIncoming || isInflow(entry))
+    return { value: money(minor, currency, { sign: true }), valueTone: 'positive' };
+  return { value: money(-minor, currency) };
+}
+
+/** An entry as a Row's props. `fromAccountId` is the account whose history it is shown in. */
+export function describeEntry(entry, { find, activeMembers }, fromAccountId) {
+  const categories = (entry.splits ?? []).map(({ categoryId }) => find(categoryId)).filter(Boolean);
+  const { icon, title } = headingOf(entry, categories, find);
+  const accounts = [entry.accountId, entry.toAccountId].map(find).filter(Boolean);
+  const facts = [
+    entry.isRefund && 'Refund',
+    entry.isGiving && 'Giving',
+    entry.noCash && 'No money moved',
+    categories
+      .map(({ name }) => name)
+      .filter((name) => name !== title)
+      .join(', '),
+    (accounts.length > 1 || !fromAccountId) && accounts.map(accountLabel).join(' → '),
+    activeMembers.length > 1 && find(entry.memberId)?.displayName,
+    entry.attachmentPath && '📎',
+  ];
+  return {
+    icon,
+    title,
+    subtitle: facts.filter(Boolean).join(' · '),
+    ...figureOf(entry, find, fromAccountId),
+  };
+}
+
+/** An entry in a few words, for "Not saved" and Undo. */
+export function nameOfEntry(entry, directory) {
+  const { title } = describeEntry(entry, directory);
+  return `${title}, ${money(toMinor(entry.amount, entry.currency), entry.currency)}`;
+}

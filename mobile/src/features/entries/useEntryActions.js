@@ -1,0 +1,94 @@
+import { fromMinor, isLoanEntry, mayRecordOn, sum, toMinor, apportion } from '@household-budget/entities';
+import { useNavigation } from '@react-navigation/native';
+import { today } from '../../shared/format.js';
+import { remove } from '../../shared/store/changes.js';
+import { useDirectory, usePermissions, useStore } from '../../shared/store/hooks.js';
+import { useDelete } from '../../shared/store/useDelete.js';
+import { useConfirm } from '../../shared/ui/index.js';
+import { useOpenEntryForm } from '../entryForm/handoff.js';
+import { nameOfEntry } from './describe.js';
+
+const DELETE_FOR_GOOD = {
+  title: 'Delete this entry?',
+  message: 'You see only one side of it, so this cannot be undone.',
+  confirmLabel: 'Delete',
+  danger: true,
+};
+
+/** A copy for today, without what ties the original to a bill, a purchase or its own receipt. */
+function duplicateOf(entry) {
+  const { kind, accountId, toAccountId, currency, amount, splits, lineItems, shop, notes, tags } = entry;
+  const giving = entry.giving && { ...entry.giving, receiptReceived: false, reference: null };
+  const flags = { isGiving: entry.isGiving, noCash: entry.noCash, isRefund: entry.isRefund };
+  return {
+    kind,
+    accountId,
+    toAccountId,
+    currency,
+    amount,
+    splits,
+    lineItems,
+    shop,
+    notes,
+    tags,
+    giving,
+    ...flags,
+  };
+}
+
+/** What has not come back yet, shared between the purchase's categories as the purchase was. */
+function refundOf(purchase, refunds) {
+  const { currency } = purchase;
+  const minorOf = ({ amount }) => toMinor(amount, currency);
+  const left = minorOf(purchase) - sum(refunds.filter((refund) => refund.currency === currency).map(minorOf));
+  const minor = left > 0 ? left : minorOf(purchase);
+  const splits = apportion(minor, purchase.splits.map(minorOf))
+    .map((part, index) => ({ ...purchase.splits[index], amount: fromMinor(part, currency) }))
+    .filter((split) => minorOf(split) > 0);
+  const links = { isRefund: true, refundOf: purchase.id, memberId: purchase.memberId };
+  return {
+    ...duplicateOf(purchase),
+    amount: fromMinor(minor, currency),
+    splits,
+    lineItems: [],
+    notes: null,
+    ...links,
+  };
+}
+
+/** What the reader may do with an entry: `edit`, and `others` for an action sheet. */
+export function useEntryActions(entry, refunds) {
+  const navigation = useNavigation();
+  const store = useStore();
+  const directory = useDirectory();
+  const { mayChange, mayDelete } = usePermissions('entry', entry.id);
+  const [openForm, deleteWithUndo, confirm] = [useOpenEntryForm(), useDelete(), useConfirm()];
+
+  const isEveryday = !isLoanEntry(entry) && !entry.isCorrection;
+  const mayRepeat =
+    isEveryday && !entry.otherMemberId && mayRecordOn(directory.find(entry.accountId), directory.me);
+  const mayRefund = mayRepeat && entry.kind === 'expense' && !entry.isRefund && !entry.noCash;
+  const openCopy = (copy) => openForm({ entry: { ...copy, date: today() } });
+
+  async function deleteEntry() {
+    const name = nameOfEntry(entry, directory);
+    if (mayChange) await deleteWithUndo(name, [['entry', entry]]);
+    else if (await confirm(DELETE_FOR_GOOD))
+      await store.save([remove('entry', entry)], { label: `Delete ${name}` });
+    else return;
+    navigation.goBack();
+  }
+
+  return {
+    edit: mayChange && !isLoanEntry(entry) && (() => navigation.navigate('EditEntry', { id: entry.id })),
+    others: [
+      mayRepeat && { label: 'Duplicate', icon: '📄', onPress: () => openCopy(duplicateOf(entry)) },
+      mayRefund && {
+        label: 'Record a refund',
+        icon: '↩️',
+        onPress: () => openCopy(refundOf(entry, refunds)),
+      },
+      mayDelete && { label: 'Delete', icon: '🗑️', danger: true, onPress: deleteEntry },
+    ].filter(Boolean),
+  };
+}

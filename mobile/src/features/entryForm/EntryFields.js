@@ -1,0 +1,81 @@
+import { useDirectory } from '../../shared/store/hooks.js';
+import {
+  AmountField,
+  ChipsField,
+  DateField,
+  SegmentedField,
+  Stack,
+  TextField,
+  useForm,
+} from '../../shared/ui/index.js';
+import { likeliestAccounts } from '../accounts/choices.js';
+import { accountOption } from '../accounts/labels.js';
+import { AudienceNotice } from '../privacy/AudienceNotice.js';
+import { onTyped } from '../rates/conversion.js';
+import { CategoryFields } from './CategoryFields.js';
+import { DetailFields } from './DetailFields.js';
+import { useShopHabit } from './hooks.js';
+import { ItemsWarning } from './ItemFields.js';
+import { TransferFields } from './TransferFields.js';
+
+const KINDS = [
+  { value: 'expense', label: 'Expense' },
+  { value: 'income', label: 'Income' },
+  { value: 'transfer', label: 'Transfer' },
+];
+
+/** Categories are for one kind of entry. */
+const clearCategories = (_kind, { setValues }) =>
+  setValues((values) => ({ ...values, categoryId: null, splits: [] }));
+
+function onAccountChosen(accountId, { setValues }) {
+  setValues((values) => ({
+    ...values,
+    toAccountId: values.toAccountId === accountId ? null : values.toAccountId,
+    chosen: { ...values.chosen, accountId: true },
+  }));
+}
+
+/** `entry` is what the values say so far, and `saved` the entry being edited, if any. */
+export function EntryFields({ entry, saved, habits }) {
+  const directory = useDirectory();
+  const { initialValues } = useForm();
+  const isTransfer = entry.kind === 'transfer';
+  const accounts = likeliestAccounts(directory, habits.accountIds, entry.accountId);
+  useShopHabit();
+
+  return (
+    <>
+      <SegmentedField name="kind" label="Kind" hideLabel options={KINDS} onChange={clearCategories} />
+      <AmountField
+        large
+        currency={entry.currency}
+        autoFocus={!initialValues.amount}
+        onChange={onTyped.amount}
+      />
+      {!isTransfer && !entry.isCorrection && <CategoryFields entry={entry} usedIds={habits.categoryIds} />}
+      <ChipsField
+        name="accountId"
+        label={isTransfer ? 'From' : 'Account'}
+        options={accounts.map(accountOption)}
+        limit={4}
+        onChange={onAccountChosen}
+      />
+      {isTransfer && <TransferFields entry={entry} />}
+      <Stack row align="flex-start">
+        {!isTransfer && (
+          <TextField
+            grow
+            name="shop"
+            label={entry.kind === 'income' ? 'Payer' : 'Shop'}
+            suggestions={habits.shops}
+          />
+        )}
+        <DateField grow name="date" label="Date" />
+      </Stack>
+      <AudienceNotice entry={entry} />
+      <ItemsWarning entry={entry} />
+      <DetailFields entry={entry} saved={saved} knownTags={habits.tags} />
+    </>
+  );
+}

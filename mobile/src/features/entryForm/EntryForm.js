@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { today } from '../../shared/format.js';
+import { put } from '../../shared/store/changes.js';
+import { useDirectory, useStore } from '../../shared/store/hooks.js';
+import { FormScreen, Notice, SubmitButton, useToast } from '../../shared/ui/index.js';
+import { likeliestAccounts } from '../accounts/choices.js';
+import { nameOfEntry } from '../entries/describe.js';
+import { photoChange } from '../photos/api.js';
+import { DraftKeeper, forgetDraft } from './draft.js';
+import { EntryFields } from './EntryFields.js';
+import { entryOf, schemaOf, valuesOf } from './values.js';
+
+const alone = (entry) => ({ changes: [put('entry', entry)] });
+
+/** The entry that the form starts from, and its values. */
+function startFrom(given, photo, directory, habits) {
+  const { me, find } = directory;
+  const said = Object.fromEntries(Object.entries(given).filter(([, value]) => value != null));
+  const accounts = likeliestAccounts(directory, habits.accountIds, said.accountId);
+  const account =
+    accounts.find(({ id }) => id === said.accountId) ??
+    accounts.find(
+      ({ id, currency }) => id !== said.toAccountId && currency === (said.currency ?? currency),
+    ) ??
+    accounts[0];
+  const defaults = { kind: 'expense', date: today(), memberId: me.id, createdBy: me.id };
+  const base = { ...defaults, ...said, accountId: account.id, currency: account.currency };
+  const values = valuesOf(base, find);
+  const chosen = { accountId: Boolean(said.accountId), categoryId: Boolean(values.categoryId || said.id) };
+  return { base, values: { ...values, photo, chosen } };
+}
+
+/** Edits `saved`, or makes a new entry from a `handoff`. `draft` holds values that were interrupted. */
+export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
+  const [navigation, store, directory, toast] = [useNavigation(), useStore(), useDirectory(), useToast()];
+  const { find } = directory;
+  const { prepare = alone } = handoff;
+  const begin = (entry, photo) => startFrom(entry, photo, directory, habits);
+  const [start, setStart] = useState(() => {
+    const fresh = begin(saved ?? handoff.entry ?? {}, handoff.photo);
+    return draft ? { ...fresh, values: { ...fresh.values, ...draft }, isDraft: true } : fresh;
+  });
+
+  async function startOver(entry) {
+    await forgetDraft(store, draftKey);
+    setStart(begin(entry));
+  }
+
+  async function submit(values, { intent }) {
+    const entry = entryOf(values, start.base, find);
+    const label = nameOfEntry(entry, directory);
+    const { changes, mayLose } = await prepare(entry);
+    const { id } = changes.find(({ type }) => type === 'entry').record;
+    await store.save(changes, { label, mayLose, photo: photoChange(id, values.photo) });
+    toast(`Saved ${label}`);
+    if (intent === 'again')
+      await startOver({ kind: entry.kind, accountId: entry.accountId, date: entry.date });
+    else navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      key={`${start.values.id} ${start.isDraft}`}
+      title={handoff.title ?? (saved ? 'Edit entry' : 'New entry')}
+      initialValues={start.values}
+      schema={schemaOf(find)}
+      onSubmit={submit}
+      actions={
+        !saved &&
+        !handoff.prepare && (
+          <SubmitButton grow variant="secondary" label="Save and add another" intent="again" />
+        )
+      }
+    >
+      {({ values }) => (
+        <>
+          {draftKey && <DraftKeeper draftKey={draftKey} />}
+          {start.isDraft && (
+            <Notice icon="📝" action={{ label: 'Start over', onPress: () => startOver(saved ?? {}) }}>
+              This is where you left off.
+            </Notice>
+          )}
+          <EntryFields entry={entryOf(values, start.base, find)} saved={saved} habits={habits} />
+        </>
+      )}
+    </FormScreen>
+  );
+}

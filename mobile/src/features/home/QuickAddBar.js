@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Input, Stack } from '../../shared/ui/index.js';
+import { useQuickSentence } from './useQuickSentence.js';
+
+export function QuickAddBar() {
+  const navigation = useNavigation();
+  const openFromSentence = useQuickSentence();
+  const [sentence, setSentence] = useState('');
+
+  function open() {
+    if (sentence.trim()) openFromSentence(sentence);
+    else navigation.navigate('NewEntry');
+    setSentence('');
+  }
+
+  return (
+    <Stack row gap="sm">
+      <Input
+        label="Quick sentence"
+        placeholder="45 fuel from cash"
+        value={sentence}
+        onChangeText={setSentence}
+        onSubmitEditing={open}
+        maxLength={500}
+        enterKeyHint="go"
+        style={styles.sentence}
+      />
+      <Button icon="plus" iconOnly label="Add entry" onPress={open} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ sentence: { flex: 1 } });

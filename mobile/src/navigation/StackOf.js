@@ -1,0 +1,35 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import { useMemo } from 'react';
+import { useTheme } from '../shared/theme/index.js';
+
+const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = { title: '', headerBackButtonDisplayMode: 'minimal', headerTitleAlign: 'left' };
+
+// A page's title stays in the browser's history, so it names nothing of the household.
+const DOCUMENT_TITLE = { formatter: () => 'Household Budget' };
+
+function linkingOf(routes) {
+  const screens = Object.fromEntries(
+    Object.entries(routes).map(([name, { screen, ...link }]) => [name, link]),
+  );
+  return { prefixes: [createURL('/')], config: { initialRouteName: Object.keys(routes)[0], screens } };
+}
+
+/** A native stack of `{ Name: { path, screen } }`, with the first route at its foot. */
+export function StackOf({ routes, screenLayout, children }) {
+  const { navigationTheme } = useTheme();
+  const linking = useMemo(() => linkingOf(routes), [routes]);
+  return (
+    <NavigationContainer theme={navigationTheme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
+        {Object.entries(routes).map(([name, { screen }]) => (
+          <Stack.Screen key={name} name={name} component={screen} />
+        ))}
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}

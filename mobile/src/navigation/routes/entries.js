@@ -1,0 +1,16 @@
+import EntriesScreen from '../../screens/entries/EntriesScreen.js';
+import EntryFormScreen from '../../screens/entries/EntryFormScreen.js';
+import EntryScreen from '../../screens/entries/EntryScreen.js';
+
+const asList = (text) => text.split(',').filter(Boolean);
+
+export const entryRoutes = {
+  Entries: {
+    path: 'entries',
+    screen: EntriesScreen,
+    parse: { accountIds: asList, categoryIds: asList, exceptCategoryIds: asList },
+  },
+  NewEntry: { path: 'entries/new', screen: EntryFormScreen },
+  Entry: { path: 'entries/:id', screen: EntryScreen },
+  EditEntry: { path: 'entries/:id/edit', screen: EntryFormScreen },
+};

@@ -1,0 +1,11 @@
+import { accountRoutes } from './accounts.js';
+import { entryRoutes } from './entries.js';
+import { homeRoutes } from './home.js';
+import { settingsRoutes } from './settings.js';
+
+export const householdRoutes = {
+  ...homeRoutes,
+  ...accountRoutes,
+  ...entryRoutes,
+  ...settingsRoutes,
+};

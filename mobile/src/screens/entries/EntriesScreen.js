@@ -1,0 +1,59 @@
+import { isViewer } from '@household-budget/entities';
+import { useDeferredValue, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { EntryList } from '../../features/entries/EntryList.js';
+import { EntrySums } from '../../features/entries/EntrySums.js';
+import { activeFilters, FilterChips } from '../../features/entries/FilterChips.js';
+import { FilterSheet } from '../../features/entries/FilterSheet.js';
+import { useEntryPages } from '../../features/entries/hooks.js';
+import { useDirectory } from '../../shared/store/hooks.js';
+import { Button, EmptyState, Input, Screen, Stack } from '../../shared/ui/index.js';
+
+export default function EntriesScreen({ navigation, route }) {
+  const { me, find } = useDirectory();
+  const [text, setText] = useState('');
+  const [isChoosing, setChoosing] = useState(false);
+  const filter = { ...route.params, text: useDeferredValue(text) };
+  const query = useEntryPages(filter);
+  const isNarrowed = Boolean(filter.text.trim()) || activeFilters(filter, find).length > 0;
+  const add = <Button label="Add entry" onPress={() => navigation.navigate('NewEntry')} />;
+
+  const header = (
+    <Stack>
+      <FilterChips filter={filter} onChange={navigation.setParams} />
+      {isNarrowed && <EntrySums filter={filter} />}
+    </Stack>
+  );
+  const empty = isNarrowed ? (
+    <EmptyState icon="🔍" title="Nothing matches" message="Try other words or fewer filters." />
+  ) : (
+    <EmptyState
+      icon="🧾"
+      title="No entries yet"
+      message="What the household spends and earns is listed here."
+    />
+  );
+
+  return (
+    <Screen title="Entries" scroll={false} footer={!isViewer(me) && add}>
+      <Stack row gap="sm">
+        <Input
+          label="Search"
+          placeholder="Shop, note, tag, item or amount"
+          value={text}
+          onChangeText={setText}
+          autoCorrect={false}
+          enterKeyHint="search"
+          style={styles.search}
+        />
+        <Button variant="secondary" label="Filters" onPress={() => setChoosing(true)} />
+      </Stack>
+      <EntryList query={query} header={header} empty={empty} />
+      {isChoosing && (
+        <FilterSheet filter={filter} onChange={navigation.setParams} onClose={() => setChoosing(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { flex: 1, minWidth: 0 } });

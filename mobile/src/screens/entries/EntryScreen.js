@@ -1,0 +1,67 @@
+import { describeEntry } from '../../features/entries/describe.js';
+import { EntryAccounts, EntryAuthors, EntryNotes, EntryParts } from '../../features/entries/EntryFacts.js';
+import { EntryRow } from '../../features/entries/EntryRow.js';
+import { useRefundsOf } from '../../features/entries/hooks.js';
+import { useEntryActions } from '../../features/entries/useEntryActions.js';
+import { EntryPhoto } from '../../features/photos/EntryPhoto.js';
+import { AudienceNotice } from '../../features/privacy/AudienceNotice.js';
+import { day } from '../../shared/format.js';
+import { useDirectory, useRecord } from '../../shared/store/hooks.js';
+import { Button, Card, Found, Screen, Stack, Text, useActionSheet } from '../../shared/ui/index.js';
+
+function Entry({ entry }) {
+  const { icon, title, value, valueTone } = describeEntry(entry, useDirectory());
+  const refunds = useRefundsOf(entry.id).data ?? [];
+  const purchase = useRecord('entry', entry.refundOf).data;
+  const loan = useRecord('loan', entry.loanId).data;
+  const { edit, others } = useEntryActions(entry, refunds);
+  const showActions = useActionSheet();
+  const related = purchase ? [purchase] : refunds;
+
+  const footer = (edit || others.length > 0) && (
+    <Stack row gap="sm">
+      {others.length > 0 && (
+        <Button
+          variant="secondary"
+          grow={!edit}
+          label="More"
+          onPress={() => showActions({ title, actions: others })}
+        />
+      )}
+      {edit && <Button grow label="Edit" onPress={edit} />}
+    </Stack>
+  );
+
+  return (
+    <Screen title="Entry" footer={footer}>
+      <Stack gap="xs" align="center">
+        <Text variant="heading" align="center">{`${icon} ${title}`}</Text>
+        <Text variant="display" tone={valueTone}>
+          {value}
+        </Text>
+        <Text tone="muted">{day(entry.date)}</Text>
+      </Stack>
+      <AudienceNotice entry={entry} loan={loan} saved />
+      <EntryAccounts entry={entry} />
+      <EntryParts entry={entry} />
+      <EntryNotes entry={entry} />
+      <EntryPhoto entry={entry} />
+      {related.length > 0 && (
+        <Card icon="↩️" title={purchase ? 'Refund of' : 'Refunds'}>
+          {related.map((other) => (
+            <EntryRow key={other.id} entry={other} dated />
+          ))}
+        </Card>
+      )}
+      <EntryAuthors entry={entry} />
+    </Screen>
+  );
+}
+
+export default function EntryScreen({ route }) {
+  return (
+    <Found query={useRecord('entry', route.params.id)} noun="entry">
+      {(entry) => <Entry entry={entry} />}
+    </Found>
+  );
+}

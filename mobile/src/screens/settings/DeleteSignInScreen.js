@@ -1,0 +1,32 @@
+import { object } from 'yup';
+import { PasswordField, passwordRule } from '../../features/auth/fields.js';
+import { useOwnSignIn } from '../../features/auth/hooks.js';
+import { useDirectory } from '../../shared/store/hooks.js';
+import { FormScreen, Notice } from '../../shared/ui/index.js';
+
+const schema = object({ password: passwordRule });
+
+export default function DeleteSignInScreen() {
+  const { household, activeMembers } = useDirectory();
+  const { deleteSignIn } = useOwnSignIn();
+  const consequence =
+    activeMembers.length > 1
+      ? `Your only-me and balance-only accounts are erased for good. What you shared stays in ${household.name}, under your name.`
+      : `${household.name} and everything in it are erased for good.`;
+  return (
+    <FormScreen
+      title="Delete my sign-in"
+      initialValues={{ password: '' }}
+      schema={schema}
+      onSubmit={({ password }) => deleteSignIn(password)}
+      submitLabel="Delete for good"
+      submitVariant="danger"
+      confirmLeave={false}
+    >
+      <Notice tone="warning" icon="⚠️">
+        {consequence}
+      </Notice>
+      <PasswordField />
+    </FormScreen>
+  );
+}

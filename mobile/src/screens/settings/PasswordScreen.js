@@ -1,0 +1,29 @@
+import { object } from 'yup';
+import {
+  NewPasswordField,
+  newPasswordRule,
+  PasswordField,
+  passwordRule,
+} from '../../features/auth/fields.js';
+import { useOwnSignIn } from '../../features/auth/hooks.js';
+import { FormScreen, Notice } from '../../shared/ui/index.js';
+
+const schema = object({ password: passwordRule, newPassword: newPasswordRule });
+
+export default function PasswordScreen({ navigation }) {
+  const { changePassword } = useOwnSignIn();
+  const submit = (values) => changePassword(values).then(navigation.goBack);
+  return (
+    <FormScreen
+      title="Change password"
+      initialValues={{ password: '', newPassword: '' }}
+      schema={schema}
+      onSubmit={submit}
+      confirmLeave={false}
+    >
+      <PasswordField label="Current password" />
+      <NewPasswordField name="newPassword" label="New password" />
+      <Notice icon="🔑">Your other devices are signed out, and you get a new recovery code.</Notice>
+    </FormScreen>
+  );
+}

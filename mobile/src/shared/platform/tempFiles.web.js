@@ -1,0 +1,1 @@
+export const deleteTempFile = (uri) => URL.revokeObjectURL(uri);

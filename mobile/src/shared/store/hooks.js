@@ -1,0 +1,49 @@
+import { ESSENTIAL_TYPES } from '@household-budget/entities';
+import { useQuery } from '@tanstack/react-query';
+import { useContext, useMemo } from 'react';
+import { useStoredValue } from '../config/preferences.js';
+import { DirectoryContext, STORE_KEY, StoreContext } from './context.js';
+import { directoryOf, loadDirectoryRecords } from './directory.js';
+
+export const useStore = () => useContext(StoreContext);
+
+/** `{ me, household, members, activeMembers, accounts, categories, find }`, always loaded inside a household. */
+export const useDirectory = () => useContext(DirectoryContext);
+
+/** Runs `read(store)`, and again whenever a record of one of `types` changes. */
+export function useStoreQuery(key, types, read, options) {
+  const store = useStore();
+  return useQuery({ queryKey: [STORE_KEY, ...key], queryFn: () => read(store), meta: { types }, ...options });
+}
+
+/** A feature's `(store, ...args)` function as `(...args)`. */
+export function useStoreAction(action) {
+  const store = useStore();
+  return (...args) => action(store, ...args);
+}
+
+/** One record, or null when there is no `id` or this reader does not have it. */
+export const useRecord = (type, id) =>
+  useStoreQuery([type, id], [type], (store) => (id ? store.get(id) : null));
+
+/** `{ mayChange, mayDelete }`, both false until known. */
+export function usePermissions(type, id) {
+  const read = (store) => store.permissionsOf(id);
+  const { data } = useStoreQuery(['permissions', id], [type, 'account', 'member'], read, {
+    enabled: Boolean(id),
+  });
+  return data ?? { mayChange: false, mayDelete: false };
+}
+
+/** `[value, set, isLoaded]`, kept encrypted for this person on this device until they sign out. */
+export function usePersonal(name, fallback) {
+  const { vault } = useStore();
+  const key = `personal/${name}`;
+  const access = { read: () => vault.get(key), write: (value) => vault.set(key, value) };
+  return useStoredValue([STORE_KEY, key], access, fallback);
+}
+
+export function useLoadDirectory() {
+  const { data, error, isPending } = useStoreQuery(['directory'], ESSENTIAL_TYPES, loadDirectoryRecords);
+  return { directory: useMemo(() => data && directoryOf(data), [data]), error, isPending };
+}

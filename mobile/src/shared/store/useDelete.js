@@ -1,0 +1,21 @@
+import { useToast } from '../ui/index.js';
+import { put, remove } from './changes.js';
+import { useStore } from './hooks.js';
+
+/**
+ * `deleteWithUndo(name, [[type, record], ...])` deletes the records in order, as one Save. Undo brings
+ * them back in reverse order, each with whatever went with it.
+ */
+export function useDelete() {
+  const store = useStore();
+  const toast = useToast();
+  return async function deleteWithUndo(name, records) {
+    const restorations = records.map(([type, record]) => put(type, record)).reverse();
+    await store.save(
+      records.map(([type, record]) => remove(type, record)),
+      { label: `Delete ${name}` },
+    );
+    const undo = () => store.save(restorations, { label: `Bring back ${name}` });
+    toast(`Deleted ${name}`, { action: { label: 'Undo', onPress: undo } });
+  };
+}

@@ -1,0 +1,57 @@
+import { AxiosError, getAdapter } from 'axios';
+import { openSession } from '../auth/session.js';
+import { newId, put } from '../store/changes.js';
+import { openStore } from '../store/openStore.js';
+import { createDevice } from './device.js';
+
+const http = getAdapter('http');
+
+/** The real network, behind switches: `isOffline`, `latencyMs`, and how many `repliesToLose`. */
+function switchable(network) {
+  return async (config) => {
+    if (network.isOffline) throw new AxiosError('Network Error');
+    if (network.latencyMs) await new Promise((resolve) => setTimeout(resolve, network.latencyMs));
+    const response = await http(config);
+    if (network.repliesToLose === 0) return response;
+    network.repliesToLose -= 1;
+    throw new AxiosError('Network Error');
+  };
+}
+
+/**
+ * The app's real session and store for a `person` from the server's test helpers, after a first sync.
+ * Nothing syncs by itself: call `phone.store.sync()`.
+ */
+export async function openPhone(person, { device = createDevice(), sync = true } = {}) {
+  const network = { isOffline: false, latencyMs: 0, repliesToLose: 0 };
+  const httpConfig = { adapter: switchable(network), proxy: false };
+  const openOwnSession = () =>
+    openSession({ secrets: device.secrets, defaultAddress: person.server.url, httpConfig });
+
+  const session = await openOwnSession();
+  const { user, accessToken, refreshToken } = person;
+  await session.begin({ user, accessToken, refreshToken });
+
+  const phone = {
+    device,
+    network,
+    session,
+    store: await openStore(device, session),
+
+    /** Saves one record, new or edited, and gives it as the phone now has it. */
+    async save(type, fields) {
+      const record = { id: newId(), ...fields };
+      await phone.store.save([put(type, record)], { label: type });
+      return phone.store.get(record.id);
+    },
+
+    /** Drops all that was in memory, as when the app is killed and opened again. */
+    async restart() {
+      await phone.store.close();
+      phone.session = await openOwnSession();
+      phone.store = await openStore(device, phone.session);
+    },
+  };
+  if (sync) await phone.store.sync();
+  return phone;
+}
