@@ -20,7 +20,7 @@ function headingOf(entry, categories, find) {
   const icon = categories[0] ? categoryIcon(categories[0], find) : fallbackIcon;
   return {
     icon: entry.isRefund ? '↩️' : icon,
-    title: entry.giving?.recipient ?? entry.shop ?? categories[0]?.name ?? fallbackTitle,
+    title: entry.giving?.recipient || entry.shop || categories[0]?.name || fallbackTitle,
   };
 }
 

@@ -16,6 +16,15 @@ import {
 import { categoryOption, offeredCategories } from '../categories/labels.js';
 import { blankSplit, unsplitOf } from './values.js';
 
+const EVERYDAY = ['Groceries', 'Eating out', 'Fuel', 'Health', 'Gifts', 'Salary'];
+
+/** By use, and until there is any, the starter categories that people need most. */
+function likeliestFirst(categories, usedIds) {
+  const ranks = new Map([...usedIds, ...EVERYDAY].map((key, rank) => [key, rank]));
+  const rankOf = ({ id, name }) => ranks.get(id) ?? ranks.get(name) ?? ranks.size;
+  return categories.sort((a, b) => rankOf(a) - rankOf(b));
+}
+
 function Remainder({ minor, currency }) {
   if (minor === 0) return <Text tone="positive">✓ The parts add up.</Text>;
   const words = minor > 0 ? 'left to split' : 'more than the amount';
@@ -83,11 +92,10 @@ function Splits({ entry, options }) {
 export function CategoryFields({ entry, usedIds }) {
   const directory = useDirectory();
   const { values, setFieldValue } = useForm();
-  const rankOf = ({ id }) => (usedIds.includes(id) ? usedIds.indexOf(id) : usedIds.length);
   const chosenIds = [values.categoryId, ...values.splits.map(({ categoryId }) => categoryId)];
-  const options = offeredCategories(directory, values.kind, chosenIds)
-    .sort((a, b) => rankOf(a) - rankOf(b))
-    .map((category) => categoryOption(category, directory.find));
+  const options = likeliestFirst(offeredCategories(directory, values.kind, chosenIds), usedIds).map(
+    (category) => categoryOption(category, directory.find),
+  );
 
   if (values.splits.length > 0) return <Splits entry={entry} options={options} />;
   const split = () => setFieldValue('splits', [blankSplit(values.categoryId), blankSplit()]);

@@ -6,6 +6,17 @@ import { FORM_ERROR, FormError } from './FormError.js';
 import { LeaveGuard } from './LeaveGuard.js';
 import { useSubmit } from './useSubmit.js';
 
+function useFormState(initialValues, validationSchema) {
+  const formik = useFormik({ initialValues, validationSchema, validateOnChange: false });
+  const { setFormikState } = formik;
+  // Formik's own would start from the last render's values, and undo a change made in the same event.
+  const setValues = useCallback(
+    (update) => setFormikState((state) => ({ ...state, values: update(state.values) })),
+    [setFormikState],
+  );
+  return { ...formik, setValues };
+}
+
 /** The fields now on screen, each with the ref of its text box if it has one. */
 function useMountedFields() {
   const [fields, setFields] = useState(new Map());
@@ -21,7 +32,7 @@ function useMountedFields() {
  * field named by `error.field`, or else in the FormError notice.
  */
 export function Form({ initialValues, schema, onSubmit, confirmLeave = true, children }) {
-  const formik = useFormik({ initialValues, validationSchema: schema });
+  const formik = useFormState(initialValues, schema);
   const [fields, register] = useMountedFields();
   const inNavigator = Boolean(useContext(NavigationRouteContext));
   const leavingAllowed = useRef(false);

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { feelFailure, feelSuccess } from '../../platform/haptics';
 import { errorMessage } from '../errorMessage.js';
 
@@ -16,10 +16,10 @@ export function useSubmit(formik, onSubmit, onRefused) {
   const [attempt, setAttempt] = useState({});
   const running = useRef(false);
   const lastSaved = useRef({});
-  const { values, errors, dirty } = formik;
+  const { values, errors, dirty, validateForm } = formik;
 
   async function trySubmit(intent) {
-    const invalid = listErrors(await formik.validateForm(values));
+    const invalid = listErrors(await validateForm(values));
     if (invalid.length > 0) return invalid;
     try {
       await onSubmit(values, { ...formik, intent });
@@ -49,6 +49,10 @@ export function useSubmit(formik, onSubmit, onRefused) {
 
   // Errors wait for a submit: shown on blur, they would move the form under the person's finger.
   const refused = attempt.refusals?.length > 0;
+  useEffect(() => {
+    if (refused) validateForm(values);
+  }, [refused, validateForm, values]);
+
   const untouchedSince = attempt.values === values;
   const thrown = refused && untouchedSince ? attempt.refusals.filter((refusal) => refusal.thrown) : [];
   return {
