@@ -1,7 +1,9 @@
+import { useReminders } from '../features/due/useReminders.js';
 import { useNotSavedToast } from '../features/sync/hooks.js';
 
 /** Work that goes on behind every screen of a household. */
 export function Background() {
   useNotSavedToast();
+  useReminders();
   return null;
 }

@@ -1,5 +1,6 @@
 import { isViewer } from '@household-budget/entities';
 import { FirstAccount } from '../../features/accounts/FirstAccount.js';
+import { DueSoon } from '../../features/due/DueSoon.js';
 import { LatestEntries } from '../../features/entries/LatestEntries.js';
 import { QuickAddBar } from '../../features/home/QuickAddBar.js';
 import { TILES } from '../../features/home/sections.js';
@@ -38,6 +39,7 @@ export default function HomeScreen({ navigation }) {
           Bring your family in, each on their own phone.
         </Notice>
       )}
+      <DueSoon />
       {(hasAccounts || !mayRecord) && (
         <LatestEntries icon="🕘" title="Recent" empty="Nothing has been recorded yet." />
       )}
