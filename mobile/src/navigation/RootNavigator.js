@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { HistoryBanner } from '../features/sync/HistoryBanner.js';
 import { useSyncStatus } from '../features/sync/hooks.js';
 import RecoveryCodeScreen from '../screens/auth/RecoveryCodeScreen.js';
@@ -12,6 +13,8 @@ import { guestRoutes, onboardingRoutes } from './routes/entrance.js';
 import { householdRoutes } from './routes/index.js';
 import { StackOf } from './StackOf.js';
 
+const AT_HOME = { routes: [{ name: 'Home' }] };
+
 const withBanner = ({ children }) => (
   <>
     <HistoryBanner />
@@ -23,6 +26,8 @@ function SignedIn() {
   const { recoveryCode } = useSessionState();
   const { directory, error, isPending } = useLoadDirectory();
   const { phase } = useSyncStatus();
+  // The address counts only once: leaving a household must not open the next one at "Delete household".
+  const [initialState, setInitialState] = useState();
 
   if (recoveryCode) return <RecoveryCodeScreen code={recoveryCode} />;
   if (error) return <Interlude icon="⚠️" title="Your data could not be read" message={error.message} />;
@@ -31,7 +36,13 @@ function SignedIn() {
     return phase === 'noHousehold' ? <StackOf routes={onboardingRoutes} /> : <FirstSyncScreen />;
   return (
     <DirectoryContext value={directory}>
-      <StackOf key={directory.me.id} routes={householdRoutes} screenLayout={withBanner}>
+      <StackOf
+        key={directory.me.id}
+        routes={householdRoutes}
+        screenLayout={withBanner}
+        initialState={initialState}
+        onReady={() => setInitialState(AT_HOME)}
+      >
         <Background />
       </StackOf>
     </DirectoryContext>

@@ -19,11 +19,16 @@ function linkingOf(routes) {
 }
 
 /** A native stack of `{ Name: { path, screen } }`, with the first route at its foot. */
-export function StackOf({ routes, screenLayout, children }) {
+export function StackOf({ routes, screenLayout, children, ...container }) {
   const { navigationTheme } = useTheme();
   const linking = useMemo(() => linkingOf(routes), [routes]);
   return (
-    <NavigationContainer theme={navigationTheme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      {...container}
+    >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
         {Object.entries(routes).map(([name, { screen }]) => (
           <Stack.Screen key={name} name={name} component={screen} />

@@ -66,5 +66,5 @@ export function describeEntry(entry, { find, activeMembers }, fromAccountId) {
 /** An entry in a few words, for "Not saved" and Undo. */
 export function nameOfEntry(entry, directory) {
   const { title } = describeEntry(entry, directory);
-  return `${title}, ${money(toMinor(entry.amount, entry.currency), entry.currency)}`;
+  return `${title.trim()}, ${money(toMinor(entry.amount, entry.currency), entry.currency)}`;
 }

@@ -10,15 +10,14 @@ import { FormScreen, Notice } from '../../shared/ui/index.js';
 
 const schema = object({ password: passwordRule, newPassword: newPasswordRule });
 
-export default function PasswordScreen({ navigation }) {
+export default function PasswordScreen() {
   const { changePassword } = useOwnSignIn();
-  const submit = (values) => changePassword(values).then(navigation.goBack);
   return (
     <FormScreen
       title="Change password"
       initialValues={{ password: '', newPassword: '' }}
       schema={schema}
-      onSubmit={submit}
+      onSubmit={changePassword}
       confirmLeave={false}
     >
       <PasswordField label="Current password" />

@@ -1,0 +1,65 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render, screen } from '@testing-library/react-native';
+import App from '../App.js';
+import { queryClient } from '../src/shared/config/queryClient.js';
+import { tap, type } from './render.js';
+import { startServer } from './server.js';
+
+jest.mock('expo-linking', () => ({ createURL: () => 'householdbudget://' }));
+jest.mock('socket.io-client', () => {
+  const socket = { active: true, on: () => socket, off: () => socket, disconnect: () => socket };
+  return { io: () => socket };
+});
+
+const PATIENCE = { timeout: 30_000 };
+const sees = (text) => screen.findAllByText(text, {}, PATIENCE);
+
+async function press(name, role = 'button') {
+  await screen.findByRole(role, { name }, PATIENCE);
+  await tap(name, role);
+}
+
+let server;
+beforeAll(async () => (server = await startServer()));
+afterAll(async () => {
+  queryClient.clear();
+  await server.close();
+});
+
+test('on a phone, someone names their server, signs up, records money and opens each core screen', async () => {
+  render(<App />);
+  await press('Sign up');
+  await type('Server address', ` ${server.url.replace('http://', '')}/ `);
+  await type('Your name', 'Alex');
+  await type('Email', 'alex@example.com');
+  await type('Password', 'correct horse');
+  await press('Sign up');
+  await press('I have kept it');
+  await press(/Create household/);
+  await type('Household name', 'Maple Street');
+  await press('Create household');
+
+  await press('Add account');
+  await type('Name', 'Purse');
+  await type('Opening balance', '100');
+  await press('Save');
+  await sees(/USD.100\.00/);
+
+  await press('Add entry');
+  await press('Groceries', 'radio');
+  await type('Amount', '12,50');
+  await sees('Everyone in Maple Street will see this.');
+  await press('Save');
+  await sees(/USD.87\.50/);
+  await sees('✓ Up to date');
+  expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('/save/'))).toEqual([]);
+
+  await press('Accounts');
+  await press(/Purse/);
+  await press(/Groceries/);
+  await sees(/Recorded by Alex/);
+  await press(/Purse/);
+  await press('More');
+  await press(/Search its entries/);
+  expect(await sees('Spent')).toHaveLength(1);
+}, 120_000);
