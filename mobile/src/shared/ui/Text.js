@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { typography, useTheme } from '../theme/index.js';
 
 /** True inside a coloured surface, where all text is white whatever its tone. */
@@ -17,8 +17,10 @@ export function Text({ variant = 'body', tone, align, style, ...props }) {
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[typography[variant], { color, textAlign: align }, style]}
+      style={[styles[variant], { color, textAlign: align }, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create(typography);

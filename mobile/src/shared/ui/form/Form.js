@@ -1,8 +1,9 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { FormikProvider, useFormik } from 'formik';
 import { useCallback, useContext, useRef, useState } from 'react';
+import { observable } from '../../observable.js';
 import { FormContext } from './FormContext.js';
-import { FORM_ERROR, FormError } from './FormError.js';
+import { FormError } from './FormError.js';
 import { LeaveGuard } from './LeaveGuard.js';
 import { useSubmit } from './useSubmit.js';
 
@@ -17,14 +18,17 @@ function useFormState(initialValues, validationSchema) {
   return { ...formik, setValues };
 }
 
-/** The fields now on screen, each with the ref of its text box if it has one. */
-function useMountedFields() {
-  const [fields, setFields] = useState(new Map());
-  const register = useCallback((name, inputRef) => {
-    setFields((current) => new Map(current).set(name, inputRef));
-    return () => setFields((current) => new Map([...current].filter(([other]) => other !== name)));
-  }, []);
-  return [fields, register];
+/**
+ * The fields now on screen, each with the ref of its text box if it has one. Not React state, since
+ * the whole form would then render twice on opening.
+ */
+function trackMountedFields() {
+  const fields = observable(new Map());
+  function register(name, inputRef) {
+    fields.set(new Map(fields.get()).set(name, inputRef));
+    return () => fields.set(new Map([...fields.get()].filter(([other]) => other !== name)));
+  }
+  return { fields, register };
 }
 
 /**
@@ -33,13 +37,14 @@ function useMountedFields() {
  */
 export function Form({ initialValues, schema, onSubmit, confirmLeave = true, children }) {
   const formik = useFormState(initialValues, schema);
-  const [fields, register] = useMountedFields();
+  const [{ fields, register }] = useState(trackMountedFields);
   const inNavigator = Boolean(useContext(NavigationRouteContext));
   const leavingAllowed = useRef(false);
 
   function focusFirst(refusals) {
-    const first = [...fields.keys()].find((name) => refusals.some(({ field }) => field === name));
-    fields.get(first)?.current?.focus();
+    const [, inputRef] =
+      [...fields.get()].find(([name]) => refusals.some(({ field }) => field === name)) ?? [];
+    inputRef?.current?.focus();
   }
 
   const { submit, problems, unsaved, isSaving } = useSubmit(formik, onSubmit, focusFirst);
@@ -55,7 +60,7 @@ export function Form({ initialValues, schema, onSubmit, confirmLeave = true, chi
           <LeaveGuard active={unsaved} mayLeave={() => isSaving() || leavingAllowed.current} />
         )}
         <FormSlot content={children} />
-        {!fields.has(FORM_ERROR) && <FormError fallback />}
+        <FormError fallback />
       </FormContext>
     </FormikProvider>
   );
