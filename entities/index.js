@@ -8,6 +8,7 @@ export * from './errors.js';
 export * from './household/index.js';
 export * from './ledger/index.js';
 export * from './limits.js';
+export * from './loan/index.js';
 export * from './money/index.js';
 export * from './receipt/index.js';
 export * from './records/index.js';

@@ -1,0 +1,38 @@
+import { isOpenLoan } from '@household-budget/entities';
+import { useNavigation } from '@react-navigation/native';
+import { useDirectory, usePermissions } from '../../shared/store/hooks.js';
+import { Button, Stack, useActionSheet } from '../../shared/ui/index.js';
+import { offsettableWith } from './groups.js';
+import { loanTitle, SIDES } from './labels.js';
+import { useDeleteLoan } from './useDeleteLoan.js';
+
+/** The footer of a loan's page. `loans` are all with the same person. */
+export function LoanActions({ loan, loans }) {
+  const [directory, navigation] = [useDirectory(), useNavigation()];
+  const [showActions, deleteLoan] = [useActionSheet(), useDeleteLoan()];
+  const { mayChange, mayDelete } = usePermissions('loan', loan.id);
+  const isOpen = isOpenLoan(loan);
+  const go = (route, params) => () => navigation.navigate(route, { id: loan.id, ...params });
+
+  const repay = { label: 'Record repayment', onPress: go('LoanStep', { step: 'repay' }) };
+  const advance = { label: SIDES[loan.direction].more, onPress: go('LoanStep', { step: 'advance' }) };
+  const actions = [
+    isOpen ? { ...advance, icon: 'plus' } : { ...repay, icon: '💵' },
+    isOpen && { label: 'Forgive', hint: 'Part or all', icon: '🕊️', onPress: go('LoanStep', { step: 'forgive' }) },
+    offsettableWith(loan, loans, directory).includes(loan) && {
+      label: 'Offset',
+      hint: 'Cancel out what is owed both ways',
+      icon: '🔁',
+      onPress: go('LoanOffset'),
+    },
+    mayChange && { label: 'Edit', hint: 'Person, due date, instalments', icon: '✏️', onPress: go('EditLoan') },
+    mayDelete && { label: 'Delete', icon: '🗑️', danger: true, onPress: () => deleteLoan(loan) },
+  ];
+
+  return (
+    <Stack row gap="sm">
+      <Button variant="secondary" label="More" onPress={() => showActions({ title: loanTitle(loan), actions })} />
+      <Button grow {...(isOpen ? repay : advance)} />
+    </Stack>
+  );
+}

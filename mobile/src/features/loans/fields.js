@@ -1,0 +1,18 @@
+import { useDirectory } from '../../shared/store/hooks.js';
+import { ChipsField, TextField, useForm } from '../../shared/ui/index.js';
+import { likeliestAccounts } from '../accounts/choices.js';
+import { accountOption } from '../accounts/labels.js';
+import { useNames } from './hooks.js';
+
+export function PersonField(props) {
+  return <TextField suggestions={useNames()} autoCapitalize="words" autoCorrect={false} {...props} />;
+}
+
+/** With a `currency`, it offers only accounts in that. */
+export function AccountField({ label = 'Account', currency, ...props }) {
+  const { accountId } = useForm().initialValues;
+  const accounts = likeliestAccounts(useDirectory(), [], accountId).filter(
+    (account) => !currency || account.currency === currency || account.id === accountId,
+  );
+  return <ChipsField name="accountId" label={label} options={accounts.map(accountOption)} limit={4} {...props} />;
+}

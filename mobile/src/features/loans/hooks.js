@@ -1,0 +1,20 @@
+import { useStoreQuery } from '../../shared/store/hooks.js';
+import { useToday } from '../due/hooks.js';
+import { loadDealings, loadLoans, loadNames } from './api.js';
+
+const TYPES = ['loan', 'entry'];
+
+export function useLoans() {
+  const today = useToday();
+  return useStoreQuery(['loans', today], TYPES, (store) => loadLoans(store, today));
+}
+
+/** A loan, with all that passed between the household and its person. Null without a `loanId`. */
+export function useDealings(loanId) {
+  const today = useToday();
+  return useStoreQuery(['dealings', loanId, today], TYPES, (store) =>
+    loanId ? loadDealings(store, loanId, today) : null,
+  );
+}
+
+export const useNames = () => useStoreQuery(['loan names'], ['loan'], loadNames).data ?? [];
