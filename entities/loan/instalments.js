@@ -30,7 +30,12 @@ export function instalmentsOf({ principal, repaid, currency, dueDate, instalment
     at(index) {
       const day = occurrence(firstDate, step, index);
       const minor = sumOfFirst(index + 1) - sumOfFirst(index);
-      return { index, day: day < end ? day : end, minor, left: clamp(sumOfFirst(index + 1) - paid, 0, minor) };
+      return {
+        index,
+        day: day < end ? day : end,
+        minor,
+        left: clamp(sumOfFirst(index + 1) - paid, 0, minor),
+      };
     },
     before(day) {
       const passed = day > end ? count : Math.min(repeatsBefore(day), count);

@@ -1,4 +1,5 @@
 import { addAccounts } from './accounts.js';
 import { addEverydayMoney } from './everyday.js';
+import { addLoans } from './loans.js';
 
-export const STEPS = [addAccounts, addEverydayMoney];
+export const STEPS = [addAccounts, addEverydayMoney, addLoans];

@@ -1,3 +1,5 @@
+import { loansDue } from '../loans/due.js';
+
 /**
  * All that can fall due. It drives "Due soon" on Home, the calendar and reminders.
  *
@@ -7,4 +9,4 @@
  * `{ id, day, title, icon, minor, currency, isIncoming, accountId, path, remindOn }`, where `path` is
  * a web path such as `/bills/…`, and `remindOn` is a day or null.
  */
-export const SOURCES = [];
+export const SOURCES = [loansDue];

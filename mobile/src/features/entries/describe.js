@@ -2,6 +2,7 @@ import { amountReceived, isInflow, isLoanEntry, toMinor } from '@household-budge
 import { money } from '../../shared/format.js';
 import { accountLabel } from '../accounts/labels.js';
 import { categoryIcon } from '../categories/labels.js';
+import { stepTitle } from '../loans/labels.js';
 
 const LOAN_TITLES = { loanOut: 'Money lent', loanIn: 'Money borrowed', repayment: 'Loan repayment' };
 
@@ -12,6 +13,8 @@ function transferTitle({ accountId, toAccountId, otherMemberId }, find) {
 }
 
 function headingOf(entry, categories, find) {
+  const loan = find(entry.loanId);
+  if (loan) return { icon: '🤝', title: stepTitle(entry, loan) };
   if (entry.kind === 'transfer') return { icon: '🔁', title: transferTitle(entry, find) };
   if (isLoanEntry(entry))
     return { icon: '🤝', title: entry.forgiven ? 'Loan forgiven' : LOAN_TITLES[entry.kind] };
@@ -38,7 +41,10 @@ function figureOf(entry, find, fromAccountId) {
   return { value: money(-minor, currency) };
 }
 
-/** An entry as a Row's props. `fromAccountId` is the account whose history it is shown in. */
+/**
+ * An entry as a Row's props. `fromAccountId` is the account whose history it is shown in.
+ * A loan's person is named when `find` knows the loan.
+ */
 export function describeEntry(entry, { find, activeMembers }, fromAccountId) {
   const categories = (entry.splits ?? []).map(({ categoryId }) => find(categoryId)).filter(Boolean);
   const { icon, title } = headingOf(entry, categories, find);

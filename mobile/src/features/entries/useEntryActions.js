@@ -6,6 +6,7 @@ import { useDirectory, usePermissions, useStore } from '../../shared/store/hooks
 import { useDelete } from '../../shared/store/useDelete.js';
 import { useConfirm } from '../../shared/ui/index.js';
 import { useOpenEntryForm } from '../entryForm/handoff.js';
+import { useDeleteWithLoan } from '../loans/useDeleteWithLoan.js';
 import { nameOfEntry } from './describe.js';
 
 const DELETE_FOR_GOOD = {
@@ -63,6 +64,7 @@ export function useEntryActions(entry, refunds) {
   const directory = useDirectory();
   const { mayChange, mayDelete } = usePermissions('entry', entry.id);
   const [openForm, deleteWithUndo, confirm] = [useOpenEntryForm(), useDelete(), useConfirm()];
+  const deleteWithLoan = useDeleteWithLoan(entry);
 
   const isEveryday = !isLoanEntry(entry) && !entry.isCorrection;
   const mayRepeat =
@@ -80,7 +82,9 @@ export function useEntryActions(entry, refunds) {
   }
 
   return {
-    edit: mayChange && !isLoanEntry(entry) && (() => navigation.navigate('EditEntry', { id: entry.id })),
+    edit:
+      mayChange &&
+      (() => navigation.navigate(isLoanEntry(entry) ? 'EditLoanStep' : 'EditEntry', { id: entry.id })),
     others: [
       mayRepeat && { label: 'Duplicate', icon: '📄', onPress: () => openCopy(duplicateOf(entry)) },
       mayRefund && {
@@ -88,7 +92,7 @@ export function useEntryActions(entry, refunds) {
         icon: '↩️',
         onPress: () => openCopy(refundOf(entry, refunds)),
       },
-      mayDelete && { label: 'Delete', icon: '🗑️', danger: true, onPress: deleteEntry },
+      mayDelete && { label: 'Delete', icon: '🗑️', danger: true, onPress: deleteWithLoan || deleteEntry },
     ].filter(Boolean),
   };
 }

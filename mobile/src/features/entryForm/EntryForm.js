@@ -6,6 +6,7 @@ import { useDirectory, useStore } from '../../shared/store/hooks.js';
 import { FormScreen, Notice, SubmitButton, useToast } from '../../shared/ui/index.js';
 import { likeliestAccounts } from '../accounts/choices.js';
 import { nameOfEntry } from '../entries/describe.js';
+import { PaidForOthersLink } from '../loans/PaidForOthersLink.js';
 import { photoChange } from '../photos/api.js';
 import { DraftKeeper, forgetDraft } from './draft.js';
 import { EntryFields } from './EntryFields.js';
@@ -82,6 +83,7 @@ export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
             </Notice>
           )}
           <EntryFields entry={entryOf(values, start.base, find)} saved={saved} habits={habits} />
+          {!saved && !handoff.prepare && <PaidForOthersLink entry={entryOf(values, start.base, find)} />}
         </>
       )}
     </FormScreen>

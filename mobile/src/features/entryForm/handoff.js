@@ -4,6 +4,15 @@ import { newId } from '../../shared/store/changes.js';
 // Kept out of the route's params, which on the web end up in the address bar and its history.
 let latest = null;
 
+/** Opens the form at `route` with anything that its screen then reads with `handoffFor`. */
+export function useHandoff(route) {
+  const navigation = useNavigation();
+  return ({ replace, ...handoff }) => {
+    latest = { ...handoff, key: newId() };
+    navigation[replace ? 'replace' : 'push'](route, { handoff: latest.key });
+  };
+}
+
 /**
  * Opens a new entry form, filled in. Nothing is saved until the person taps Save.
  *
@@ -13,12 +22,6 @@ let latest = null;
  * - `prepare(entry)`: gives `{ changes, mayLose }` to save in place of just the entry; it may be async
  * - `replace`: takes the place of the current screen
  */
-export function useOpenEntryForm() {
-  const navigation = useNavigation();
-  return ({ replace, ...handoff }) => {
-    latest = { ...handoff, key: newId() };
-    navigation[replace ? 'replace' : 'push']('NewEntry', { handoff: latest.key });
-  };
-}
+export const useOpenEntryForm = () => useHandoff('NewEntry');
 
 export const handoffFor = (key) => (key && latest?.key === key ? latest : undefined);

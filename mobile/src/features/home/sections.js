@@ -1,6 +1,7 @@
 /** Home's tiles, each leading to the route of that name. */
 export const TILES = [
   { route: 'Accounts', label: 'Accounts', icon: '🏦', tone: 'primary' },
+  { route: 'Loans', label: 'Loans', icon: '🤝', tone: 'warning' },
   { route: 'More', label: 'More', icon: '🗂️', tone: 'neutral' },
 ];
 

@@ -33,7 +33,10 @@ export function EditLoanForm({ loan }) {
             currency={loan.currency}
             hint="Each payment stays on the account that it went through, and is seen there."
           />
-          <LoanAudience accountId={values.accountId} what="this loan, who it is with, and each amount and date" />
+          <LoanAudience
+            accountId={values.accountId}
+            what="this loan, who it is with, and each amount and date"
+          />
           <Text variant="caption" tone="muted">
             To change an amount, a date or a photo, open that step in the loan’s history.
           </Text>

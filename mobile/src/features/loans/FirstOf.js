@@ -11,7 +11,11 @@ export function FirstOf({ items, count: first = 30, children }) {
     <>
       {items.slice(0, count).map((item) => children(item))}
       {rest > 0 && (
-        <Button variant="link" label={`Show ${Math.min(rest, MORE)} more`} onPress={() => setCount(count + MORE)} />
+        <Button
+          variant="link"
+          label={`Show ${Math.min(rest, MORE)} more`}
+          onPress={() => setCount(count + MORE)}
+        />
       )}
     </>
   );

@@ -38,11 +38,20 @@ export function InstalmentsCard({ loan }) {
   const overdueCount = Math.max(0, plan.before(today).count - paidCount);
   const start = Math.min(paidCount, count - 1);
   const end = Math.min(count, start + Math.min(overdueCount, MOST_OVERDUE_SHOWN) + 1);
-  const toggle = { label: showsAll ? 'Show less' : `See all ${count}`, onPress: () => setShowsAll(!showsAll) };
+  const toggle = {
+    label: showsAll ? 'Show less' : `See all ${count}`,
+    onPress: () => setShowsAll(!showsAll),
+  };
   return (
-    <Card icon="🗓️" title={loan.instalment ? 'Instalments' : 'Due date'} action={end - start < count && toggle}>
+    <Card
+      icon="🗓️"
+      title={loan.instalment ? 'Instalments' : 'Due date'}
+      action={end - start < count && toggle}
+    >
       <FirstOf items={showsAll ? indexesFrom(0, count) : indexesFrom(start, end)}>
-        {(index) => <InstalmentRow key={index} instalment={plan.at(index)} currency={loan.currency} today={today} />}
+        {(index) => (
+          <InstalmentRow key={index} instalment={plan.at(index)} currency={loan.currency} today={today} />
+        )}
       </FirstOf>
       {!showsAll && end < count && (
         <Text variant="caption" tone="muted">

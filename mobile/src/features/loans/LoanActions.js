@@ -18,20 +18,34 @@ export function LoanActions({ loan, loans }) {
   const advance = { label: SIDES[loan.direction].more, onPress: go('LoanStep', { step: 'advance' }) };
   const actions = [
     isOpen ? { ...advance, icon: 'plus' } : { ...repay, icon: '💵' },
-    isOpen && { label: 'Forgive', hint: 'Part or all', icon: '🕊️', onPress: go('LoanStep', { step: 'forgive' }) },
+    isOpen && {
+      label: 'Forgive',
+      hint: 'Part or all',
+      icon: '🕊️',
+      onPress: go('LoanStep', { step: 'forgive' }),
+    },
     offsettableWith(loan, loans, directory).includes(loan) && {
       label: 'Offset',
       hint: 'Cancel out what is owed both ways',
       icon: '🔁',
       onPress: go('LoanOffset'),
     },
-    mayChange && { label: 'Edit', hint: 'Person, due date, instalments', icon: '✏️', onPress: go('EditLoan') },
+    mayChange && {
+      label: 'Edit',
+      hint: 'Person, due date, instalments',
+      icon: '✏️',
+      onPress: go('EditLoan'),
+    },
     mayDelete && { label: 'Delete', icon: '🗑️', danger: true, onPress: () => deleteLoan(loan) },
   ];
 
   return (
     <Stack row gap="sm">
-      <Button variant="secondary" label="More" onPress={() => showActions({ title: loanTitle(loan), actions })} />
+      <Button
+        variant="secondary"
+        label="More"
+        onPress={() => showActions({ title: loanTitle(loan), actions })}
+      />
       <Button grow {...(isOpen ? repay : advance)} />
     </Stack>
   );

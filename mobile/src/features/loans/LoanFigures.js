@@ -7,7 +7,12 @@ export function LoanFigures({ totals, party: { us, we }, onChoose }) {
   return totals.map(({ currency, lent, borrowed, net }) => (
     <Figures key={currency}>
       <Figure label={`Owed to ${us}`} value={money(lent, currency)} tone="positive" onPress={opens('lent')} />
-      <Figure label={`${we} owe`} value={money(borrowed, currency)} tone="negative" onPress={opens('borrowed')} />
+      <Figure
+        label={`${we} owe`}
+        value={money(borrowed, currency)}
+        tone="negative"
+        onPress={opens('borrowed')}
+      />
       <Figure label="Net" value={money(net, currency, { sign: true })} tone="primary" onPress={opens(null)} />
     </Figures>
   ));

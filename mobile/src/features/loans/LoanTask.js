@@ -9,8 +9,13 @@ function Task({ loan, loans, groupWith, children }) {
   // A loan that is settled meanwhile, by this Save or another phone's, must not take the form away.
   const [group] = useState(() => groupWith(loan, loans, directory).map(({ id }) => id));
   const current = loans.filter(({ id }) => group.includes(id));
-  if (!mayRecordOnLoan(loan, directory)) return <Interlude icon="👁️" title="You cannot record on this loan" />;
-  return current.length > 0 ? children(current) : <Interlude icon="🤝" title="Nothing is left to settle here" />;
+  if (!mayRecordOnLoan(loan, directory))
+    return <Interlude icon="👁️" title="You cannot record on this loan" />;
+  return current.length > 0 ? (
+    children(current)
+  ) : (
+    <Interlude icon="🤝" title="Nothing is left to settle here" />
+  );
 }
 
 /** Calls `children` with the loans that a form is about: this one, or those that `groupWith` picks. */

@@ -42,7 +42,9 @@ function Fields({ values, currency, isPrefilled }) {
       <LoanAudience accountId={accountId} movesMoney={!noCash} />
       <Disclosure label="Instalments, notes, photo" initiallyOpen={Boolean(values.notes)}>
         <TermsFields loan={loan} />
-        {asksWho && <ChipsField name="memberId" label={`Who ${direction}`} options={activeMembers.map(memberOption)} />}
+        {asksWho && (
+          <ChipsField name="memberId" label={`Who ${direction}`} options={activeMembers.map(memberOption)} />
+        )}
         <TextField name="notes" label="Notes" multiline />
         <PhotoField />
       </Disclosure>
@@ -63,8 +65,15 @@ export function NewLoanForm({ given }) {
   }
 
   return (
-    <FormScreen title="New loan" initialValues={initialValues} schema={loanSchema(currencyOf, true)} onSubmit={submit}>
-      {({ values }) => <Fields values={values} currency={currencyOf(values)} isPrefilled={Boolean(given.amount)} />}
+    <FormScreen
+      title="New loan"
+      initialValues={initialValues}
+      schema={loanSchema(currencyOf, true)}
+      onSubmit={submit}
+    >
+      {({ values }) => (
+        <Fields values={values} currency={currencyOf(values)} isPrefilled={Boolean(given.amount)} />
+      )}
     </FormScreen>
   );
 }

@@ -2,7 +2,14 @@ import { fromMinor, mostToOffset, toMinor } from '@household-budget/entities';
 import { object } from 'yup';
 import { money, today } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
-import { AmountField, amountSchema, amountText, DateField, FormScreen, readAmount } from '../../shared/ui/index.js';
+import {
+  AmountField,
+  amountSchema,
+  amountText,
+  DateField,
+  FormScreen,
+  readAmount,
+} from '../../shared/ui/index.js';
 import { offsetParts, putParts } from './changes.js';
 import { dateRule } from './loanValues.js';
 import { PartsCard } from './PartsCard.js';
@@ -14,7 +21,8 @@ export function OffsetForm({ loans }) {
   const { find } = useDirectory();
   const saveAndClose = useSaveAndClose();
   const most = mostToOffset(loans);
-  const partsOf = ({ amount, date }) => offsetParts(loans, { amount: readAmount(amount, currency), date }, find);
+  const partsOf = ({ amount, date }) =>
+    offsetParts(loans, { amount: readAmount(amount, currency), date }, find);
 
   function previewOf(values) {
     const minor = toMinor(readAmount(values.amount, currency) ?? '0', currency);

@@ -1,6 +1,6 @@
 import { personKeyOf } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Chips, EmptyState, Input, Row, Segmented } from '../../shared/ui/index.js';
 import { useToday } from '../due/hooks.js';
@@ -16,8 +16,12 @@ const STATUSES = [
 ];
 
 function Nobody({ settled, isNarrowed }) {
-  if (isNarrowed) return <EmptyState icon="🔍" title="Nothing matches" message="Try other words, or the other list." />;
-  if (settled) return <EmptyState icon="🤝" title="Nothing is settled yet" message="Loans move here once they are repaid." />;
+  if (isNarrowed)
+    return <EmptyState icon="🔍" title="Nothing matches" message="Try other words, or the other list." />;
+  if (settled)
+    return (
+      <EmptyState icon="🤝" title="Nothing is settled yet" message="Loans move here once they are repaid." />
+    );
   return <EmptyState icon="🎉" title="Nobody owes anything" message="Every loan is settled." />;
 }
 
@@ -26,11 +30,12 @@ export function Overview({ loans }) {
   const { household, members, find } = directory;
   const [filter, setFilter] = useState({ text: '', settled: false, memberId: null, direction: null });
   const narrow = (change) => setFilter({ ...filter, ...change });
-  const applied = useDeferredValue(filter);
-  const { totals, people } = useMemo(() => overviewOf(loans, applied, household.baseCurrency), [loans, applied, household]);
+  const { totals, people } = overviewOf(loans, filter, household.baseCurrency);
 
   const party = partyOf(loans, find);
-  const lenders = members.filter(({ id }) => id === filter.memberId || loans.some(({ memberId }) => memberId === id));
+  const lenders = members.filter(
+    ({ id }) => id === filter.memberId || loans.some(({ memberId }) => memberId === id),
+  );
   const heading = { lent: `Owed to ${party.us}`, borrowed: `${party.we} owe` }[filter.direction];
   const showAll = { label: 'Show all', onPress: () => narrow({ direction: null }) };
 
@@ -42,11 +47,18 @@ export function Overview({ loans }) {
   return (
     <>
       <LoanFigures
-        totals={totals.length > 0 ? totals : [{ currency: household.baseCurrency, lent: 0, borrowed: 0, net: 0 }]}
+        totals={
+          totals.length > 0 ? totals : [{ currency: household.baseCurrency, lent: 0, borrowed: 0, net: 0 }]
+        }
         party={party}
         onChoose={(direction) => narrow({ direction, settled: false })}
       />
-      <Segmented label="Status" options={STATUSES} value={filter.settled} onChange={(settled) => narrow({ settled, direction: null })} />
+      <Segmented
+        label="Status"
+        options={STATUSES}
+        value={filter.settled}
+        onChange={(settled) => narrow({ settled, direction: null })}
+      />
       <Input
         label="Search"
         placeholder="Search by person or note"
@@ -67,11 +79,22 @@ export function Overview({ loans }) {
       {(people.length > 0 || heading) && (
         <Card icon="🤝" title={heading ?? 'People'} action={heading && showAll}>
           <FirstOf items={people}>
-            {(person) => <Row key={person.key} {...describePerson(person, directory, today)} onPress={() => open(person)} />}
+            {(person) => (
+              <Row
+                key={person.key}
+                {...describePerson(person, directory, today)}
+                onPress={() => open(person)}
+              />
+            )}
           </FirstOf>
         </Card>
       )}
-      {people.length === 0 && <Nobody settled={filter.settled} isNarrowed={Boolean(filter.text.trim() || filter.memberId || heading)} />}
+      {people.length === 0 && (
+        <Nobody
+          settled={filter.settled}
+          isNarrowed={Boolean(filter.text.trim() || filter.memberId || heading)}
+        />
+      )}
     </>
   );
 }

@@ -42,7 +42,11 @@ export function PersonActions({ loans }) {
   return (
     <Stack row gap="sm">
       <Button variant="secondary" label="More" onPress={offer([...offsets, ...starts])} />
-      <Button grow label="Record repayment" onPress={payments.length > 1 ? offer(payments) : payments[0].onPress} />
+      <Button
+        grow
+        label="Record repayment"
+        onPress={payments.length > 1 ? offer(payments) : payments[0].onPress}
+      />
     </Stack>
   );
 }

@@ -15,9 +15,13 @@ function Outcome({ bill: { amount, currency, ownShare, others }, shares }) {
     const [own, ...theirs] = shares;
     return <Text tone="positive">{`✓ ${format(own)} is spending, and ${format(sum(theirs))} is lent.`}</Text>;
   }
-  const typed = sum([ownShare, ...others.map(({ share }) => share)].map((share) => toMinor(share ?? '0', currency)));
+  const typed = sum(
+    [ownShare, ...others.map(({ share }) => share)].map((share) => toMinor(share ?? '0', currency)),
+  );
   const gap = toMinor(amount, currency) - typed;
-  return <Text tone="negative">{`The shares are ${format(Math.abs(gap))} ${gap > 0 ? 'short of' : 'more than'} the bill.`}</Text>;
+  return (
+    <Text tone="negative">{`The shares are ${format(Math.abs(gap))} ${gap > 0 ? 'short of' : 'more than'} the bill.`}</Text>
+  );
 }
 
 /** A share left blank shows its even part of the rest. */
@@ -31,7 +35,11 @@ export function ShareFields({ bill }) {
     grow: true,
     placeholder: shares ? amountText(fromMinor(shares[index], currency)) : 'Even',
   });
-  const remove = (id) => setFieldValue('others', others.filter((other) => other.id !== id));
+  const remove = (id) =>
+    setFieldValue(
+      'others',
+      others.filter((other) => other.id !== id),
+    );
 
   return (
     <Stack>
@@ -41,7 +49,13 @@ export function ShareFields({ bill }) {
           <AmountField
             name={`others.${index}.share`}
             label={`Share ${index + 1}`}
-            action={others.length > 1 && { label: 'Remove', 'aria-label': `Remove person ${index + 1}`, onPress: () => remove(id) }}
+            action={
+              others.length > 1 && {
+                label: 'Remove',
+                'aria-label': `Remove person ${index + 1}`,
+                onPress: () => remove(id),
+              }
+            }
             {...shareProps(index + 1)}
           />
         </Stack>

@@ -91,7 +91,12 @@ export function SharedBillForm({ expense = {} }) {
     saveAndClose(payForOthers(billOf(values, directory)), 'A bill paid for others', values.photo);
 
   return (
-    <FormScreen title="I paid for others" initialValues={initialValues} schema={schemaOf(directory)} onSubmit={submit}>
+    <FormScreen
+      title="I paid for others"
+      initialValues={initialValues}
+      schema={schemaOf(directory)}
+      onSubmit={submit}
+    >
       {({ values }) => <Fields bill={billOf(values, directory)} />}
     </FormScreen>
   );

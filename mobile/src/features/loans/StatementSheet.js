@@ -16,7 +16,12 @@ export function StatementSheet({ loans, history, onClose }) {
   }
 
   return (
-    <ExportSheet title="Share statement" formats={['pdf']} getDocument={() => write(statementDocument)} onClose={onClose}>
+    <ExportSheet
+      title="Share statement"
+      formats={['pdf']}
+      getDocument={() => write(statementDocument)}
+      onClose={onClose}
+    >
       <Text tone="muted">{`It holds the dates and amounts of ${loans.length > 1 ? 'all these loans' : 'this loan'}, and no account, note or photo.`}</Text>
       <Row icon="💬" title="Short text" subtitle="To send as a message" chevron onPress={sendText} />
     </ExportSheet>

@@ -42,15 +42,27 @@ export function StepFields({ task, hint }) {
 
   return (
     <>
-      <AmountField large currency={values.currency} hint={hint} autoFocus={step === 'advance' && !saved} onChange={onTyped.amount} />
-      {loans.length > 1 && <ChipsField name="loanIds" label="Towards" multiple options={loans.map(loanOption)} />}
+      <AmountField
+        large
+        currency={values.currency}
+        hint={hint}
+        autoFocus={step === 'advance' && !saved}
+        onChange={onTyped.amount}
+      />
+      {loans.length > 1 && (
+        <ChipsField name="loanIds" label="Towards" multiple options={loans.map(loanOption)} />
+      )}
       {!values.noCash && <AccountField onChange={moveTo} />}
       {values.currency !== loan.currency && (
         <ConversionFields from={values.currency} to={loan.currency} label="Counts on the loan as" />
       )}
       <DateField name="date" label="Date" />
       {WITHOUT_MONEY[step] && (
-        <SwitchField name="noCash" {...WITHOUT_MONEY[step]} onChange={(noCash) => noCash && moveTo(loan.accountId)} />
+        <SwitchField
+          name="noCash"
+          {...WITHOUT_MONEY[step]}
+          onChange={(noCash) => noCash && moveTo(loan.accountId)}
+        />
       )}
       {loans.length > 1 ? (
         <PartsCard parts={parts} caution={cautionOf(values, find, loan.counterparty)} />

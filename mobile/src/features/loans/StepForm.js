@@ -50,7 +50,12 @@ export function StepForm(task) {
   }
 
   return (
-    <FormScreen title={titleOf(task)} initialValues={initialValues} schema={stepSchema(loan.currency)} onSubmit={submit}>
+    <FormScreen
+      title={titleOf(task)}
+      initialValues={initialValues}
+      schema={stepSchema(loan.currency)}
+      onSubmit={submit}
+    >
       {({ values }) => <StepFields task={task} hint={hintOf(values)} />}
     </FormScreen>
   );

@@ -54,7 +54,8 @@ export function sharesOf({ amount, currency, ownShare, others }) {
 function checkOthers(others, shares) {
   const keys = others.map(personKeyOf);
   keys.forEach((key, index) => {
-    if (keys.indexOf(key) < index) throw invalid(`others.${index}.counterparty`, 'This person is listed twice.');
+    if (keys.indexOf(key) < index)
+      throw invalid(`others.${index}.counterparty`, 'This person is listed twice.');
     if (shares[index] === 0) throw invalid(`others.${index}.share`, 'Nothing is left for this share.');
   });
 }

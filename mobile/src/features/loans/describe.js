@@ -88,7 +88,9 @@ function headingOf({ entry, loan }) {
 function sourceOf(entry, find) {
   if (entry.noCash) return loanStepOf(entry) === 'advance' && 'No balance moved';
   const account = find(entry.accountId);
-  return account ? accountLabel(account) : `Through ${find(entry.memberId)?.displayName ?? 'a former member'}`;
+  return account
+    ? accountLabel(account)
+    : `Through ${find(entry.memberId)?.displayName ?? 'a former member'}`;
 }
 
 /** A line of `loanHistory`. Among several loans, it says which it is on. */
@@ -98,7 +100,10 @@ export function describeStep(step, { find }, isAmongOthers) {
   const isIncoming = entry.direction === 'in';
   const figure = entry.noCash
     ? { value: money(minor, currency), valueTone: 'muted' }
-    : { value: money(isIncoming ? minor : -minor, currency, { sign: true }), valueTone: isIncoming ? 'positive' : undefined };
+    : {
+        value: money(isIncoming ? minor : -minor, currency, { sign: true }),
+        valueTone: isIncoming ? 'positive' : undefined,
+      };
   return {
     ...headingOf(step),
     subtitle: joined([

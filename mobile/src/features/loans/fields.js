@@ -14,5 +14,7 @@ export function AccountField({ label = 'Account', currency, ...props }) {
   const accounts = likeliestAccounts(useDirectory(), [], accountId).filter(
     (account) => !currency || account.currency === currency || account.id === accountId,
   );
-  return <ChipsField name="accountId" label={label} options={accounts.map(accountOption)} limit={4} {...props} />;
+  return (
+    <ChipsField name="accountId" label={label} options={accounts.map(accountOption)} limit={4} {...props} />
+  );
 }

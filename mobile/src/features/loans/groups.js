@@ -4,7 +4,9 @@ import { isOpenLoan, mayRecordOn, mostToOffset } from '@household-budget/entitie
 export const mayRecordOnLoan = (loan, { find, me }) => mayRecordOn(find(loan.accountId), me);
 
 const openInCurrencyOf = (loan, loans, directory) =>
-  loans.filter((other) => other.currency === loan.currency && isOpenLoan(other) && mayRecordOnLoan(other, directory));
+  loans.filter(
+    (other) => other.currency === loan.currency && isOpenLoan(other) && mayRecordOnLoan(other, directory),
+  );
 
 /** The loans that one payment can cover together with `loan`. */
 export const payableWith = (loan, loans, directory) =>

@@ -1,4 +1,5 @@
-import { useStoreQuery } from '../../shared/store/hooks.js';
+import { including } from '../../shared/store/directory.js';
+import { useDirectory, useRecord, useStoreQuery } from '../../shared/store/hooks.js';
 import { useToday } from '../due/hooks.js';
 import { loadDealings, loadLoans, loadNames } from './api.js';
 
@@ -18,3 +19,8 @@ export function useDealings(loanId) {
 }
 
 export const useNames = () => useStoreQuery(['loan names'], ['loan'], loadNames).data ?? [];
+
+/** The directory, with a `find` that also knows the loan of `entry` if the reader sees it. */
+export function useDirectoryFor(entry) {
+  return including(useRecord('loan', entry.loanId).data, useDirectory());
+}

@@ -20,7 +20,12 @@ export const loanValues = (loan, directory) => ({
   counterparty: loan.counterparty ?? '',
   accountId: startingAccount(directory, loan).id,
   dueDate: loan.dueDate ?? null,
-  instalment: { repeat: null, firstDate: null, ...loan.instalment, amount: amountText(loan.instalment?.amount) },
+  instalment: {
+    repeat: null,
+    firstDate: null,
+    ...loan.instalment,
+    amount: amountText(loan.instalment?.amount),
+  },
   notes: loan.notes ?? '',
   amount: amountText(loan.amount),
   date: loan.date ?? today(),

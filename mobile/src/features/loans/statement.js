@@ -74,7 +74,8 @@ export function statementText({ loans, history }, { today, locale }) {
   const open = loans.filter(isOpenLoan);
   const paragraphs = (open.length > 0 ? open : loans.slice(-1)).map((loan) => {
     const lines = stepsOf(loan, history).map(
-      (step) => `${words.day(step.entry.date)}: ${whatHappened(step)}, ${words.money(step.minor, loan.currency)}`,
+      (step) =>
+        `${words.day(step.entry.date)}: ${whatHappened(step)}, ${words.money(step.minor, loan.currency)}`,
     );
     const earlier = lines.length > STEPS_IN_TEXT ? ['…'] : [];
     return [headingOf(loan, words), ...earlier, ...lines.slice(-STEPS_IN_TEXT)];

@@ -47,12 +47,23 @@ export const chosenLoans = (loans, { loanIds }) => loans.filter(({ id }) => loan
 export function partsOf({ loans, step, saved }, values) {
   const { id, accountId, currency, date, notes, noCash } = values;
   const conversion = readConversion(values, currency, loans[0].currency);
-  const fields = { accountId, currency, amount: readAmount(values.amount, currency), date, notes, noCash, ...conversion };
-  if (loans.length === 1) return [{ loan: loans[0], entry: loanEntry(loans[0], step, { ...saved, ...fields, id }) }];
+  const fields = {
+    accountId,
+    currency,
+    amount: readAmount(values.amount, currency),
+    date,
+    notes,
+    noCash,
+    ...conversion,
+  };
+  if (loans.length === 1)
+    return [{ loan: loans[0], entry: loanEntry(loans[0], step, { ...saved, ...fields, id }) }];
 
   const chosen = chosenLoans(loans, values);
   const amounts = [fields.amount, currency === loans[0].currency ? fields.amount : fields.toAmount];
-  return chosen.length > 0 && amounts.every((amount) => Number(amount) > 0) ? spreadRepayment(chosen, fields) : [];
+  return chosen.length > 0 && amounts.every((amount) => Number(amount) > 0)
+    ? spreadRepayment(chosen, fields)
+    : [];
 }
 
 export const stepSchema = (loanCurrency) =>

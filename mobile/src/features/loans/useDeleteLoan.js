@@ -15,8 +15,12 @@ export function useDeleteLoan() {
   return async (loan, reason) => {
     const { records, blockers, isFinal } = await planDeletion(store, loan);
     if (blockers.length > 0) {
-      const names = new Set(blockers.map(({ createdBy, memberId }) => find(createdBy ?? memberId)?.displayName));
-      throw new Error(`${listOf([...names])} recorded steps on this loan that you cannot delete. Ask them to first.`);
+      const names = new Set(
+        blockers.map(({ createdBy, memberId }) => find(createdBy ?? memberId)?.displayName),
+      );
+      throw new Error(
+        `${listOf([...names])} recorded steps on this loan that you cannot delete. Ask them to first.`,
+      );
     }
     const message = [
       reason,
@@ -27,7 +31,11 @@ export function useDeleteLoan() {
     if (!(await confirm({ ...question, message: message.filter(Boolean).join(' ') }))) return;
 
     const name = loanTitle(loan).replace('Loan', 'the loan');
-    if (isFinal) await store.save(records.map((record) => remove(...record)), { label: `Delete ${name}` });
+    if (isFinal)
+      await store.save(
+        records.map((record) => remove(...record)),
+        { label: `Delete ${name}` },
+      );
     else await deleteWithUndo(name, records);
     navigation.popTo('Loans');
   };

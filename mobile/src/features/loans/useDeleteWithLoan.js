@@ -8,5 +8,8 @@ export function useDeleteWithLoan(entry) {
   const deleteLoan = useDeleteLoan();
   const advances = history.filter((step) => step.loan.id === entry.loanId && isAdvance(step.entry));
   const isOnlyAdvance = advances.length === 1 && advances[0].entry.id === entry.id;
-  return isOnlyAdvance && (() => deleteLoan(loan, `This is all that was ${loan.direction}, so the loan goes with it.`));
+  return (
+    isOnlyAdvance &&
+    (() => deleteLoan(loan, `This is all that was ${loan.direction}, so the loan goes with it.`))
+  );
 }

@@ -1,11 +1,13 @@
 import { accountRoutes } from './accounts.js';
 import { entryRoutes } from './entries.js';
 import { homeRoutes } from './home.js';
+import { loanRoutes } from './loans.js';
 import { settingsRoutes } from './settings.js';
 
 export const householdRoutes = {
   ...homeRoutes,
   ...accountRoutes,
   ...entryRoutes,
+  ...loanRoutes,
   ...settingsRoutes,
 };

@@ -3,14 +3,16 @@ import { EntryAccounts, EntryAuthors, EntryNotes, EntryParts } from '../../featu
 import { EntryRow } from '../../features/entries/EntryRow.js';
 import { useRefundsOf } from '../../features/entries/hooks.js';
 import { useEntryActions } from '../../features/entries/useEntryActions.js';
+import { useDirectoryFor } from '../../features/loans/hooks.js';
+import { LoanOfEntry } from '../../features/loans/LoanRow.js';
 import { EntryPhoto } from '../../features/photos/EntryPhoto.js';
 import { AudienceNotice } from '../../features/privacy/AudienceNotice.js';
 import { day } from '../../shared/format.js';
-import { useDirectory, useRecord } from '../../shared/store/hooks.js';
+import { useRecord } from '../../shared/store/hooks.js';
 import { Button, Card, Found, Screen, Stack, Text, useActionSheet } from '../../shared/ui/index.js';
 
 function Entry({ entry }) {
-  const { icon, title, value, valueTone } = describeEntry(entry, useDirectory());
+  const { icon, title, value, valueTone } = describeEntry(entry, useDirectoryFor(entry));
   const refunds = useRefundsOf(entry.id).data ?? [];
   const purchase = useRecord('entry', entry.refundOf).data;
   const loan = useRecord('loan', entry.loanId).data;
@@ -42,6 +44,7 @@ function Entry({ entry }) {
         <Text tone="muted">{day(entry.date)}</Text>
       </Stack>
       <AudienceNotice entry={entry} loan={loan} saved />
+      <LoanOfEntry entry={entry} />
       <EntryAccounts entry={entry} />
       <EntryParts entry={entry} />
       <EntryNotes entry={entry} />

@@ -8,7 +8,9 @@ export default function LoansScreen({ navigation }) {
   const mayAdd = !isViewer(useDirectory().me);
   const query = useLoans();
   const start = (direction) => () => navigation.navigate('NewLoan', { direction });
-  const paidForOthers = <HeaderButton label="I paid for others" onPress={() => navigation.navigate('SharedBill')} />;
+  const paidForOthers = (
+    <HeaderButton label="I paid for others" onPress={() => navigation.navigate('SharedBill')} />
+  );
   const footer = (
     <Stack row gap="sm">
       <Button grow label="I lent" onPress={start('lent')} />

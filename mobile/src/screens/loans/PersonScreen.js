@@ -17,7 +17,11 @@ function Person({ loans, history }) {
   const settled = loans.filter((loan) => !isOpenLoan(loan)).reverse();
 
   return (
-    <Screen title={loans[0].counterparty} headerRight={statement.button} footer={!isViewer(me) && <PersonActions loans={loans} />}>
+    <Screen
+      title={loans[0].counterparty}
+      headerRight={statement.button}
+      footer={!isViewer(me) && <PersonActions loans={loans} />}
+    >
       <LoanFigures totals={loanTotals(loans, household.baseCurrency)} party={partyOf(loans, find)} />
       {open.length === 0 && (
         <Notice tone="positive" icon="check">

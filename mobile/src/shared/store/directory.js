@@ -21,3 +21,7 @@ export function directoryOf(records) {
 }
 
 export const loadDirectory = async (store) => directoryOf(await loadDirectoryRecords(store));
+
+/** The directory with one more record to `find`, saved or not. */
+export const including = (record, directory) =>
+  record ? { ...directory, find: (id) => (id === record.id ? record : directory.find(id)) } : directory;
