@@ -1,6 +1,7 @@
 // Ids that follow from the bill make two phones that pay it offline agree on one payment and one
 // next occurrence.
 import { v5 } from 'uuid';
+import { addDays } from '../dates/days.js';
 import { occurrenceAfter, REPEAT_STEPS } from '../dates/repeats.js';
 
 // As bytes, because the library takes only some of the uuids that clients make.
@@ -22,4 +23,16 @@ export function nextOccurrenceOf(bill) {
     firstDueDate: anchorOf(bill),
     dueDate: occurrenceAfter(anchorOf(bill), REPEAT_STEPS[bill.repeat], bill.dueDate),
   };
+}
+
+/** The days from `from` to `to` on which a bill will fall due again, after its own due date. */
+export function repeatDaysOf(bill, { from, to }) {
+  const step = REPEAT_STEPS[bill.repeat];
+  if (!step) return [];
+  const after = (day) => occurrenceAfter(anchorOf(bill), step, day);
+  const days = [];
+  for (let day = after(from > bill.dueDate ? addDays(from, -1) : bill.dueDate); day <= to; day = after(day)) {
+    days.push(day);
+  }
+  return days;
 }

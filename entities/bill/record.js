@@ -5,7 +5,8 @@ import { invalid } from '../errors.js';
 import { givingDetails } from '../giving/record.js';
 import { currencyOfAccount, declareRecord } from '../records/declare.js';
 import * as f from '../records/fields.js';
-import { anchorOf, nextOccurrenceId, nextOccurrenceOf, paymentIdOf } from './occurrences.js';
+import { anchorOf, nextOccurrenceOf } from './occurrences.js';
+import { losingBillPayment, losingCardPayment } from './races.js';
 
 const terms = {
   name: f.name('Name'),
@@ -22,9 +23,13 @@ const terms = {
 
 const termsOf = (bill) => JSON.stringify(Object.keys(terms).map((key) => bill[key]));
 
-const isSameOccurrence = (a, b) => a.id === b.id && a.dueDate === b.dueDate && termsOf(a) === termsOf(b);
+export const isSameOccurrence = (a, b) =>
+  a.id === b.id && a.dueDate === b.dueDate && termsOf(a) === termsOf(b);
 
-/** Whoever records on the account may pay or skip a bill, make its next occurrence, and undo both. */
+/**
+ * Whoever records on the account may pay or skip a bill, make its next occurrence, and undo both.
+ * Saving it unchanged is allowed too, since that is what a retry or a second phone sends.
+ */
 async function isPayingOrSkipping({ stored, next }, writer, ledger) {
   const bill = next ?? stored;
   if (!onOpenAccount(bill, writer, ledger.find)) return false;
@@ -38,18 +43,6 @@ async function isPayingOrSkipping({ stored, next }, writer, ledger) {
   });
 }
 
-/** The ids in a push that pays or skips a bill which another phone has already dealt with. */
-function alreadySettled(bill, records, ledger) {
-  const stored = ledger.find(bill.id);
-  if (!stored || stored.status === 'due' || !['paid', 'skipped'].includes(bill.status)) return [];
-  const isPayment = ({ id, plannedPaymentId, accountId }) =>
-    plannedPaymentId === stored.id && f.isId(accountId) && id === paymentIdOf(stored.id, accountId);
-  const nextId = nextOccurrenceId(stored.id);
-  const repeated = records.filter((record) => record.id === nextId || isPayment(record)).map(({ id }) => id);
-  const paysSkippedBill = stored.status === 'skipped' && bill.status === 'paid';
-  return repeated.length === 0 || paysSkippedBill ? repeated : [stored.id, ...repeated];
-}
-
 export const plannedPayment = declareRecord({
   type: 'plannedPayment',
   noun: 'planned payment',
@@ -60,7 +53,7 @@ export const plannedPayment = declareRecord({
     status: f.optional(f.choice('Status', ['due', 'paid', 'skipped']), 'due'),
   },
   currencyOf: currencyOfAccount,
-  firstWriteWins: alreadySettled,
+  firstWriteWins: losingBillPayment,
 
   seenBy: onOpenAccount,
   mayCreate: (bill, writer, find) => mayManageAccount(find(bill.accountId), writer),
@@ -82,6 +75,7 @@ export const cardBill = declareRecord({
     entryId: f.optional(f.link('Payment', 'entry')),
   },
   currencyOf: currencyOfAccount,
+  firstWriteWins: losingCardPayment,
 
   seenBy: onOpenAccount,
   mayChange: mayAmendOnAccount,

@@ -1,5 +1,6 @@
 import { isOpen, onOpenAccount } from '../access/audiences.js';
 import { isManager, mayAmendOnAccount, maySendTo } from '../access/roles.js';
+import { paysAgain } from '../bill/races.js';
 import { givingDetails } from '../giving/record.js';
 import { LIMITS } from '../limits.js';
 import { declareRecord, serverSet } from '../records/declare.js';
@@ -108,6 +109,7 @@ export const entry = declareRecord({
   mayCreate,
   mayChange: mayChangeEntry,
   mayDelete,
+  mayAlso: (step, writer, ledger) => paysAgain(step, ledger) && mayCreate(step.next, writer, ledger.find),
 
   check: checkEntry,
 });

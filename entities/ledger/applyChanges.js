@@ -58,7 +58,7 @@ async function applyWrite(change, row, push) {
   }
   const timing = timingOf(change, row, writer);
   const isRetry = timing === 'same' && !row.deleted && isSameContent(type, stored, next);
-  if (push.alreadyDone.delete(change.id) && stored) return isRetry ? 'applied' : 'stale';
+  if (push.alreadyDone.delete(change.id)) return isRetry ? 'applied' : 'stale';
 
   await authorize(declaration, { stored, next }, writer, ledger);
   if (isRetry) return 'applied';
