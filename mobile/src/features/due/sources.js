@@ -1,3 +1,5 @@
+import { billsDue } from '../bills/dueSource.js';
+import { cardBillsDue } from '../cards/dueSource.js';
 import { loansDue } from '../loans/due.js';
 
 /**
@@ -9,4 +11,4 @@ import { loansDue } from '../loans/due.js';
  * `{ id, day, title, icon, minor, currency, isIncoming, accountId, path, remindOn }`, where `path` is
  * a web path such as `/bills/…`, and `remindOn` is a day or null.
  */
-export const SOURCES = [loansDue];
+export const SOURCES = [billsDue, cardBillsDue, loansDue];

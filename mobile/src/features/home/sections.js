@@ -2,11 +2,13 @@
 export const TILES = [
   { route: 'Accounts', label: 'Accounts', icon: '🏦', tone: 'primary' },
   { route: 'Loans', label: 'Loans', icon: '🤝', tone: 'warning' },
+  { route: 'Bills', label: 'Bills', icon: '🧾', tone: 'neutral' },
   { route: 'More', label: 'More', icon: '🗂️', tone: 'neutral' },
 ];
 
 export const MORE = [
   { route: 'Entries', label: 'All entries', icon: '🧾', hint: 'Search and filter' },
+  { route: 'Calendar', label: 'Calendar', icon: '🗓️', hint: 'What was recorded, and what is due' },
   { route: 'Categories', label: 'Categories', icon: '🏷️' },
   { route: 'Members', label: 'Members', icon: '👥', hint: 'Invites and roles' },
   { route: 'Settings', label: 'Settings', icon: '⚙️' },

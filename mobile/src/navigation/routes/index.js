@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts.js';
+import { billRoutes } from './bills.js';
 import { entryRoutes } from './entries.js';
 import { homeRoutes } from './home.js';
 import { loanRoutes } from './loans.js';
@@ -9,5 +10,6 @@ export const householdRoutes = {
   ...accountRoutes,
   ...entryRoutes,
   ...loanRoutes,
+  ...billRoutes,
   ...settingsRoutes,
 };

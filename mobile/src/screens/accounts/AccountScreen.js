@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { AccountSummary } from '../../features/accounts/AccountSummary.js';
 import { CorrectBalanceSheet } from '../../features/accounts/CorrectBalanceSheet.js';
 import { useAccountActions } from '../../features/accounts/useAccountActions.js';
+import { CardBills } from '../../features/cards/CardBills.js';
 import { runningBalances } from '../../features/entries/api.js';
 import { EntryList } from '../../features/entries/EntryList.js';
 import { useEntryPages } from '../../features/entries/hooks.js';
@@ -52,6 +53,7 @@ function OpenAccount({ account }) {
   const header = (
     <Stack>
       <AccountSummary account={account} />
+      {account.type === 'card' && <CardBills card={account} />}
     </Stack>
   );
 

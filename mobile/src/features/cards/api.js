@@ -1,0 +1,55 @@
+import { isDebt, paymentIdOf } from '@household-budget/entities';
+import { put } from '../../shared/store/changes.js';
+import { likeliestAccounts } from '../accounts/choices.js';
+
+// The link outlives a deleted transfer until the next sync, so the transfer itself is looked for.
+const IS_PAID = `EXISTS (SELECT 1 FROM entries WHERE entries.id = body->>'entryId')`;
+
+async function selectBills(store, rest, params) {
+  const rows = await store.select(
+    `SELECT body, ${IS_PAID} AS is_paid FROM records
+     WHERE type = 'cardBill' AND type != 'entry' AND NOT deleted AND ${rest}`,
+    params,
+  );
+  return rows.map((row) => ({ ...JSON.parse(row.body), isPaid: Boolean(row.is_paid) }));
+}
+
+export const listUnpaidCardBills = (store) => selectBills(store, `NOT ${IS_PAID} ORDER BY body->>'dueDate'`);
+
+/** A card's bills: unpaid ones first, then the latest. */
+export const listBillsOfCard = (store, accountId, limit) =>
+  selectBills(store, `body->>'accountId' = ? ORDER BY is_paid, body->>'dueDate' DESC LIMIT ?`, [
+    accountId,
+    limit,
+  ]);
+
+/** `{ bill, payments }`, or null. It has two payments when two phones paid it from different accounts. */
+export async function loadCardBill(store, id) {
+  const [bill] = await selectBills(store, 'id = ?', [id]);
+  if (!bill) return null;
+  const possibleIds = (await store.all('account')).map((account) => paymentIdOf(id, account.id));
+  return {
+    bill,
+    payments: await store.getMany([...new Set([bill.entryId, ...possibleIds])].filter(Boolean)),
+  };
+}
+
+/** The transfer to offer. The bill's amount is left out where it would be read in another currency. */
+export function likelyTransfer({ accountId: toAccountId, amount }, directory) {
+  const { currency } = directory.find(toAccountId);
+  const payers = likeliestAccounts(directory).filter(({ type }) => !isDebt(type));
+  const alike = payers.find((account) => account.currency === currency);
+  return { kind: 'transfer', accountId: (alike ?? payers[0])?.id, toAccountId, amount: alike && amount };
+}
+
+/** The Save, as `{ changes, mayLose }`, in which the transfer `entry` pays a card bill. */
+export async function cardPaymentOf(store, { id, accountId }, entry) {
+  if (entry.kind !== 'transfer' || entry.toAccountId !== accountId) {
+    throw new Error('A card bill is paid by a transfer to its card.');
+  }
+  const [bill] = await selectBills(store, 'id = ?', [id]);
+  if (bill?.isPaid) throw new Error('This card bill has already been paid.');
+  const payment = { ...entry, id: paymentIdOf(id, entry.accountId) };
+  const marking = bill ? [put('cardBill', { ...bill, entryId: payment.id })] : [];
+  return { changes: [put('entry', payment), ...marking], mayLose: true };
+}

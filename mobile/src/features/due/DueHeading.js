@@ -1,0 +1,24 @@
+import { useDirectory } from '../../shared/store/hooks.js';
+import { Stack, Text } from '../../shared/ui/index.js';
+import { describeDue } from './describe.js';
+import { useToday } from './hooks.js';
+
+/** The head of a screen about one due item. `settled` says what became of it, in place of how near it is. */
+export function DueHeading({ item, settled }) {
+  const {
+    icon,
+    title,
+    value,
+    subtitle,
+    subtitleTone = 'muted',
+  } = describeDue(item, useDirectory(), useToday());
+  return (
+    <Stack gap="xs" align="center">
+      <Text variant="heading" align="center">{`${icon} ${title}`}</Text>
+      <Text variant="display">{value}</Text>
+      <Text variant="strong" tone={settled ? 'positive' : subtitleTone}>
+        {settled || subtitle}
+      </Text>
+    </Stack>
+  );
+}

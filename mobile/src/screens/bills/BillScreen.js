@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { BillFacts } from '../../features/bills/BillFacts.js';
+import { BillRow } from '../../features/bills/BillRow.js';
+import { dueItemOf } from '../../features/bills/dueSource.js';
+import { useBill } from '../../features/bills/hooks.js';
+import { STATUSES } from '../../features/bills/labels.js';
+import { Payments } from '../../features/bills/Payments.js';
+import { useBillActions } from '../../features/bills/useBillActions.js';
+import { DueHeading } from '../../features/due/DueHeading.js';
+import { useDirectory, usePermissions } from '../../shared/store/hooks.js';
+import { useDelete } from '../../shared/store/useDelete.js';
+import {
+  Button,
+  Card,
+  Found,
+  Missing,
+  Screen,
+  Stack,
+  useActionSheet,
+  useConfirm,
+} from '../../shared/ui/index.js';
+
+function Footer({ bill, payments, actions }) {
+  const [navigation, showActions, confirm] = [useNavigation(), useActionSheet(), useConfirm()];
+  const deleteWithUndo = useDelete();
+  const { mayChange, mayDelete } = usePermissions('plannedPayment', bill.id);
+
+  async function remove() {
+    await deleteWithUndo(bill.name, [['plannedPayment', bill]]);
+    navigation.goBack();
+  }
+
+  async function reopen() {
+    const question = { title: 'Mark as not paid?', message: 'Its payment is deleted.', danger: true };
+    if (payments.length === 0 || (await confirm({ ...question, confirmLabel: 'Delete payment' })))
+      await actions.reopen();
+  }
+
+  if (bill.status !== 'due') {
+    return (
+      <Button
+        variant="secondary"
+        label={bill.status === 'paid' ? 'Mark as not paid' : 'Undo skip'}
+        onPress={reopen}
+      />
+    );
+  }
+  const others = [
+    { label: 'Pay with changes', icon: '📝', onPress: actions.payWithChanges },
+    { label: 'Skip this one', icon: '⏭️', onPress: actions.skip },
+    mayChange && {
+      label: 'Edit',
+      icon: '✏️',
+      onPress: () => navigation.navigate('EditBill', { id: bill.id }),
+    },
+    mayDelete && {
+      label: bill.repeat === 'none' ? 'Delete' : 'Delete and stop repeating',
+      icon: '🗑️',
+      danger: true,
+      onPress: remove,
+    },
+  ];
+  return (
+    <Stack row gap="sm">
+      <Button
+        variant="secondary"
+        label="More"
+        onPress={() => showActions({ title: bill.name, actions: others })}
+      />
+      <Button grow label="Pay" onPress={actions.pay} />
+    </Stack>
+  );
+}
+
+function Bill({ bill, payments, next }) {
+  const { find } = useDirectory();
+  const actions = useBillActions(bill);
+  if (!find(bill.accountId)) return <Missing noun="planned payment" />;
+  return (
+    <Screen title="Planned payment" footer={actions && <Footer {...{ bill, payments, actions }} />}>
+      <DueHeading item={dueItemOf({ bill }, find)} settled={bill.status !== 'due' && STATUSES[bill.status]} />
+      <Payments payments={payments} />
+      <BillFacts bill={bill} />
+      {next && (
+        <Card icon="🔁" title="Next">
+          <BillRow bill={next} />
+        </Card>
+      )}
+    </Screen>
+  );
+}
+
+export default function BillScreen({ route }) {
+  return (
+    <Found query={useBill(route.params.id)} noun="planned payment">
+      {(found) => <Bill {...found} />}
+    </Found>
+  );
+}

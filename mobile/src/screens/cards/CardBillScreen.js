@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { describeAccount } from '../../features/accounts/describe.js';
+import { Payments } from '../../features/bills/Payments.js';
+import { cardPaymentOf, likelyTransfer } from '../../features/cards/api.js';
+import { CardBillSheet } from '../../features/cards/CardBillSheet.js';
+import { dueItemOf } from '../../features/cards/dueSource.js';
+import { useCardBill } from '../../features/cards/hooks.js';
+import { DueHeading } from '../../features/due/DueHeading.js';
+import { useOpenEntryForm } from '../../features/entryForm/handoff.js';
+import { day } from '../../shared/format.js';
+import { useDirectory, usePermissions, useStoreAction } from '../../shared/store/hooks.js';
+import { useDelete } from '../../shared/store/useDelete.js';
+import {
+  Button,
+  Card,
+  Found,
+  Missing,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  useActionSheet,
+} from '../../shared/ui/index.js';
+
+function Footer({ bill, card }) {
+  const [navigation, showActions, openForm] = [useNavigation(), useActionSheet(), useOpenEntryForm()];
+  const [deleteWithUndo, paymentOf] = [useDelete(), useStoreAction(cardPaymentOf)];
+  const directory = useDirectory();
+  const [isEditing, setEditing] = useState(false);
+  const title = `${card.name} bill`;
+
+  const markPaid = () =>
+    openForm({
+      title: `Pay ${card.name}`,
+      entry: likelyTransfer(bill, directory),
+      prepare: (entry) => paymentOf(bill, entry),
+    });
+
+  async function remove() {
+    await deleteWithUndo(title, [['cardBill', bill]]);
+    navigation.goBack();
+  }
+
+  const actions = [
+    { label: 'Edit', icon: '✏️', onPress: () => setEditing(true) },
+    { label: 'Delete', icon: '🗑️', danger: true, onPress: remove },
+  ];
+  return (
+    <Stack row gap="sm">
+      <Button
+        variant="secondary"
+        grow={bill.isPaid}
+        label="More"
+        onPress={() => showActions({ title, actions })}
+      />
+      {!bill.isPaid && <Button grow label="Mark paid" onPress={markPaid} />}
+      {isEditing && <CardBillSheet card={card} saved={bill} onClose={() => setEditing(false)} />}
+    </Stack>
+  );
+}
+
+function CardBill({ bill, payments }) {
+  const [navigation, directory] = [useNavigation(), useDirectory()];
+  const { mayChange } = usePermissions('cardBill', bill.id);
+  const card = directory.find(bill.accountId);
+  if (!card) return <Missing noun="card bill" />;
+  const [statement, due] = [bill.statementDate, bill.dueDate].map((date) => day(date, { relative: false }));
+  return (
+    <Screen title="Card bill" footer={mayChange && <Footer bill={bill} card={card} />}>
+      <DueHeading item={dueItemOf(bill, card)} settled={bill.isPaid && 'Paid'} />
+      <Payments payments={payments} />
+      <Card>
+        <Row
+          {...describeAccount(card, directory)}
+          onPress={() => navigation.navigate('Account', { id: card.id })}
+        />
+      </Card>
+      <Text variant="caption" tone="muted" align="center">
+        {`Statement of ${statement}, due ${due}. Paying it is a transfer, not spending.`}
+      </Text>
+    </Screen>
+  );
+}
+
+export default function CardBillScreen({ route }) {
+  return (
+    <Found query={useCardBill(route.params.id)} noun="card bill">
+      {(found) => <CardBill {...found} />}
+    </Found>
+  );
+}
