@@ -1,5 +1,6 @@
 import { addAccounts } from './accounts.js';
+import { addBills } from './bills.js';
 import { addEverydayMoney } from './everyday.js';
 import { addLoans } from './loans.js';
 
-export const STEPS = [addAccounts, addEverydayMoney, addLoans];
+export const STEPS = [addAccounts, addEverydayMoney, addLoans, addBills];

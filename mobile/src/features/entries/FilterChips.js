@@ -25,6 +25,7 @@ export function activeFilters(filter, find) {
     [excepted && `Not ${excepted}`, 'exceptCategoryIds'],
     [filter.tag && `#${filter.tag}`, 'tag'],
     [filter.shop, 'shop'],
+    [filter.withoutShop && 'No shop', 'withoutShop'],
     [filter.givingOnly && 'Giving', 'givingOnly'],
     [filter.currency, 'currency'],
   ]

@@ -1,6 +1,6 @@
 // One filter serves lists and sums, so that a figure and the entries behind it always agree.
 //
-// On the entry: text, kind, accountIds, tag, shop, ids.
+// On the entry: text, kind, accountIds, tag, shop, withoutShop, ids.
 // On both: memberId, currency, from, to.
 // On its postings: flow ('spent', 'earned', 'inKind'), categoryIds and exceptCategoryIds (with their
 // children; NO_CATEGORY stands for uncategorised money), givingOnly.
@@ -39,11 +39,12 @@ const sharedConditions = (table, { memberId, currency, from, to }) => [
   to && [`${table}.day <= ?`, to],
 ];
 
-const entryConditions = ({ text = '', locale, kind, tag, shop, ids }) => [
+const entryConditions = ({ text = '', locale, kind, tag, shop, withoutShop, ids }) => [
   ...(foldText(text).match(/\S+/g) ?? []).slice(0, 20).map((word) => matching(word, locale)),
   kind && among('e.kind', kind === 'loan' ? LOAN_KINDS : [kind]),
   tag && ['EXISTS (SELECT 1 FROM json_each(e.tag_keys) WHERE value = ?)', foldText(tag)],
   shop && ['e.shop_key = ?', foldText(shop)],
+  withoutShop && ['e.shop_key IS NULL'],
   ids && [`e.id IN ${JSON_LIST}`, JSON.stringify(ids)],
 ];
 

@@ -3,6 +3,7 @@ export const TILES = [
   { route: 'Accounts', label: 'Accounts', icon: '🏦', tone: 'primary' },
   { route: 'Loans', label: 'Loans', icon: '🤝', tone: 'warning' },
   { route: 'Bills', label: 'Bills', icon: '🧾', tone: 'neutral' },
+  { route: 'Reports', label: 'Reports', icon: '📊', tone: 'neutral' },
   { route: 'More', label: 'More', icon: '🗂️', tone: 'neutral' },
 ];
 

@@ -3,6 +3,7 @@ import { billRoutes } from './bills.js';
 import { entryRoutes } from './entries.js';
 import { homeRoutes } from './home.js';
 import { loanRoutes } from './loans.js';
+import { reportRoutes } from './reports.js';
 import { settingsRoutes } from './settings.js';
 
 export const householdRoutes = {
@@ -11,5 +12,6 @@ export const householdRoutes = {
   ...entryRoutes,
   ...loanRoutes,
   ...billRoutes,
+  ...reportRoutes,
   ...settingsRoutes,
 };

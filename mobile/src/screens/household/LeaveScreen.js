@@ -1,4 +1,5 @@
 import { deleteHousehold, removeMember } from '../../features/household/api.js';
+import { ExportEverything } from '../../features/reports/ExportEverything.js';
 import { useDirectory, useStore } from '../../shared/store/hooks.js';
 import { Button, Card, Notice, Screen, Text, useConfirm } from '../../shared/ui/index.js';
 
@@ -33,6 +34,7 @@ export default function LeaveScreen() {
 
   return (
     <Screen title={title} footer={<Button variant="danger" label={title} onPress={go} />}>
+      <ExportEverything subtitle="Keep a copy first" />
       <Card icon="🔒" title="What is kept">
         <Text>{kept}</Text>
       </Card>

@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import { PasswordField, passwordRule } from '../../features/auth/fields.js';
 import { useOwnSignIn } from '../../features/auth/hooks.js';
+import { ExportEverything } from '../../features/reports/ExportEverything.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { FormScreen, Notice } from '../../shared/ui/index.js';
 
@@ -23,6 +24,7 @@ export default function DeleteSignInScreen() {
       submitVariant="danger"
       confirmLeave={false}
     >
+      <ExportEverything subtitle="Keep a copy first" />
       <Notice tone="warning" icon="⚠️">
         {consequence}
       </Notice>

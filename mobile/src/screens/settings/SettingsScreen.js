@@ -1,5 +1,6 @@
 import { isManager, isViewer } from '@household-budget/entities';
 import { useSignOut } from '../../features/auth/hooks.js';
+import { ExportEverything } from '../../features/reports/ExportEverything.js';
 import { DeviceSettings } from '../../features/settings/DeviceSettings.js';
 import { useSessionState } from '../../shared/auth/SessionProvider.js';
 import { useDirectory } from '../../shared/store/hooks.js';
@@ -39,6 +40,7 @@ export default function SettingsScreen({ navigation }) {
         />
       </Card>
       <DeviceSettings />
+      <ExportEverything />
       <Card icon="🙂" title={me.displayName}>
         <Text variant="caption" tone="muted">{`${user?.email} · ${address}`}</Text>
         <Row icon="🔑" title="Change password" {...leadsTo('Password')} />

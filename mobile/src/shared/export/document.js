@@ -8,6 +8,9 @@
 // `summary` marks a section that only adds up the others.
 import { isDay, sum } from '@household-budget/entities';
 
+// About 150 pages. Past that, printing can run a phone out of memory.
+export const PDF_ROW_LIMIT = 5000;
+
 const DECIMAL = /^-?\d+(\.\d+)?$/;
 const FILE_NAME_LENGTH = 60;
 

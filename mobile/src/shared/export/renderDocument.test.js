@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PDF_ROW_LIMIT } from './html/writeHtml.js';
+import { PDF_ROW_LIMIT } from './document.js';
 import { renderDocument } from './renderDocument.js';
 import { documentOf, manyRows, STATEMENT } from './testing/documents.js';
 import { readCsv, readSpreadsheet } from './testing/readBack.js';

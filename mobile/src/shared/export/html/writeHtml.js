@@ -1,11 +1,9 @@
 import { formatDay, formatMoney, invalid, sum } from '@household-budget/entities';
 import { createBatcher } from '../batches.js';
-import { countRows, headingOf, kindOf } from '../document.js';
+import { countRows, headingOf, kindOf, PDF_ROW_LIMIT } from '../document.js';
 import { escapeMarkup } from '../markup.js';
 import { pageOf, styleSheet } from './page.js';
 
-// About 150 pages. Past that, printing can run a phone out of memory.
-export const PDF_ROW_LIMIT = 5000;
 const SHORT_TABLE_ROWS = 6;
 // Shares of the page's width, so that the tables of one statement line up. Text takes the rest.
 const WIDTHS = { date: 14, money: 16, number: 9 };

@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { cardFiguresOf } from '@household-budget/entities';
+import { createFamily, make, startTestServer } from '../../../../server/testing/index.js';
+import { remove } from '../../shared/store/changes.js';
+import { openPhone } from '../../shared/testing/phone.js';
+import { sumEntries } from '../entries/api.js';
+import { cardPaymentOf, listUnpaidCardBills, loadCardBill } from './api.js';
+
+async function setUp(t) {
+  const { owner, admin } = await createFamily(await startTestServer(t));
+  const phone = await openPhone(owner);
+  const bank = await phone.save('account', make.account('shared'));
+  const card = await phone.save('account', make.account('shared', { type: 'card', openingBalance: '0' }));
+  await phone.save('entry', make.expense(card, { amount: '80' }));
+  const bill = await phone.save('cardBill', make.cardBill(card));
+  await phone.store.sync();
+  const [alex, dana] = [phone.store, (await openPhone(admin)).store];
+
+  async function pay(store, from = bank) {
+    const { changes, mayLose } = await cardPaymentOf(
+      store,
+      bill,
+      make.transfer(from, card, { amount: '80' }),
+    );
+    await store.save(changes, { mayLose });
+  }
+  async function settle() {
+    for (const store of [alex, dana, alex]) await store.sync();
+    assert.deepEqual([alex.outbox.get(), dana.outbox.get()], [[], []]);
+  }
+  const owed = async (store) => cardFiguresOf(await store.get(card.id)).owed;
+  return { phone, alex, dana, bank, bill, pay, settle, owed };
+}
+
+test('two offline phones pay a card bill once, and the transfer is not spending', async (t) => {
+  const { alex, dana, bank, bill, pay, settle, owed } = await setUp(t);
+  await assert.rejects(cardPaymentOf(alex, bill, make.expense(bank)), /by a transfer/);
+  await pay(alex);
+  await assert.rejects(pay(alex), /already been paid/);
+  await pay(dana);
+  await settle();
+  assert.deepEqual([await owed(dana), await listUnpaidCardBills(dana)], [0n, []]);
+  assert.deepEqual(await sumEntries(dana, {}), [{ flow: 'spent', currency: 'USD', minor: 8000 }]);
+});
+
+test('deleting the transfer makes the bill unpaid on every phone, to be paid again', async (t) => {
+  const { alex, dana, bill, pay, settle, owed } = await setUp(t);
+  const unpay = async () => alex.save([remove('entry', (await loadCardBill(alex, bill.id)).payments[0])], {});
+  await pay(alex);
+  await settle();
+  await unpay();
+  assert.equal((await listUnpaidCardBills(alex)).length, 1);
+  await pay(alex);
+  await settle();
+  assert.deepEqual([await owed(dana), await listUnpaidCardBills(dana)], [0n, []]);
+
+  await unpay();
+  await settle();
+  assert.deepEqual([await owed(dana), (await listUnpaidCardBills(dana)).length], [8000n, 1]);
+});
+
+test('a payment from an only-me account shows the bill as paid, and a second one shows beside it', async (t) => {
+  const { phone, alex, dana, bill, pay, settle } = await setUp(t);
+  await pay(alex, await phone.save('account', make.account('private')));
+  await pay(dana);
+  await settle();
+  const { bill: seen, payments } = await loadCardBill(dana, bill.id);
+  assert.deepEqual([seen.isPaid, payments.length, payments[0].accountId], [true, 2, null]);
+});
