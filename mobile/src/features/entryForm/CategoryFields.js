@@ -19,7 +19,7 @@ import { blankSplit, unsplitOf } from './values.js';
 const EVERYDAY = ['Groceries', 'Eating out', 'Fuel', 'Health', 'Gifts', 'Salary'];
 
 /** By use, and until there is any, the starter categories that people need most. */
-function likeliestFirst(categories, usedIds) {
+export function likeliestFirst(categories, usedIds) {
   const ranks = new Map([...usedIds, ...EVERYDAY].map((key, rank) => [key, rank]));
   const rankOf = ({ id, name }) => ranks.get(id) ?? ranks.get(name) ?? ranks.size;
   return categories.sort((a, b) => rankOf(a) - rankOf(b));

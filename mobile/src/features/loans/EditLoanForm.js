@@ -34,6 +34,7 @@ export function EditLoanForm({ loan }) {
             hint="Each payment stays on the account that it went through, and is seen there."
           />
           <LoanAudience
+            people={[values]}
             accountId={values.accountId}
             what="this loan, who it is with, and each amount and date"
           />

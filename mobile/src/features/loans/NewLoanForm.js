@@ -13,8 +13,8 @@ import {
 } from '../../shared/ui/index.js';
 import { memberOption } from '../household/labels.js';
 import { PhotoField } from '../photos/PhotoField.js';
-import { AccountField, PersonField } from './fields.js';
 import { startLoan } from './changes.js';
+import { AccountField, PersonField } from './fields.js';
 import { loanTitle, SIDES } from './labels.js';
 import { LoanAudience } from './LoanAudience.js';
 import { advanceOf, currencyOfAccount, loanSchema, loanValues, termsOf } from './loanValues.js';
@@ -39,7 +39,7 @@ function Fields({ values, currency, isPrefilled }) {
         <DateField grow optional name="dueDate" label="Due date" />
       </Stack>
       <SwitchField name="noCash" label="An earlier debt" hint="No balance changes now." />
-      <LoanAudience accountId={accountId} movesMoney={!noCash} />
+      <LoanAudience people={[values]} accountId={accountId} movesMoney={!noCash} />
       <Disclosure label="Instalments, notes, photo" initiallyOpen={Boolean(values.notes)}>
         <TermsFields loan={loan} />
         {asksWho && (

@@ -12,7 +12,7 @@ import {
 } from '../../shared/ui/index.js';
 import { offsetParts, putParts } from './changes.js';
 import { dateRule } from './loanValues.js';
-import { PartsCard } from './PartsCard.js';
+import { MixedCaution, PartsCard } from './PartsCard.js';
 import { useSaveAndClose } from './useSaveAndClose.js';
 
 /** `loans` are one person's open loans in one currency, both ways. */
@@ -43,11 +43,11 @@ export function OffsetForm({ loans }) {
             currency={currency}
             hint={`Up to ${money(most, currency)} comes off what each side owes. No balance changes.`}
           />
-          <DateField name="date" label="Date" />
-          <PartsCard
+          <MixedCaution
             parts={previewOf(values)}
-            caution={`Others will see a shared loan “repaid without money”, with no reason given. They could guess that you have a loan of your own with ${counterparty}.`}
-          />
+          >{`Others will see a shared loan “repaid without money”, with no reason given. They could guess that you have a loan of your own with ${counterparty}.`}</MixedCaution>
+          <DateField name="date" label="Date" />
+          <PartsCard parts={previewOf(values)} />
         </>
       )}
     </FormScreen>

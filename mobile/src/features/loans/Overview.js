@@ -1,11 +1,12 @@
-import { personKeyOf } from '@household-budget/entities';
+import { countOf, isOpenLoan, personKeyOf } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDirectory } from '../../shared/store/hooks.js';
-import { Card, Chips, EmptyState, Input, Row, Segmented } from '../../shared/ui/index.js';
+import { Card, Chips, EmptyState, Input, Row, Segmented, Text } from '../../shared/ui/index.js';
 import { useToday } from '../due/hooks.js';
 import { memberOption } from '../household/labels.js';
 import { overviewOf } from './api.js';
+import { isSharedLoan } from './changes.js';
 import { describePerson, partyOf } from './describe.js';
 import { FirstOf } from './FirstOf.js';
 import { LoanFigures } from './LoanFigures.js';
@@ -30,8 +31,9 @@ export function Overview({ loans }) {
   const { household, members, find } = directory;
   const [filter, setFilter] = useState({ text: '', settled: false, memberId: null, direction: null });
   const narrow = (change) => setFilter({ ...filter, ...change });
-  const { totals, people } = overviewOf(loans, filter, household.baseCurrency);
+  const { matching, totals, people } = overviewOf(loans, filter, household.baseCurrency);
 
+  const hiddenCount = matching.filter((loan) => isOpenLoan(loan) && !isSharedLoan(loan, find)).length;
   const party = partyOf(loans, find);
   const lenders = members.filter(
     ({ id }) => id === filter.memberId || loans.some(({ memberId }) => memberId === id),
@@ -53,6 +55,13 @@ export function Overview({ loans }) {
         party={party}
         onChoose={(direction) => narrow({ direction, settled: false })}
       />
+      {hiddenCount > 0 && (
+        <Text
+          variant="caption"
+          tone="muted"
+          align="center"
+        >{`🔒 Includes ${countOf(hiddenCount, 'loan')} that only you see`}</Text>
+      )}
       <Segmented
         label="Status"
         options={STATUSES}

@@ -12,8 +12,8 @@ function afterwards({ loan, entry }) {
   return `${money(Math.abs(owed), loan.currency)} ${owed > 0 ? 'left' : 'too much'}`;
 }
 
-/** How one Save falls on several loans, and who will see what. `caution` is for when that differs by loan. */
-export function PartsCard({ parts, caution }) {
+/** How one Save falls on several loans, and who will see what. */
+export function PartsCard({ parts }) {
   const { find } = useDirectory();
   if (parts.length === 0) return null;
   const isMixed = mixesAudiences(parts, find);
@@ -35,11 +35,17 @@ export function PartsCard({ parts, caution }) {
       </Card>
       {shared && <AudienceNotice {...shared} prefix={isMixed ? 'The part on shared loans: ' : ''} />}
       {hidden && <AudienceNotice {...hidden} prefix={isMixed ? 'The part on your own loans: ' : ''} />}
-      {isMixed && Boolean(caution) && (
-        <Notice tone="warning" icon="⚠️">
-          {caution}
-        </Notice>
-      )}
     </>
+  );
+}
+
+/** A warning that shows while `parts` fall on both shared and hidden loans. */
+export function MixedCaution({ parts, children }) {
+  const { find } = useDirectory();
+  if (!mixesAudiences(parts, find)) return null;
+  return (
+    <Notice tone="warning" icon="⚠️">
+      {children}
+    </Notice>
   );
 }

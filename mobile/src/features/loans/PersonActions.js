@@ -12,7 +12,9 @@ export function PersonActions({ loans }) {
   const [directory, navigation, showActions] = [useDirectory(), useNavigation(), useActionSheet()];
   const openNewLoan = useHandoff('NewLoan');
   const [{ counterparty }] = loans;
-  const { accountId } = loans.at(-1);
+  // The account of their latest loan, so that someone known only to the reader stays so.
+  const account = directory.find(loans.at(-1).accountId);
+  const accountId = account.archived ? null : account.id;
 
   const payments = groupsOf(payableWith, loans, directory).map((group) => {
     const [{ id, direction, currency }] = group;
@@ -29,7 +31,6 @@ export function PersonActions({ loans }) {
     icon: '🔁',
     onPress: () => navigation.navigate('LoanOffset', { id }),
   }));
-  // The account of their latest loan, so that someone known only to the reader stays so.
   const starts = Object.entries(SIDES).map(([direction, { start }]) => ({
     label: start,
     hint: 'A new loan',

@@ -1,4 +1,5 @@
 import { fromMinor, sum, toMinor } from '@household-budget/entities';
+import { StyleSheet, View } from 'react-native';
 import { money } from '../../shared/format.js';
 import { newId } from '../../shared/store/changes.js';
 import { AmountField, amountText, Button, Stack, Text, useForm } from '../../shared/ui/index.js';
@@ -61,16 +62,19 @@ export function ShareFields({ bill }) {
         </Stack>
       ))}
       <Stack row gap="sm" align="flex-end">
-        <Button
-          grow
-          variant="secondary"
-          label="Add a person"
-          disabled={others.length >= MOST_PEOPLE}
-          onPress={() => setFieldValue('others', [...others, blankOther()])}
-        />
+        <View style={styles.half}>
+          <Button
+            variant="secondary"
+            label="Add a person"
+            disabled={others.length >= MOST_PEOPLE}
+            onPress={() => setFieldValue('others', [...others, blankOther()])}
+          />
+        </View>
         <AmountField name="ownShare" label="My share" {...shareProps(0)} />
       </Stack>
       {amount && <Outcome bill={bill} shares={shares} />}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ half: { flex: 1 } });

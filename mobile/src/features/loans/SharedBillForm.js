@@ -15,6 +15,8 @@ import {
   TextField,
 } from '../../shared/ui/index.js';
 import { categoryOption, offeredCategories } from '../categories/labels.js';
+import { likeliestFirst } from '../entryForm/CategoryFields.js';
+import { useHabits } from '../entryForm/hooks.js';
 import { PhotoField } from '../photos/PhotoField.js';
 import { payForOthers } from './changes.js';
 import { AccountField } from './fields.js';
@@ -56,7 +58,8 @@ const schemaOf = (directory) =>
 
 function Fields({ bill }) {
   const directory = useDirectory();
-  const categories = offeredCategories(directory, 'expense', [bill.categoryId]);
+  const usedIds = useHabits().data?.categoryIds ?? [];
+  const categories = likeliestFirst(offeredCategories(directory, 'expense', [bill.categoryId]), usedIds);
   return (
     <>
       <AmountField large currency={bill.currency} hint="The whole bill." />
@@ -73,7 +76,12 @@ function Fields({ bill }) {
         <TextField grow name="shop" label="Shop" />
         <DateField grow name="date" label="Date" />
       </Stack>
-      <LoanAudience accountId={bill.accountId} what="your share, and each loan with its person" movesMoney />
+      <LoanAudience
+        accountId={bill.accountId}
+        people={bill.others}
+        what="your share, and each loan with its person"
+        movesMoney
+      />
       <Disclosure label="Notes, photo" initiallyOpen={Boolean(bill.notes || bill.photo)}>
         <TextField name="notes" label="Notes" multiline />
         <PhotoField />

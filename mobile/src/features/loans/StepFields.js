@@ -1,3 +1,4 @@
+import { money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import {
   AmountField,
@@ -12,10 +13,9 @@ import { PhotoField } from '../photos/PhotoField.js';
 import { AudienceNotice } from '../privacy/AudienceNotice.js';
 import { onTyped } from '../rates/conversion.js';
 import { ConversionFields } from '../rates/ConversionFields.js';
-import { money } from '../../shared/format.js';
 import { loanLabel } from './describe.js';
 import { AccountField } from './fields.js';
-import { PartsCard } from './PartsCard.js';
+import { MixedCaution, PartsCard } from './PartsCard.js';
 import { partsOf, withAccount } from './stepValues.js';
 
 const WITHOUT_MONEY = {
@@ -23,10 +23,8 @@ const WITHOUT_MONEY = {
   repay: { label: 'In kind', hint: 'Goods or work, so no balance changes.' },
 };
 
-function cautionOf({ noCash, accountId }, find, name) {
-  if (noCash || find(accountId)?.visibility === 'private') return null;
-  return `Others will see more money move than the shared loans account for, so they could guess that you have a loan of your own with ${name}. To avoid that, leave it out here, or use an only-me account.`;
-}
+const cautionAbout = (name) =>
+  `Others will see more money move than the shared loans explain, so they could guess that you have a loan of your own with ${name}. To avoid that, leave it out here, or use an only-me account.`;
 
 export function StepFields({ task, hint }) {
   const { loans, step, saved } = task;
@@ -34,6 +32,7 @@ export function StepFields({ task, hint }) {
   const { find } = useDirectory();
   const { values, setValues } = useForm();
   const parts = partsOf(task, values);
+  const isWatched = !values.noCash && find(values.accountId)?.visibility !== 'private';
   const moveTo = (accountId) => setValues((current) => withAccount(current, find(accountId), loan.currency));
   const loanOption = (each) => ({
     value: each.id,
@@ -52,6 +51,7 @@ export function StepFields({ task, hint }) {
       {loans.length > 1 && (
         <ChipsField name="loanIds" label="Towards" multiple options={loans.map(loanOption)} />
       )}
+      {isWatched && <MixedCaution parts={parts}>{cautionAbout(loan.counterparty)}</MixedCaution>}
       {!values.noCash && <AccountField onChange={moveTo} />}
       {values.currency !== loan.currency && (
         <ConversionFields from={values.currency} to={loan.currency} label="Counts on the loan as" />
@@ -64,11 +64,7 @@ export function StepFields({ task, hint }) {
           onChange={(noCash) => noCash && moveTo(loan.accountId)}
         />
       )}
-      {loans.length > 1 ? (
-        <PartsCard parts={parts} caution={cautionOf(values, find, loan.counterparty)} />
-      ) : (
-        <AudienceNotice {...parts[0]} />
-      )}
+      {loans.length > 1 ? <PartsCard parts={parts} /> : <AudienceNotice {...parts[0]} />}
       <Disclosure label="Notes, photo" initiallyOpen={Boolean(saved?.notes || saved?.attachmentPath)}>
         <TextField name="notes" label="Notes" multiline />
         <PhotoField entry={saved} />

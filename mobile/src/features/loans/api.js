@@ -10,6 +10,7 @@ import {
   personKeyOf,
 } from '@household-budget/entities';
 import { JSON_LIST } from '../../shared/storage/connection.js';
+import { isSharedLoan } from './changes.js';
 
 const ascending = (orderOf) => (a, b) => (orderOf(a) < orderOf(b) ? -1 : 1);
 
@@ -38,7 +39,7 @@ async function withStandings(store, loans, today) {
 
 export const loadLoans = async (store, today) => withStandings(store, await store.all('loan'), today);
 
-/** The `totals` of what matches, and the `people` with such loans that are open, or else `settled`. */
+/** The `matching` loans, their `totals`, and the `people` with such loans that are open, or else `settled`. */
 export function overviewOf(loans, { text = '', memberId, direction, settled = false }, baseCurrency) {
   const words = foldText(text).split(' ');
   const mentions = (searched) => words.every((word) => searched.includes(word));
@@ -50,7 +51,11 @@ export function overviewOf(loans, { text = '', memberId, direction, settled = fa
   const listed = matching.filter(
     (loan) => isOpenLoan(loan) !== settled && (!direction || loan.direction === direction),
   );
-  return { totals: loanTotals(matching, baseCurrency), people: loansByPerson(listed, baseCurrency) };
+  return {
+    matching,
+    totals: loanTotals(matching, baseCurrency),
+    people: loansByPerson(listed, baseCurrency),
+  };
 }
 
 /** The `loan` with this id, all `loans` with the same person, and their `history`. Null if the reader lacks it. */
@@ -69,10 +74,17 @@ export async function loadDealings(store, loanId, today) {
   return { loan: loans.find(({ id }) => id === loanId), loans, history: loanHistory(loans, entries) };
 }
 
-/** Everyone on the reader's loans, the latest first, each spelt once. */
-export async function loadNames(store) {
-  const loans = (await store.all('loan')).sort(ascending(({ updatedAt }) => updatedAt)).reverse();
-  return [...new Map(loans.map((loan) => [personKeyOf(loan), loan.counterparty])).values()];
+/** Everyone on these loans, the latest first, each spelt once. */
+export function namesOn(loans) {
+  const latestFirst = [...loans].sort(ascending(({ updatedAt }) => updatedAt)).reverse();
+  return [...new Map(latestFirst.map((loan) => [personKeyOf(loan), loan.counterparty])).values()];
+}
+
+/** The names among `people` that are only on loans which the rest of the household does not see. */
+export function secretAmong(people, loans, find) {
+  const keysOf = (some) => new Set(some.map(personKeyOf));
+  const [asked, shared] = [keysOf(people), keysOf(loans.filter((loan) => isSharedLoan(loan, find)))];
+  return namesOn(loans.filter((loan) => asked.has(personKeyOf(loan)) && !shared.has(personKeyOf(loan))));
 }
 
 /**

@@ -67,7 +67,7 @@ function checkOthers(others, shares) {
 export function payForOthers(bill) {
   const { accountId, currency, date, shop, notes, tags, categoryId, others } = bill;
   const shares = sharesOf(bill);
-  if (!shares) throw invalid('ownShare', 'The shares do not add up to the bill.');
+  if (!shares) throw invalid(undefined, 'The shares do not add up to the bill.');
   const [own, ...theirs] = shares;
   checkOthers(others, theirs);
 

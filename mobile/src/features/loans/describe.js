@@ -73,7 +73,11 @@ export function describeLoan(loan, { find }, today) {
     subtitle: joined([subtitle, loan.notes]),
     subtitleTone,
     ...(isOpenLoan(loan)
-      ? { value: money(owed, currency), valueTone: SIDES[direction].tone, detail: `left of ${whole}` }
+      ? {
+          value: money(owed, currency),
+          valueTone: SIDES[direction].tone,
+          detail: Number(loan.repaid) > 0 ? `left of ${whole}` : 'left',
+        }
       : { detail: whole, ...describeSettled([loan]) }),
   };
 }
@@ -110,7 +114,9 @@ export function describeStep(step, { find }, isAmongOthers) {
       day(entry.date),
       sourceOf(entry, find),
       entry.currency !== currency && money(toMinor(entry.amount, entry.currency), entry.currency),
-      isAmongOthers && entry.date !== loan.date && `${lockOf([loan], find)}loan of ${plainDay(loan.date)}`,
+      isAmongOthers &&
+        !(isAdvance(entry) && entry.date === loan.date) &&
+        `${lockOf([loan], find)}loan of ${plainDay(loan.date)}`,
       entry.notes,
       entry.attachmentPath && '📎',
     ]),

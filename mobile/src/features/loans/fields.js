@@ -2,10 +2,18 @@ import { useDirectory } from '../../shared/store/hooks.js';
 import { ChipsField, TextField, useForm } from '../../shared/ui/index.js';
 import { likeliestAccounts } from '../accounts/choices.js';
 import { accountOption } from '../accounts/labels.js';
-import { useNames } from './hooks.js';
+import { namesOn } from './api.js';
+import { useLoanRecords } from './hooks.js';
 
 export function PersonField(props) {
-  return <TextField suggestions={useNames()} autoCapitalize="words" autoCorrect={false} {...props} />;
+  return (
+    <TextField
+      suggestions={namesOn(useLoanRecords())}
+      autoCapitalize="words"
+      autoCorrect={false}
+      {...props}
+    />
+  );
 }
 
 /** With a `currency`, it offers only accounts in that. */

@@ -1,7 +1,7 @@
 import { including } from '../../shared/store/directory.js';
 import { useDirectory, useRecord, useStoreQuery } from '../../shared/store/hooks.js';
 import { useToday } from '../due/hooks.js';
-import { loadDealings, loadLoans, loadNames } from './api.js';
+import { loadDealings, loadLoans } from './api.js';
 
 const TYPES = ['loan', 'entry'];
 
@@ -18,7 +18,9 @@ export function useDealings(loanId) {
   );
 }
 
-export const useNames = () => useStoreQuery(['loan names'], ['loan'], loadNames).data ?? [];
+/** For suggestions and cautions, which can do without until it loads. */
+export const useLoanRecords = () =>
+  useStoreQuery(['loan records'], ['loan'], (store) => store.all('loan')).data ?? [];
 
 /** The directory, with a `find` that also knows the loan of `entry` if the reader sees it. */
 export function useDirectoryFor(entry) {

@@ -7,7 +7,7 @@ export const SIDES = {
     loan: 'Loan to',
     advance: 'Lent to',
     repay: 'Repaid by',
-    forgive: 'Forgiven to',
+    forgive: 'Forgiven for',
     more: 'Lend more',
     pay: 'Record a payment from',
     tone: 'positive',

@@ -36,8 +36,9 @@ function standingOf(loan, { money, day }) {
   const { owed, overdue, next, currency } = loan;
   if (!isOpenLoan(loan)) return owed < 0 ? `overpaid by ${money(-owed, currency)}` : 'settled';
   const left = `${money(owed, currency)} left`;
-  if (overdue > 0) return `${left}, ${money(overdue, currency)} overdue since ${day(next.day)}`;
-  return next ? `${left}, ${money(next.left, currency)} due on ${day(next.day)}` : left;
+  if (!next) return left;
+  const [minor, when] = overdue > 0 ? [overdue, 'overdue since'] : [next.left, 'due on'];
+  return `${left}, ${minor < owed ? `${money(minor, currency)} ` : ''}${when} ${day(next.day)}`;
 }
 
 const headingOf = (loan, words) => `${loanTitle(loan)}, ${words.day(loan.date)}: ${standingOf(loan, words)}`;

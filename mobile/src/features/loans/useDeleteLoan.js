@@ -19,7 +19,7 @@ export function useDeleteLoan() {
         blockers.map(({ createdBy, memberId }) => find(createdBy ?? memberId)?.displayName),
       );
       throw new Error(
-        `${listOf([...names])} recorded steps on this loan that you cannot delete. Ask them to first.`,
+        `${listOf([...names])} recorded steps on this loan that you cannot delete. Ask them to delete those first.`,
       );
     }
     const message = [

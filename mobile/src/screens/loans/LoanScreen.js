@@ -20,12 +20,12 @@ function Loan({ loan, loans, history: allHistory }) {
   return (
     <Screen title={loanTitle(loan)} headerRight={statement.button} footer={footer}>
       <LoanSummary loan={loan} history={history} />
+      <InstalmentsCard loan={loan} />
       {Boolean(loan.notes) && (
         <Card icon="📝" title="Notes">
           <Text selectable>{loan.notes}</Text>
         </Card>
       )}
-      <InstalmentsCard loan={loan} />
       <HistoryCard history={history} />
       <Card>
         <Row
