@@ -76,7 +76,9 @@ test('a loan is in exactly one list: settled when repaid or overpaid, and open a
 test('deleting a loan takes its entries, and putting them back restores it on every phone', async (t) => {
   const { alex, sam, cash, sync } = await setUp(t);
   const loan = await alex.lend(cash, '200');
-  await alex.record(loan, 'repay', '50');
+  const repayment = await alex.record(loan, 'repay', '50');
+  const photo = { entryId: repayment.id, bytes: make.photo('slip'), mimeType: 'image/jpeg' };
+  await alex.store.save([put('entry', repayment)], { label: 'Photo', photo });
   await sync();
 
   const { records, blockers, isFinal } = await planDeletion(alex.store, loan);
@@ -93,6 +95,7 @@ test('deleting a loan takes its entries, and putting them back restores it on ev
       ['350.00', 15000],
     );
   }
+  assert.deepEqual(Buffer.from(await sam.store.photoOf(await sam.store.get(repayment.id))), photo.bytes);
 });
 
 test('two offline repayments both count, even one into an only-me account, which stays hidden', async (t) => {
