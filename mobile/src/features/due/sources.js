@@ -1,6 +1,6 @@
 import { billsDue } from '../bills/dueSource.js';
 import { cardBillsDue } from '../cards/dueSource.js';
-import { loansDue } from '../loans/due.js';
+import { loansDue } from '../loans/dueSource.js';
 
 /**
  * All that can fall due. It drives "Due soon" on Home, the calendar and reminders.

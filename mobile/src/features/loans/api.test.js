@@ -17,7 +17,7 @@ import { openPhone } from '../../shared/testing/phone.js';
 import { sumEntries } from '../entries/api.js';
 import { loadDealings, loadLoans, namesOn, overviewOf, planDeletion, secretAmong } from './api.js';
 import { offsetParts, payForOthers, putParts, startLoan } from './changes.js';
-import { loansDue } from './due.js';
+import { loansDue } from './dueSource.js';
 import { statementDocument, statementText } from './statement.js';
 
 const { DAY } = make;
