@@ -1,6 +1,7 @@
 export * from './access/index.js';
 export * from './account/index.js';
 export * from './bill/index.js';
+export * from './budget/index.js';
 export * from './category/index.js';
 export * from './dates/index.js';
 export * from './entry/index.js';
