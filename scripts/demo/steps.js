@@ -1,6 +1,7 @@
 import { addAccounts } from './accounts.js';
 import { addBills } from './bills.js';
+import { addBudgets } from './budgets.js';
 import { addEverydayMoney } from './everyday.js';
 import { addLoans } from './loans.js';
 
-export const STEPS = [addAccounts, addEverydayMoney, addLoans, addBills];
+export const STEPS = [addAccounts, addEverydayMoney, addBudgets, addLoans, addBills];

@@ -1,3 +1,4 @@
+import { useBudgetAlerts } from '../features/budgets/alerts.js';
 import { useReminders } from '../features/due/useReminders.js';
 import { useNotSavedToast } from '../features/sync/hooks.js';
 
@@ -5,5 +6,6 @@ import { useNotSavedToast } from '../features/sync/hooks.js';
 export function Background() {
   useNotSavedToast();
   useReminders();
+  useBudgetAlerts();
   return null;
 }

@@ -10,6 +10,7 @@ import {
 } from '../../shared/ui/index.js';
 import { likeliestAccounts } from '../accounts/choices.js';
 import { accountOption } from '../accounts/labels.js';
+import { BudgetNotice } from '../budgets/BudgetNotice.js';
 import { AudienceNotice } from '../privacy/AudienceNotice.js';
 import { onTyped } from '../rates/conversion.js';
 import { CategoryFields } from './CategoryFields.js';
@@ -74,6 +75,7 @@ export function EntryFields({ entry, saved, habits }) {
         <DateField grow name="date" label="Date" />
       </Stack>
       <AudienceNotice entry={entry} />
+      <BudgetNotice entry={entry} />
       <ItemsWarning entry={entry} />
       <DetailFields entry={entry} saved={saved} knownTags={habits.tags} />
     </>

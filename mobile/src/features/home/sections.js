@@ -1,6 +1,7 @@
 /** Home's tiles, each leading to the route of that name. */
 export const TILES = [
   { route: 'Accounts', label: 'Accounts', icon: '🏦', tone: 'primary' },
+  { route: 'Budgets', label: 'Budgets', icon: '🎯', tone: 'positive' },
   { route: 'Loans', label: 'Loans', icon: '🤝', tone: 'warning' },
   { route: 'Bills', label: 'Bills', icon: '🧾', tone: 'neutral' },
   { route: 'Reports', label: 'Reports', icon: '📊', tone: 'neutral' },

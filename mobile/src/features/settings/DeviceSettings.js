@@ -1,4 +1,5 @@
 import { Card, Field, Segmented } from '../../shared/ui/index.js';
+import { BudgetAlertsSwitch } from '../budgets/alerts.js';
 import { useRateSource } from '../rates/hooks.js';
 import { useThemePreference } from './hooks.js';
 
@@ -25,6 +26,7 @@ export function DeviceSettings() {
       <Field label="Rate source" hint={RATE_SOURCES.find(({ value }) => value === source).hint}>
         <Segmented label="Rate source" options={RATE_SOURCES} value={source} onChange={setSource} />
       </Field>
+      <BudgetAlertsSwitch />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts.js';
 import { billRoutes } from './bills.js';
+import { budgetRoutes } from './budgets.js';
 import { entryRoutes } from './entries.js';
 import { homeRoutes } from './home.js';
 import { loanRoutes } from './loans.js';
@@ -10,6 +11,7 @@ export const householdRoutes = {
   ...homeRoutes,
   ...accountRoutes,
   ...entryRoutes,
+  ...budgetRoutes,
   ...loanRoutes,
   ...billRoutes,
   ...reportRoutes,

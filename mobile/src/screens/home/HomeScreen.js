@@ -1,5 +1,6 @@
 import { isViewer } from '@household-budget/entities';
 import { FirstAccount } from '../../features/accounts/FirstAccount.js';
+import { BudgetsToWatch } from '../../features/budgets/BudgetsToWatch.js';
 import { DueSoon } from '../../features/due/DueSoon.js';
 import { LatestEntries } from '../../features/entries/LatestEntries.js';
 import { QuickAddBar } from '../../features/home/QuickAddBar.js';
@@ -40,6 +41,7 @@ export default function HomeScreen({ navigation }) {
         </Notice>
       )}
       <DueSoon />
+      <BudgetsToWatch />
       {(hasAccounts || !mayRecord) && (
         <LatestEntries icon="🕘" title="Recent" empty="Nothing has been recorded yet." />
       )}

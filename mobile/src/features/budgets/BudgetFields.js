@@ -1,0 +1,139 @@
+import { nearestPeriod, withChildren } from '@household-budget/entities';
+import { useDirectory } from '../../shared/store/hooks.js';
+import {
+  AmountField,
+  ChipsField,
+  CurrencyField,
+  Disclosure,
+  Notice,
+  SegmentedField,
+  TextField,
+  useForm,
+} from '../../shared/ui/index.js';
+import { categoryOption, offeredCategories } from '../categories/labels.js';
+import { useMayKeep } from './hooks.js';
+import { ReachField } from './LimitSheet.js';
+import { PeriodFields } from './PeriodFields.js';
+import { PeriodsPreview } from './PeriodsPreview.js';
+import { hasNewLimit, hasValidDates, usualName } from './values.js';
+
+const SCOPES = [
+  { value: 'category', label: 'Category' },
+  { value: 'member', label: 'Member' },
+  { value: 'household', label: 'Household' },
+];
+
+const ROLLOVERS = [
+  { value: 'none', label: 'None', hint: 'Each period starts afresh.' },
+  {
+    value: 'surplus',
+    label: 'Surplus',
+    hint: 'What is left is added to the next period, counting from the first.',
+  },
+  {
+    value: 'both',
+    label: 'Both ways',
+    hint: 'What is left is added to the next period, and overspending is taken from it.',
+  },
+];
+
+const AUDIENCES = [
+  {
+    value: 'shared',
+    label: 'Everyone',
+    hint: 'Spending from accounts that others cannot see counts only on your phone.',
+  },
+  { value: 'private', label: 'Only me', hint: 'Nobody else knows that this budget exists.' },
+];
+
+const PERIOD_NOUNS = { week: 'each week', month: 'each month', year: 'each year', custom: 'for the period' };
+
+const hintOf = (options, value) => options.find((option) => option.value === value).hint;
+
+const clearNarrowing = (_value, { setValues }) =>
+  setValues((values) => ({ ...values, categoryIds: [], exceptCategoryIds: [] }));
+
+function clearScope(scope, form) {
+  clearNarrowing(scope, form);
+  form.setValues((values) => ({ ...values, scopeId: null }));
+}
+
+export function BudgetFields({ saved, today }) {
+  const directory = useDirectory();
+  const { me, members, accounts, categories, find } = directory;
+  const { values } = useForm();
+  const { scope, scopeId, categoryIds, exceptCategoryIds } = values;
+  const mayShare = useMayKeep()({ visibility: 'shared' });
+
+  const offered = offeredCategories(directory, 'expense', [scopeId, ...categoryIds, ...exceptCategoryIds]);
+  const allOptions = offered.map((category) => categoryOption(category, find));
+  const childIds = scope === 'category' && (scopeId ? withChildren([scopeId], categories).slice(1) : []);
+  const narrowing = allOptions.filter(({ value }) => !childIds || childIds.includes(value));
+  const people = members
+    .filter(({ id, leftAt }) => !leftAt || id === scopeId)
+    .map(({ id, displayName }) => ({ value: id, label: displayName }));
+
+  return (
+    <>
+      <SegmentedField name="scope" label="Covers" hideLabel options={SCOPES} onChange={clearScope} />
+      {scope === 'category' && (
+        <ChipsField name="scopeId" label="Category" options={allOptions} onChange={clearNarrowing} />
+      )}
+      {scope === 'member' && <ChipsField name="scopeId" label="Member" options={people} />}
+      <AmountField
+        name="limit"
+        label="Amount"
+        currency={values.currency}
+        hint={`The most to spend ${PERIOD_NOUNS[values.period]}.`}
+      />
+      {hasNewLimit(values, saved, today) && <ReachField period={nearestPeriod(saved, today)} />}
+      {!mayShare && (
+        <Notice icon="🔒">Only you will see this budget. The owner and admins manage shared ones.</Notice>
+      )}
+      <Disclosure label="Name, period, rollover and more" initiallyOpen={Boolean(saved)}>
+        <TextField name="name" label="Name" placeholder={usualName(values, find)} />
+        <PeriodFields saved={saved} today={today} />
+        <SegmentedField
+          name="rollover"
+          label="Rollover"
+          options={ROLLOVERS}
+          hint={hintOf(ROLLOVERS, values.rollover)}
+        />
+        {narrowing.length > 0 && (
+          <>
+            <ChipsField
+              name="categoryIds"
+              label="Only these categories"
+              multiple
+              limit={3}
+              options={narrowing}
+            />
+            <ChipsField
+              name="exceptCategoryIds"
+              label="All but these"
+              multiple
+              limit={3}
+              options={narrowing}
+            />
+          </>
+        )}
+        {!saved && (
+          <CurrencyField
+            name="currency"
+            label="Currency"
+            preferred={[...new Set(accounts.map(({ currency }) => currency))]}
+          />
+        )}
+        {mayShare && (!saved || saved.ownerMemberId === me.id) && (
+          <SegmentedField
+            name="visibility"
+            label="Who sees it"
+            options={AUDIENCES}
+            hint={hintOf(AUDIENCES, values.visibility)}
+          />
+        )}
+      </Disclosure>
+      {hasValidDates(values) && <PeriodsPreview saved={saved} today={today} />}
+    </>
+  );
+}

@@ -1,0 +1,131 @@
+// A standing is how a budget stands in one period: `{ budget, coverage }` with that period's `budgetFigures`.
+import {
+  budgetFigures,
+  budgetPhase,
+  calendarPeriods,
+  coverageOf,
+  nearestPeriod,
+  periodAt,
+  periodIndexOn,
+  periodsBetween,
+  postingsOf,
+  sum,
+  sumCountedIn,
+} from '@household-budget/entities';
+import { byName } from '../../shared/store/directory.js';
+import { breakDown, spendingFrom, spentByCurrency, spentByPeriod } from './sums.js';
+
+const PAST_PERIODS = 6;
+
+async function loadContext(store) {
+  const [categories, accounts, moves] = await Promise.all(
+    ['category', 'account', 'budgetMove'].map(store.all),
+  );
+  return {
+    categories,
+    // The phone has entries only on accounts that are open to the reader, so these add up to their own.
+    unsharedIds: accounts.filter(({ visibility }) => visibility !== 'shared').map(({ id }) => id),
+    movesOf: (budget) => moves.filter(({ budgetId }) => budgetId === budget.id),
+    watch: (budget, period) => ({ budget, period, coverage: coverageOf(budget, categories) }),
+  };
+}
+
+/** The periods before the watched one: `count` of them, or all that rollover depends on. */
+const periodsBefore = ({ budget, period }, count = 0) =>
+  periodsBetween(budget, budget.rollover === 'none' ? period.index - count : 0, period.index - 1);
+
+/** Figures for the periods up to the watched one, which had `spent`, leaving out the postings in `without`. */
+async function courseOf(store, watch, moves, { spent, count, without = [] }) {
+  const earlier = periodsBefore(watch, count);
+  const periods = [...earlier, watch.period];
+  const amounts = [...(await spentByPeriod(store, watch, earlier)), spent].map(
+    (minor, position) => minor - sumCountedIn({ ...watch, period: periods[position] }, without),
+  );
+  return budgetFigures(watch.budget, periods, amounts, moves);
+}
+
+export const spanOf = (periods) => ({
+  from: periods.map(({ from }) => from).sort()[0],
+  to: periods.map(({ to }) => to).sort()[periods.length - 1],
+});
+
+/** Each also has `otherCurrencies`, and `onlyMine`: what a shared budget counts from non-shared accounts. */
+async function standingsOf(store, context, watches, without) {
+  const shared = watches.filter(({ budget }) => budget.visibility === 'shared');
+  const [totals, unshared] = await Promise.all([
+    spentByCurrency(store, watches),
+    shared.length > 0
+      ? spendingFrom(store, context.unsharedIds, spanOf(shared.map(({ period }) => period)))
+      : [],
+  ]);
+  return Promise.all(
+    watches.map(async (watch, position) => {
+      const { budget } = watch;
+      const spent = totals[position].find(({ currency }) => currency === budget.currency)?.minor ?? 0;
+      return {
+        ...watch,
+        ...(await courseOf(store, watch, context.movesOf(budget), { spent, without })).at(-1),
+        otherCurrencies: totals[position].filter(({ currency }) => currency !== budget.currency),
+        onlyMine: budget.visibility === 'shared' ? sumCountedIn(watch, unshared) : 0,
+      };
+    }),
+  );
+}
+
+/**
+ * The standings on `day` of the budgets in these `phases`, by name. One that is not running on that day
+ * stands in its first or last period. `withoutEntryId` leaves an entry out, for the form that edits it.
+ */
+export async function listBudgets(store, day, { phases = ['running'], withoutEntryId } = {}) {
+  const budgets = (await store.all('budget')).filter((budget) => phases.includes(budgetPhase(budget, day)));
+  if (budgets.length === 0) return [];
+  const context = await loadContext(store);
+  const entry = withoutEntryId && (await store.get(withoutEntryId));
+  const without = (entry ? postingsOf(entry) : []).filter(({ flow }) => flow === 'spent');
+  const watches = budgets.sort(byName).map((budget) => context.watch(budget, nearestPeriod(budget, day)));
+  return standingsOf(store, context, watches, without);
+}
+
+/** What a shared budget shows on the other phones, which lack the reader's non-shared accounts. */
+async function seenByOthers(store, context, standing) {
+  const span = spanOf([...periodsBefore(standing), standing.period]);
+  const without = await spendingFrom(store, context.unsharedIds, span);
+  const moves = context.movesOf(standing.budget);
+  const { spent, left } = (await courseOf(store, standing, moves, { spent: standing.spent, without })).at(-1);
+  return spent === standing.spent && left === standing.left ? null : { spent, left };
+}
+
+/** One budget's standing in the period nearest to `day`, with all that its screen shows. Null if it is gone. */
+export async function loadBudget(store, id, day) {
+  const budget = (await store.all('budget')).find((each) => each.id === id);
+  if (!budget) return null;
+  const context = await loadContext(store);
+  const period = nearestPeriod(budget, day);
+  const moves = context.movesOf(budget);
+  const [standing] = await standingsOf(store, context, [context.watch(budget, period)]);
+  const course = await courseOf(store, standing, moves, { spent: standing.spent, count: PAST_PERIODS });
+  return {
+    ...standing,
+    ...(await breakDown(store, standing, context.categories)),
+    past: course.slice(-1 - PAST_PERIODS, -1),
+    previous: periodAt(budget, period.index - 1),
+    next: periodAt(budget, period.index + 1),
+    moves: moves
+      .filter(({ date }) => period.from <= date && date <= period.to)
+      .sort((a, b) => b.date.localeCompare(a.date)),
+    unsharedIds: context.unsharedIds,
+    others: budget.visibility === 'shared' ? await seenByOthers(store, context, standing) : null,
+  };
+}
+
+/** What a budget that is being drawn up would have spent in its last three finished periods. */
+export async function lookBack(store, budget, today) {
+  const current = periodIndexOn(budget, today);
+  const periods = calendarPeriods(budget, current - 3, current - 1);
+  const coverage = coverageOf(budget, await store.all('category'));
+  const amounts = await spentByPeriod(store, { budget, coverage }, periods);
+  return {
+    periods: periods.map((period, position) => ({ ...period, spent: amounts[position] })),
+    average: Math.round(sum(amounts) / amounts.length),
+  };
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { BudgetFields } from '../../features/budgets/BudgetFields.js';
+import { useBudget, useMayKeep } from '../../features/budgets/hooks.js';
+import { useSaveBudget } from '../../features/budgets/useSaveBudget.js';
+import { blankBudget, budgetSchema, valuesOf } from '../../features/budgets/values.js';
+import { useToday } from '../../features/due/hooks.js';
+import { newId } from '../../shared/store/changes.js';
+import { useDirectory } from '../../shared/store/hooks.js';
+import { FormScreen, Found, Interlude } from '../../shared/ui/index.js';
+
+function BudgetForm({ navigation, saved }) {
+  const { household } = useDirectory();
+  const [today, mayKeep] = [useToday(), useMayKeep()];
+  const save = useSaveBudget(saved, today);
+  const [initialValues] = useState(() => {
+    const visibility = mayKeep({ visibility: 'shared' }) ? 'shared' : 'private';
+    return valuesOf(
+      saved ?? blankBudget({ id: newId(), currency: household.baseCurrency, visibility }, today),
+      today,
+    );
+  });
+  if (!mayKeep(initialValues)) {
+    return (
+      <Interlude
+        icon="👀"
+        title="Your role cannot change this"
+        message="The owner and admins manage shared budgets."
+      />
+    );
+  }
+
+  async function submit(values) {
+    const id = await save(values);
+    if (id === values.id) navigation.goBack();
+    else if (id) navigation.popTo('Budget', { id });
+  }
+
+  return (
+    <FormScreen
+      title={saved ? 'Edit budget' : 'New budget'}
+      schema={budgetSchema}
+      initialValues={initialValues}
+      onSubmit={submit}
+    >
+      <BudgetFields saved={saved} today={today} />
+    </FormScreen>
+  );
+}
+
+function EditBudget({ navigation, id }) {
+  return (
+    <Found query={useBudget(id, useToday())} noun="budget">
+      {({ budget }) => <BudgetForm navigation={navigation} saved={budget} />}
+    </Found>
+  );
+}
+
+export default function BudgetFormScreen({ navigation, route }) {
+  const id = route.params?.id;
+  return id ? <EditBudget {...{ navigation, id }} /> : <BudgetForm navigation={navigation} />;
+}
