@@ -1,15 +1,12 @@
 // Ids that follow from the bill make two phones that pay it offline agree on one payment and one
 // next occurrence.
-import { v5 } from 'uuid';
 import { addDays } from '../dates/days.js';
 import { occurrenceAfter, REPEAT_STEPS } from '../dates/repeats.js';
+import { derivedId } from '../records/derivedId.js';
 
-// As bytes, because the library takes only some of the uuids that clients make.
-const namespaceOf = (id) => Uint8Array.from(id.match(/[0-9a-f]{2}/gi), (pair) => parseInt(pair, 16));
+export const nextOccurrenceId = (billId) => derivedId(billId, 'next');
 
-export const nextOccurrenceId = (billId) => v5('next', namespaceOf(billId));
-
-export const paymentIdOf = (billId, accountId) => v5(accountId, namespaceOf(billId));
+export const paymentIdOf = (billId, accountId) => derivedId(billId, accountId);
 
 export const anchorOf = (bill) => bill.firstDueDate ?? bill.dueDate;
 

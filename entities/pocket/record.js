@@ -1,9 +1,9 @@
 import { onOpenAccount, through } from '../access/audiences.js';
 import { mayAmend, mayAmendOnAccount, mayManageAccount } from '../access/roles.js';
 import { invalid } from '../errors.js';
-import { percentOf, sum } from '../money/amounts.js';
 import { currencyOfAccount, declareRecord, total } from '../records/declare.js';
 import * as f from '../records/fields.js';
+import { exceedsHundredPercent } from './shares.js';
 
 export const pocket = declareRecord({
   type: 'pocket',
@@ -69,9 +69,6 @@ const rule = f.shape('Rule', {
   },
 });
 
-// Percentages are added as shares of a large whole number, which keeps the sum exact.
-const WHOLE = 1e12;
-
 const isOwnPlan = (plan, member) => plan.ownerMemberId === member.id;
 
 export const incomePlan = declareRecord({
@@ -90,8 +87,7 @@ export const incomePlan = declareRecord({
     plan.accountId ? mayManageAccount(find(plan.accountId), writer) : isOwnPlan(plan, writer),
 
   check(plan, find) {
-    const percentages = plan.rules.filter(({ type }) => type === 'percent');
-    if (sum(percentages.map(({ value }) => percentOf(WHOLE, value))) > WHOLE) {
+    if (exceedsHundredPercent(plan.rules)) {
       throw invalid('rules', 'The percentages add up to more than 100.');
     }
     const currencies = [

@@ -3,5 +3,15 @@ import { addBills } from './bills.js';
 import { addBudgets } from './budgets.js';
 import { addEverydayMoney } from './everyday.js';
 import { addLoans } from './loans.js';
+import { addPockets } from './pockets.js';
+import { addShoppingLists } from './shopping.js';
 
-export const STEPS = [addAccounts, addEverydayMoney, addBudgets, addLoans, addBills];
+export const STEPS = [
+  addAccounts,
+  addEverydayMoney,
+  addBudgets,
+  addLoans,
+  addBills,
+  addPockets,
+  addShoppingLists,
+];

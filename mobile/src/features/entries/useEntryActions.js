@@ -81,6 +81,8 @@ export function useEntryActions(entry, refunds) {
     navigation.goBack();
   }
 
+  // An allocation's transfer is edited and deleted with its income.
+  if (entry.entryId) return { others: [] };
   return {
     edit:
       mayChange &&

@@ -11,6 +11,7 @@ import {
 import { likeliestAccounts } from '../accounts/choices.js';
 import { accountOption } from '../accounts/labels.js';
 import { BudgetNotice } from '../budgets/BudgetNotice.js';
+import { AllocationPreview } from '../incomePlans/AllocationPreview.js';
 import { AudienceNotice } from '../privacy/AudienceNotice.js';
 import { onTyped } from '../rates/conversion.js';
 import { CategoryFields } from './CategoryFields.js';
@@ -38,7 +39,7 @@ function onAccountChosen(accountId, { setValues }) {
 }
 
 /** `entry` is what the values say so far, and `saved` the entry being edited, if any. */
-export function EntryFields({ entry, saved, habits }) {
+export function EntryFields({ entry, saved, habits, notice }) {
   const directory = useDirectory();
   const { initialValues } = useForm();
   const isTransfer = entry.kind === 'transfer';
@@ -75,7 +76,9 @@ export function EntryFields({ entry, saved, habits }) {
         <DateField grow name="date" label="Date" />
       </Stack>
       <AudienceNotice entry={entry} />
+      {notice?.(entry)}
       <BudgetNotice entry={entry} />
+      {[entry.kind, saved?.kind].includes('income') && <AllocationPreview entry={entry} saved={saved} />}
       <ItemsWarning entry={entry} />
       <DetailFields entry={entry} saved={saved} knownTags={habits.tags} />
     </>

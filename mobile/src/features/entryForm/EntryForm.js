@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { today } from '../../shared/format.js';
+import { money, today } from '../../shared/format.js';
 import { put } from '../../shared/store/changes.js';
 import { useDirectory, useStore } from '../../shared/store/hooks.js';
 import { FormScreen, Notice, SubmitButton, useToast } from '../../shared/ui/index.js';
 import { likeliestAccounts } from '../accounts/choices.js';
 import { nameOfEntry } from '../entries/describe.js';
+import { withAllocations } from '../incomePlans/api.js';
 import { PaidForOthersLink } from '../loans/PaidForOthersLink.js';
 import { photoChange } from '../photos/api.js';
+import { withdrawalChanges } from '../pockets/api.js';
 import { DraftKeeper, forgetDraft } from './draft.js';
 import { EntryFields } from './EntryFields.js';
 import { entryOf, schemaOf, valuesOf } from './values.js';
@@ -52,8 +54,12 @@ export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
     const entry = entryOf(values, start.base, find);
     const label = nameOfEntry(entry, directory);
     const { changes, mayLose } = await prepare(entry);
-    const { id } = changes.find(({ type }) => type === 'entry').record;
-    await store.save(changes, { label, mayLose, photo: photoChange(id, values.photo) });
+    const { record } = changes.find(({ type }) => type === 'entry');
+    const all = [
+      ...(await withAllocations(store, record, changes, values.allocation, money)),
+      ...(await withdrawalChanges(store, record, money)),
+    ];
+    await store.save(all, { label, mayLose, photo: photoChange(record.id, values.photo) });
     toast(`Saved ${label}`);
     if (intent === 'again')
       await startOver({ kind: entry.kind, accountId: entry.accountId, date: entry.date });
@@ -82,7 +88,12 @@ export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
               This is where you left off.
             </Notice>
           )}
-          <EntryFields entry={entryOf(values, start.base, find)} saved={saved} habits={habits} />
+          <EntryFields
+            entry={entryOf(values, start.base, find)}
+            saved={saved}
+            habits={habits}
+            notice={handoff.notice}
+          />
           {!saved && !handoff.prepare && <PaidForOthersLink entry={entryOf(values, start.base, find)} />}
         </>
       )}

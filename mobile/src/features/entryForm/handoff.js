@@ -20,6 +20,7 @@ export function useHandoff(route) {
  * - `photo`: base64 of a JPEG to attach
  * - `title`: in place of "New entry"
  * - `prepare(entry)`: gives `{ changes, mayLose }` to save in place of just the entry; it may be async
+ * - `notice(entry)`: gives more to show under who will see the entry
  * - `replace`: takes the place of the current screen
  */
 export const useOpenEntryForm = () => useHandoff('NewEntry');

@@ -4,8 +4,10 @@ import { budgetRoutes } from './budgets.js';
 import { entryRoutes } from './entries.js';
 import { homeRoutes } from './home.js';
 import { loanRoutes } from './loans.js';
+import { pocketRoutes } from './pockets.js';
 import { reportRoutes } from './reports.js';
 import { settingsRoutes } from './settings.js';
+import { shoppingRoutes } from './shopping.js';
 
 export const householdRoutes = {
   ...homeRoutes,
@@ -14,6 +16,8 @@ export const householdRoutes = {
   ...budgetRoutes,
   ...loanRoutes,
   ...billRoutes,
+  ...pocketRoutes,
   ...reportRoutes,
   ...settingsRoutes,
+  ...shoppingRoutes,
 };

@@ -8,6 +8,7 @@ import { runningBalances } from '../../features/entries/api.js';
 import { EntryList } from '../../features/entries/EntryList.js';
 import { useEntryPages } from '../../features/entries/hooks.js';
 import { useOpenEntryForm } from '../../features/entryForm/handoff.js';
+import { AccountPockets } from '../../features/pockets/AccountPockets.js';
 import { useSyncStatus } from '../../features/sync/hooks.js';
 import { money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
@@ -54,6 +55,7 @@ function OpenAccount({ account }) {
     <Stack>
       <AccountSummary account={account} />
       {account.type === 'card' && <CardBills card={account} />}
+      <AccountPockets account={account} />
     </Stack>
   );
 

@@ -3,6 +3,7 @@ import { EntryAccounts, EntryAuthors, EntryNotes, EntryParts } from '../../featu
 import { EntryRow } from '../../features/entries/EntryRow.js';
 import { useRefundsOf } from '../../features/entries/hooks.js';
 import { useEntryActions } from '../../features/entries/useEntryActions.js';
+import { IncomeAllocations, IncomeOfTransfer } from '../../features/incomePlans/IncomeAllocations.js';
 import { useDirectoryFor } from '../../features/loans/hooks.js';
 import { LoanOfEntry } from '../../features/loans/LoanRow.js';
 import { EntryPhoto } from '../../features/photos/EntryPhoto.js';
@@ -45,7 +46,9 @@ function Entry({ entry }) {
       </Stack>
       <AudienceNotice entry={entry} loan={loan} saved />
       <LoanOfEntry entry={entry} />
+      {entry.entryId && <IncomeOfTransfer transfer={entry} />}
       <EntryAccounts entry={entry} />
+      {entry.kind === 'income' && <IncomeAllocations income={entry} />}
       <EntryParts entry={entry} />
       <EntryNotes entry={entry} />
       <EntryPhoto entry={entry} />

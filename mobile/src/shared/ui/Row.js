@@ -4,10 +4,11 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** A line of a list. `initial` takes a name and shows its first letter in place of an `icon`. */
+/** A line of a list. `initial` takes a name and shows its first letter in place of an `icon`; `mark` is any node there. */
 export function Row({
   icon,
   initial,
+  mark,
   title,
   titleTone,
   subtitle,
@@ -27,6 +28,7 @@ export function Row({
     <View style={styles.row}>
       {leading}
       <Touchable style={[styles.row, styles.main]} {...props}>
+        {mark}
         {Boolean(badge) && (
           <View style={[styles.badge, { backgroundColor: colors.primary.tint }]}>
             <Icon name={badge} tone="primary" />

@@ -1,0 +1,16 @@
+import { fromMinor, sum, toMinor } from '../money/amounts.js';
+
+/** In minor units. An item without a price adds nothing. */
+export const priceOfItems = (items, currency) =>
+  sum(items.map(({ price }) => toMinor(price ?? '0', currency)));
+
+/** The start of the one expense that pays for `items`. Without any price, its amount is left to be typed. */
+export function purchaseOf(items, currency) {
+  const total = priceOfItems(items, currency);
+  return {
+    kind: 'expense',
+    currency,
+    amount: total > 0 ? fromMinor(total, currency) : null,
+    lineItems: items.map(({ name, price }) => ({ name, price: price ?? '0' })),
+  };
+}
