@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import App from '../App.js';
 import { queryClient } from '../src/shared/config/queryClient.js';
+import { deliver, phone, tapNotification } from './fakes/notifications.js';
 import { tap, type } from './render.js';
 import { startServer } from './server.js';
 
@@ -62,4 +63,25 @@ test('on a phone, someone names their server, signs up, records money and opens 
   await press('More');
   await press(/Search its entries/);
   expect(await sees('Spent')).toHaveLength(1);
+}, 120_000);
+
+test('opened again, the phone reminds of a bill, opens it from the reminder, and draws the calendar', async () => {
+  render(<App />);
+  await press('Bills');
+  await press('Add planned payment');
+  await type('Name', 'Rent');
+  await type('Amount', '40');
+  await press('Save');
+  await press('Calendar');
+  await press(/today, has entries, something is due/);
+
+  await waitFor(() => expect(phone.pending.size).toBeGreaterThan(0), PATIENCE);
+  const [{ identifier, content }] = phone.pending.values();
+  expect(content).toMatchObject({ title: 'Rent', body: expect.stringContaining('40.00 is due on') });
+  deliver(identifier);
+  await act(async () => tapNotification(identifier));
+
+  await press('Pay');
+  const paths = () => [...phone.pending.values()].map((request) => request.content.data.path);
+  await waitFor(() => expect(paths()).not.toContain(content.data.path), PATIENCE);
 }, 120_000);

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { day } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button } from '../../shared/ui/index.js';
@@ -6,7 +7,19 @@ import { dueItemOf } from './dueSource.js';
 import { REPEATS, STATUSES } from './labels.js';
 import { useBillActions } from './useBillActions.js';
 
+const [DOUBLE_TAP_MS, ROOM_FOR_ICON] = [700, 360];
+
+let lastTapAt = 0;
+
+/** A paid row makes way for the next one, which the second half of a double tap would pay too. */
+function unlessDoubleTap(pay) {
+  const isRepeat = Date.now() - lastTapAt < DOUBLE_TAP_MS;
+  lastTapAt = Date.now();
+  return isRepeat ? undefined : pay();
+}
+
 export function BillRow({ bill }) {
+  const { width, fontScale } = useWindowDimensions();
   const { find } = useDirectory();
   const actions = useBillActions(bill);
   if (!find(bill.accountId)) return null;
@@ -17,7 +30,15 @@ export function BillRow({ bill }) {
     return <DueRow item={item} subtitle={subtitle} subtitleTone="muted" valueTone="muted" />;
   }
   const pay = actions && (
-    <Button variant="link" label="Pay" aria-label={`Pay ${bill.name}`} onPress={actions.pay} />
+    <Button
+      variant="link"
+      label="Pay"
+      aria-label={`Pay ${bill.name}`}
+      onPress={() => unlessDoubleTap(actions.pay)}
+    />
   );
-  return <DueRow item={item} detail={bill.repeat !== 'none' && REPEATS[bill.repeat]} trailing={pay} />;
+  const icon = pay && width / fontScale < ROOM_FOR_ICON ? null : item.icon;
+  return (
+    <DueRow item={item} icon={icon} detail={bill.repeat !== 'none' && REPEATS[bill.repeat]} trailing={pay} />
+  );
 }

@@ -17,7 +17,7 @@ export function describeDue(item, { find }, today) {
   const isPersonal = find(accountId)?.visibility !== 'shared';
   return {
     icon,
-    title: isPersonal ? `🔒 ${title}` : title,
+    title: isPersonal ? `🔒\u00a0${title}` : title,
     ...describeDueDay(item.day, today),
     value: money(minor, currency, { sign: isIncoming }),
     valueTone: isIncoming ? 'positive' : undefined,
