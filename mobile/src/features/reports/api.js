@@ -1,7 +1,7 @@
-// Every figure is a sum over `wherePostings(filter)`, and carries the filter that lists its entries.
-import { sum, totalsByCurrency } from '@household-budget/entities';
-import { loadDirectory } from '../../shared/store/directory.js';
-import { wherePostings } from '../entries/filter.js';
+// Every figure is a sum of postings, and carries the filter that lists its entries.
+import { ESSENTIAL_TYPES, sum, totalsByCurrency } from '@household-budget/entities';
+import { directoryOf } from '../../shared/store/directory.js';
+import { NO_CATEGORY, wherePostings } from '../entries/filter.js';
 import { DIMENSIONS } from './dimensions.js';
 
 async function selectSums(store, filter, categories, { key, label = 'NULL', join = '' }) {
@@ -14,6 +14,23 @@ async function selectSums(store, filter, categories, { key, label = 'NULL', join
     params,
   );
 }
+
+/** The same sums by category, from the daily totals: a few short runs of rows, and nothing to sort. */
+function selectCategoryTotals(store, { flow, from, to }, { accounts, categories }) {
+  const categoryIds = [NO_CATEGORY, ...categories.map(({ id }) => id)];
+  const currencies = [...new Set(accounts.map(({ currency }) => currency))];
+  return store.select(
+    `WITH sums AS MATERIALIZED (
+       SELECT currency.value AS currency, category.value AS key, (
+         SELECT sum(minor) FROM day_totals t
+         WHERE flow = ? AND category_id = category.value AND day BETWEEN ? AND ? AND t.currency = currency.value
+       ) AS minor FROM json_each(?) category, json_each(?) currency
+     ) SELECT * FROM sums WHERE minor NOT NULL`,
+    [flow, from, to, JSON.stringify(categoryIds), JSON.stringify(currencies)],
+  );
+}
+
+const isWholePeriod = ({ flow, from, to, ...narrowing }) => Object.keys(narrowing).length === 0;
 
 function rowsOf(currency, sums, givingSums, describe) {
   const rows = new Map();
@@ -32,11 +49,14 @@ function rowsOf(currency, sums, givingSums, describe) {
  * for each currency. A row is `{ id, title, icon, minor, givingMinor, filter }`, and the largest is first.
  */
 export async function loadReport(store, filter, by) {
-  const directory = await loadDirectory(store);
-  const { household, categories } = directory;
+  // Not `loadDirectory`, whose sorting by name would take as long as the sums.
+  const [[household], members, accounts, categories] = await Promise.all(ESSENTIAL_TYPES.map(store.all));
+  const directory = directoryOf({ members, accounts, categories });
   const dimension = DIMENSIONS[by];
   const [sums, givingSums] = await Promise.all([
-    selectSums(store, filter, categories, dimension),
+    by === 'category' && isWholePeriod(filter)
+      ? selectCategoryTotals(store, filter, directory)
+      : selectSums(store, filter, categories, dimension),
     filter.flow === 'spent' ? selectSums(store, { ...filter, givingOnly: true }, categories, dimension) : [],
   ]);
   const describe = (each) => dimension.describe(each, directory, filter);
