@@ -40,7 +40,9 @@ export function LineChart({ summary, lines, limit, labels = [], height = 120 }) 
       <View style={[styles.axis, { borderBottomColor: colors.outline }]}>
         <ChartFrame summary={summary} height={height + 2 * MARGIN}>
           {(width) => (
+            // The library does not draw a `dataSet` again when only its values change.
             <Lines
+              key={JSON.stringify(dataSet)}
               {...BARE}
               dataSet={dataSet}
               width={width}
