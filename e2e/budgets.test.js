@@ -42,8 +42,7 @@ test('two members share a budget, and private spending moves it on one phone onl
   await tap(alex, 'Add budget');
   await tap(alex, 'Save');
   await sees(alex, 'Choose a category.', 'Enter an amount.');
-  await tap(alex, 'All…');
-  await alex.getByRole('dialog').getByText('Groceries').click();
+  await choose(alex, 'Groceries');
   await sees(alex, '$90.00', 'Use the average, $30.00');
   await fill(alex, { Amount: '100' });
   await assertAccessible(alex);

@@ -1,4 +1,5 @@
 import { postingsOf } from '../entry/postings.js';
+import { memoize } from '../memoize.js';
 import { toMinor } from '../money/amounts.js';
 import { countedIn, sumCountedIn } from './coverage.js';
 import { limitFrom } from './limits.js';
@@ -21,9 +22,10 @@ function movedByPeriod(budget, periods, moves) {
  */
 export function budgetFigures(budget, periods, spentByPeriod, moves) {
   const movedIn = movedByPeriod(budget, periods, moves);
+  const minorOf = memoize((amount) => toMinor(amount, budget.currency));
   let left = 0;
   return periods.map((period, position) => {
-    const limit = toMinor(limitFrom(budget, period.from), budget.currency);
+    const limit = minorOf(limitFrom(budget, period.from));
     const [moved, spent, carried] = [
       movedIn[position],
       spentByPeriod[position],

@@ -1,6 +1,7 @@
 // A budget's periods run back to back from its `start`. A period is `{ index, from, to }`, both days included.
 import { addDays, daysBetween } from '../dates/days.js';
 import { occurrence, occurrenceIndex, REPEAT_STEPS } from '../dates/repeats.js';
+import { memoize } from '../memoize.js';
 
 const STEPS = { week: REPEAT_STEPS.weekly, month: REPEAT_STEPS.monthly, year: REPEAT_STEPS.yearly };
 
@@ -12,14 +13,19 @@ export const budgetLastDay = ({ period, repeats, end }) => (period === 'custom' 
 /** The index that `day` would have if the periods ran for ever both ways. */
 export const periodIndexOn = (budget, day) => occurrenceIndex(budget.start, stepOf(budget), day);
 
+// Rollover walks years of periods on every read, and date arithmetic would be most of that work.
+const knownPeriodsOf = memoize(() => new Map());
+
 /** The periods from index `first` to `last`, as if they ran for ever both ways. */
 export function calendarPeriods(budget, first, last) {
   const step = stepOf(budget);
+  const known = knownPeriodsOf(budget.start, step.days, step.months);
+  const startOf = (index) => occurrence(budget.start, step, index);
   const periods = [];
-  for (let index = first, from = occurrence(budget.start, step, first); index <= last; index += 1) {
-    const next = occurrence(budget.start, step, index + 1);
-    periods.push({ index, from, to: addDays(next, -1) });
-    from = next;
+  for (let index = first; index <= last; index += 1) {
+    if (!known.has(index))
+      known.set(index, { index, from: startOf(index), to: addDays(startOf(index + 1), -1) });
+    periods.push(known.get(index));
   }
   return periods;
 }

@@ -37,7 +37,7 @@ export function BudgetCard({ standing, bills = [], today }) {
           budget.archived && 'Archived',
           today < period.from && 'Not started',
           progress && describeDaysToGo(progress.daysToGo),
-          warningOf(standing),
+          progress && warningOf(standing),
         )}
       </Text>
       <BudgetBar standing={standing} progress={progress} />

@@ -10,11 +10,12 @@ const MOST_POINTS = 120;
 const plainDay = (value) => day(value, { relative: false });
 
 function outlookOf({ budget: { currency }, available, left }, { heading, runsOutOn }) {
-  if (heading.length === 0) return `It ended with ${describeLeft(left, currency)}.`;
-  const atEnd = describeLeft(available - heading.at(-1), currency);
+  const ending = (minor) => `${minor < 0 ? '' : 'with '}${describeLeft(minor, currency)}`;
+  if (heading.length === 0) return `It ended ${ending(left)}.`;
+  const atEnd = ending(available - heading.at(-1));
   return runsOutOn && left > 0
     ? `At this pace it runs out on ${plainDay(runsOutOn)}, and ends ${atEnd}.`
-    : `At this pace it ends with ${atEnd}.`;
+    : `At this pace it ends ${atEnd}.`;
 }
 
 /** Spending so far against an even pace, and where the period is heading. */

@@ -1,4 +1,5 @@
 import { nearestPeriod, withChildren } from '@household-budget/entities';
+import { currenciesOf } from '../../shared/storage/dayTotals.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import {
   AmountField,
@@ -11,6 +12,7 @@ import {
   useForm,
 } from '../../shared/ui/index.js';
 import { categoryOption, offeredCategories } from '../categories/labels.js';
+import { likeliestFirst } from '../entryForm/CategoryFields.js';
 import { useMayKeep } from './hooks.js';
 import { ReachField } from './LimitSheet.js';
 import { PeriodFields } from './PeriodFields.js';
@@ -66,7 +68,7 @@ export function BudgetFields({ saved, today }) {
   const mayShare = useMayKeep()({ visibility: 'shared' });
 
   const offered = offeredCategories(directory, 'expense', [scopeId, ...categoryIds, ...exceptCategoryIds]);
-  const allOptions = offered.map((category) => categoryOption(category, find));
+  const allOptions = likeliestFirst(offered, []).map((category) => categoryOption(category, find));
   const childIds = scope === 'category' && (scopeId ? withChildren([scopeId], categories).slice(1) : []);
   const narrowing = allOptions.filter(({ value }) => !childIds || childIds.includes(value));
   const people = members
@@ -117,13 +119,7 @@ export function BudgetFields({ saved, today }) {
             />
           </>
         )}
-        {!saved && (
-          <CurrencyField
-            name="currency"
-            label="Currency"
-            preferred={[...new Set(accounts.map(({ currency }) => currency))]}
-          />
-        )}
+        {!saved && <CurrencyField name="currency" label="Currency" preferred={currenciesOf(accounts)} />}
         {mayShare && (!saved || saved.ownerMemberId === me.id) && (
           <SegmentedField
             name="visibility"

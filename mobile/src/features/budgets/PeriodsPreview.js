@@ -54,7 +54,7 @@ export function PeriodsPreview({ saved, today }) {
   return (
     <>
       <Card icon="🗓️" title={coming.length === 1 ? 'Period' : 'Coming periods'}>
-        <Text tone="muted">{coming.map(describePeriod).join(', ')}</Text>
+        <Text tone="muted">{coming.map(describePeriod).join(' · ')}</Text>
       </Card>
       {(values.scope === 'household' || values.scopeId) && <LookBack today={today} />}
     </>

@@ -12,6 +12,7 @@ import {
   sum,
   sumCountedIn,
 } from '@household-budget/entities';
+import { currenciesOf } from '../../shared/storage/dayTotals.js';
 import { byName } from '../../shared/store/directory.js';
 import { breakDown, spendingFrom, spentByCurrency, spentByPeriod } from './sums.js';
 
@@ -23,6 +24,7 @@ async function loadContext(store) {
   );
   return {
     categories,
+    currencies: currenciesOf(accounts),
     // The phone has entries only on accounts that are open to the reader, so these add up to their own.
     unsharedIds: accounts.filter(({ visibility }) => visibility !== 'shared').map(({ id }) => id),
     movesOf: (budget) => moves.filter(({ budgetId }) => budgetId === budget.id),
@@ -36,12 +38,13 @@ const periodsBefore = ({ budget, period }, count = 0) =>
 
 /** Figures for the periods up to the watched one, which had `spent`, leaving out the postings in `without`. */
 async function courseOf(store, watch, moves, { spent, count, without = [] }) {
+  const { budget, coverage } = watch;
   const earlier = periodsBefore(watch, count);
   const periods = [...earlier, watch.period];
   const amounts = [...(await spentByPeriod(store, watch, earlier)), spent].map(
-    (minor, position) => minor - sumCountedIn({ ...watch, period: periods[position] }, without),
+    (minor, position) => minor - sumCountedIn({ budget, coverage, period: periods[position] }, without),
   );
-  return budgetFigures(watch.budget, periods, amounts, moves);
+  return budgetFigures(budget, periods, amounts, moves);
 }
 
 export const spanOf = (periods) => ({
@@ -53,7 +56,7 @@ export const spanOf = (periods) => ({
 async function standingsOf(store, context, watches, without) {
   const shared = watches.filter(({ budget }) => budget.visibility === 'shared');
   const [totals, unshared] = await Promise.all([
-    spentByCurrency(store, watches),
+    spentByCurrency(store, watches, context.currencies),
     shared.length > 0
       ? spendingFrom(store, context.unsharedIds, spanOf(shared.map(({ period }) => period)))
       : [],

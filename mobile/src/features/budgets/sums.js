@@ -1,6 +1,6 @@
 // What budgets ask of the database. A `watch` is `{ budget, coverage }`, and a standing also has a `period`.
 import { JSON_LIST } from '../../shared/storage/connection.js';
-import { ALL_CATEGORIES } from '../../shared/storage/indexes.js';
+import { ALL_CATEGORIES } from '../../shared/storage/dayTotals.js';
 import { wherePostings } from '../entries/filter.js';
 
 /** The `day_totals` categories to add (1) and to take away (-1). */
@@ -11,26 +11,28 @@ function termsOf({ only, except }) {
 
 /** What was spent in each of `periods`, in the budget's currency. */
 export async function spentByPeriod(store, { budget, coverage }, periods) {
-  if (periods.length === 0) return [];
-  const rows = await store.select(
-    `SELECT (
-       SELECT ifnull(sum(t.minor * term.value), 0)
-       FROM json_each(?) term CROSS JOIN day_totals t
-       WHERE t.flow = 'spent' AND t.category_id = term.key AND t.day BETWEEN period.key AND period.value
-         AND t.currency = ? AND t.member_id = ifnull(?, t.member_id)
-     ) AS minor FROM json_each(?) period`,
-    [
-      JSON.stringify(Object.fromEntries(termsOf(coverage))),
-      budget.currency,
-      coverage.memberId,
-      JSON.stringify(Object.fromEntries(periods.map(({ from, to }) => [from, to]))),
-    ],
+  const amounts = periods.map(() => 0);
+  if (periods.length === 0) return amounts;
+  const ranges = JSON.stringify(Object.fromEntries(periods.map(({ from, to }) => [from, to])));
+  const members = coverage.memberId ? [coverage.memberId] : [];
+  const terms = await store.select(
+    `SELECT term.value AS sign, (
+       SELECT json_group_array((
+         SELECT ifnull(sum(minor), 0) FROM day_totals
+         WHERE flow = 'spent' AND category_id = term.key AND currency = ?
+           AND day BETWEEN period.key AND period.value ${members.length > 0 ? 'AND member_id = ?' : ''}
+       )) FROM json_each(?) period
+     ) AS sums FROM json_each(?) term`,
+    [budget.currency, ...members, ranges, JSON.stringify(Object.fromEntries(termsOf(coverage)))],
   );
-  return rows.map(({ minor }) => minor);
+  for (const { sign, sums } of terms) {
+    JSON.parse(sums).forEach((minor, position) => (amounts[position] += sign * minor));
+  }
+  return amounts;
 }
 
 /** For each standing, what was spent in its period as `{ currency, minor }` items. One statement for all. */
-export async function spentByCurrency(store, standings) {
+export async function spentByCurrency(store, standings, currencies) {
   const asks = standings.flatMap(({ coverage, period }, position) =>
     termsOf(coverage).map(([id, sign]) => [position, id, sign, coverage.memberId, period.from, period.to]),
   );
@@ -38,15 +40,15 @@ export async function spentByCurrency(store, standings) {
     `WITH ask (position, category_id, sign, member_id, first, last) AS MATERIALIZED (
        SELECT value->>0, value->>1, value->>2, value->>3, value->>4, value->>5 FROM json_each(?)
      )
-     SELECT position, currency, sum(minor * sign) AS minor FROM ask CROSS JOIN day_totals t
-     WHERE t.flow = 'spent' AND t.category_id = ask.category_id AND t.day BETWEEN first AND last
-       AND t.member_id = ifnull(ask.member_id, t.member_id)
-     GROUP BY 1, 2`,
-    [JSON.stringify(asks)],
+     SELECT position, code.value AS currency, sum(sign * (
+       SELECT sum(minor) FROM day_totals t
+       WHERE flow = 'spent' AND t.category_id = ask.category_id AND t.currency = code.value
+         AND day BETWEEN first AND last AND (ask.member_id IS NULL OR t.member_id = ask.member_id)
+     )) AS minor FROM ask, json_each(?) code GROUP BY 1, 2`,
+    [JSON.stringify(asks), JSON.stringify(currencies)],
   );
   const totals = standings.map(() => []);
-  for (const { position, currency, minor } of rows)
-    if (minor !== 0) totals[position].push({ currency, minor });
+  for (const { position, currency, minor } of rows) if (minor) totals[position].push({ currency, minor });
   return totals;
 }
 

@@ -8,6 +8,7 @@ import {
   searchTextOf,
   toMinor,
 } from '@household-budget/entities';
+import { DAY_TOTALS } from './dayTotals.js';
 
 const shopKeyOf = ({ shop }) => (shop ? foldText(shop) : null);
 
@@ -35,43 +36,6 @@ const entries = {
     return [[id, date, updatedAt, kind, accountId, toAccountId, memberId, currency, minor, ...texts]];
   },
 };
-
-/** In `day_totals`, the `category_id` of the rows that add up every category. */
-export const ALL_CATEGORIES = '*';
-
-const forBothTotals = (posting, statements) =>
-  [`ifnull(${posting}.category_id, 'none')`, `'${ALL_CATEGORIES}'`]
-    .map((category) =>
-      statements(
-        `${posting}.flow, ${category}, ${posting}.day, ${posting}.currency, ifnull(${posting}.member_id, '')`,
-      ),
-    )
-    .join('');
-
-const TOTAL_KEY = 'flow, category_id, day, currency, member_id';
-
-// Postings added up by day, so that a sum over years reads the same number of rows however busy the
-// household is. Triggers keep it in step with `postings`, in the same transaction.
-const DAY_TOTALS = `
-  DROP TABLE IF EXISTS day_totals;
-  CREATE TABLE day_totals (
-    flow TEXT,
-    category_id TEXT, -- 'none' for uncategorised money
-    day TEXT, currency TEXT, member_id TEXT, minor INTEGER, parts INTEGER,
-    PRIMARY KEY (${TOTAL_KEY})
-  ) WITHOUT ROWID;
-  CREATE TRIGGER posting_added AFTER INSERT ON postings BEGIN ${forBothTotals(
-    'new',
-    (key) => `
-    INSERT INTO day_totals VALUES (${key}, new.minor, 1)
-    ON CONFLICT DO UPDATE SET minor = minor + excluded.minor, parts = parts + 1;`,
-  )} END;
-  CREATE TRIGGER posting_removed AFTER DELETE ON postings BEGIN ${forBothTotals(
-    'old',
-    (key) => `
-    UPDATE day_totals SET minor = minor - old.minor, parts = parts - 1 WHERE (${TOTAL_KEY}) = (${key});
-    DELETE FROM day_totals WHERE (${TOTAL_KEY}) = (${key}) AND parts = 0;`,
-  )} END;`;
 
 const postings = {
   table: 'postings',
