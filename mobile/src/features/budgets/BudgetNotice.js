@@ -9,7 +9,7 @@ const SHOWN = 4;
 /** For the entry form: what will be left in the budgets that `entry` touches, tightest first. */
 export function BudgetNotice({ entry }) {
   const today = useToday();
-  const { data = [] } = useBudgets(entry.date ?? today, { withoutEntryId: entry.id });
+  const { data = [] } = useBudgets(entry.date || today, { withoutEntryId: entry.id });
   const touched = standingsAfter(data, entry).sort((a, b) => a.left - b.left);
   if (touched.length === 0) return null;
 

@@ -32,7 +32,12 @@ export function BudgetSummary({ standing, bills, today, openEntries }) {
       <Figures>
         <Figure label="Available" tone="primary" value={amount(available)} />
         <Figure label="Spent" value={amount(spent)} onPress={() => openEntries()} />
-        <Figure label={left < 0 ? 'Over' : 'Left'} tone={toneOf(standing)} value={amount(Math.abs(left))} />
+        <Figure
+          label={left < 0 ? 'Over' : 'Left'}
+          tone={toneOf(standing)}
+          value={amount(Math.abs(left))}
+          onPress={() => openEntries()}
+        />
       </Figures>
       <BudgetBar standing={standing} progress={progress} />
       <Text variant="caption" tone="muted" align="center">

@@ -1,5 +1,15 @@
 // Between a budget and the form's values, which hold the limit as typed.
-import { addDays, limitFrom, monthOf, nearestPeriod, weekdayOf, withLimit } from '@household-budget/entities';
+import {
+  addDays,
+  isDay,
+  limitFrom,
+  LIMITS,
+  monthOf,
+  nearestPeriod,
+  partsOf,
+  weekdayOf,
+  withLimit,
+} from '@household-budget/entities';
 import { lazy, object, string } from 'yup';
 import { amountSchema, amountText, readAmount } from '../../shared/ui/index.js';
 
@@ -39,8 +49,12 @@ export function usualName({ scope, scopeId }, find) {
 export const hasNewLimit = ({ limit, currency }, saved, today) =>
   Boolean(saved) && readAmount(limit, currency) !== limitNow(saved, today);
 
+const isUsableDay = (day) =>
+  isDay(day) && partsOf(day).year >= LIMITS.firstYear && partsOf(day).year <= LIMITS.lastYear;
+
+/** Whether periods can be worked out from what has been typed so far. */
 export const hasValidDates = ({ period, start, end }) =>
-  Boolean(start) && (end ? end >= start : period !== 'custom');
+  isUsableDay(start) && (end ? isUsableDay(end) && end >= start : period !== 'custom');
 
 export function budgetOf(values, saved, find, today) {
   const limit = readAmount(values.limit, values.currency);

@@ -53,7 +53,9 @@ async function handOver(store, saved, successor) {
 
 /** Ends `saved` and begins `edited` as a new budget, which takes over what was carried. Gives the new id. */
 export async function beginSuccessor(store, saved, edited, today) {
-  const succession = budgetSuccession(saved, edited, today);
+  const before = { ...saved, visibility: edited.visibility };
+  if (before.visibility !== saved.visibility) await saveBudget(store, before, saved);
+  const succession = budgetSuccession(before, edited, today);
   const successor = { ...succession.successor, id: newId() };
   const { carried, period } = await loadBudget(store, saved.id, today);
   const carry =
