@@ -7,6 +7,7 @@ import { createGuessLimit } from './auth/guesses.js';
 import { profileRoutes } from './auth/profileRoutes.js';
 import { createSessions, requireSignIn } from './auth/sessions.js';
 import { signInRoutes } from './auth/signInRoutes.js';
+import { socialRoutes } from './auth/social/routes.js';
 import { inviteRoutes } from './household/inviteRoutes.js';
 import { householdRoutes } from './household/routes.js';
 import { acceptOnlyJson } from './http/bodies.js';
@@ -49,6 +50,7 @@ export async function buildApp({ db, pool }, settings) {
     api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
     api.register(statusRoutes);
     api.register(signInRoutes);
+    api.register(socialRoutes);
     api.register(signedInRoutes);
   });
   return app;

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
+import { socialSettingsFrom } from './auth/social/settings.js';
 
 export const VERSION = JSON.parse(readFileSync(new URL('../package.json', import.meta.url))).version;
 
@@ -38,6 +39,7 @@ export const settingsFrom = (env) => ({
   nbpUrl: bankUrlOf('NBP_URL', env.NBP_URL ?? 'https://api.nbp.pl/api'),
   latestVersion: env.LATEST_VERSION || VERSION,
   updateUrl: env.UPDATE_URL || null,
+  ...socialSettingsFrom(env),
   webDir: fileURLToPath(new URL('../mobile/dist', import.meta.url)),
   logStream: process.stderr,
   clock: () => Date.now(),

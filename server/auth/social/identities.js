@@ -1,0 +1,36 @@
+import { invalid, LIMITS } from '#entities';
+import * as fields from '../fields.js';
+import { createUser } from '../users.js';
+
+const EMAIL = new RegExp(fields.email.pattern, 'u');
+
+function displayNameOf({ name, email }) {
+  const printable = typeof name === 'string' && name.replace(/[\p{Cc}\p{Cs}]/gu, '').trim();
+  return [...(printable || email.split('@')[0])].slice(0, LIMITS.nameLength).join('');
+}
+
+/**
+ * The user behind an identity, made on its first sign-in. An email that someone already uses is
+ * refused and never linked: a provider can claim any email.
+ */
+export const userOfIdentity = ({ db, clock }, identity) =>
+  db.transaction().execute(async (trx) => {
+    const { issuer, subject, email } = identity;
+    const known = await trx
+      .selectFrom('identities')
+      .innerJoin('users', 'users.id', 'identities.userId')
+      .selectAll('users')
+      .where('issuer', '=', issuer)
+      .where('subject', '=', subject)
+      .executeTakeFirst();
+    if (known) return known;
+    if (typeof email !== 'string' || !EMAIL.test(email)) {
+      throw invalid(
+        'email',
+        'The provider did not share your email. Allow that, or sign up with a password.',
+      );
+    }
+    const user = await createUser(trx, { email, displayName: displayNameOf(identity) }, clock());
+    await trx.insertInto('identities').values({ issuer, subject, userId: user.id }).execute();
+    return user;
+  });
