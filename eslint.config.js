@@ -13,7 +13,7 @@ const layers = [
 ];
 
 export default [
-  { ignores: ['**/dist', '**/.expo', 'mobile/public/ocr'] },
+  { ignores: ['**/dist', '**/.expo'] },
   ...expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },

@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { AppLock } from './src/features/lock/AppLock.js';
 import { useThemePreference } from './src/features/settings/hooks.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { SessionProvider } from './src/shared/auth/SessionProvider.js';
@@ -17,7 +18,9 @@ export default function App() {
       <ChosenTheme>
         <UiProvider>
           <SessionProvider>
-            <RootNavigator />
+            <AppLock>
+              <RootNavigator />
+            </AppLock>
           </SessionProvider>
         </UiProvider>
       </ChosenTheme>

@@ -1,13 +1,19 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { MOBILE, ROOT, runQuietly, sourceFiles } from './run.js';
 
 export const WEB_DIR = join(MOBILE, 'dist');
 
 const STAMP = join(WEB_DIR, '.inputs-hash');
 const TEST_CODE = /\.test\.js$|\/(tests|testing)\//;
+// What the browser's text reader fetches when someone first scans.
+const TEXT_READER_FILES = [
+  'tesseract.js/dist/worker.min.js',
+  'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
+  '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+];
 
 /** By content, since a checkout or a copy changes every file's time. */
 export function hashOfInputs(root = ROOT) {
@@ -28,6 +34,9 @@ export async function buildWebIfStale() {
   const hash = hashOfInputs();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === hash) return;
   await expoExport('Building the web app', ['--platform', 'web', '--output-dir', WEB_DIR]);
+  for (const file of TEXT_READER_FILES) {
+    cpSync(join(ROOT, 'node_modules', file), join(WEB_DIR, 'ocr', basename(file)));
+  }
   writeFileSync(STAMP, hash);
 }
 

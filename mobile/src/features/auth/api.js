@@ -22,6 +22,7 @@ export async function signOut(session, store) {
 export async function changePassword(session, passwords) {
   const { recoveryCode } = await session.api.post(endpoints.password, passwords);
   await session.setRecoveryCode(recoveryCode);
+  await session.notePassword();
 }
 
 export const deleteSignIn = (session, password) => session.api.delete(endpoints.me, { password });

@@ -57,6 +57,7 @@ export function useOwnSignIn() {
   const session = useSession();
   const forgetMe = useForgetMe();
   return {
+    hasPassword: useSessionState().user?.hasPassword,
     changePassword: (passwords) => changePassword(session, passwords),
     deleteSignIn: (password) => deleteSignIn(session, password).then(forgetMe),
   };

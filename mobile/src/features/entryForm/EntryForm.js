@@ -9,6 +9,7 @@ import { nameOfEntry } from '../entries/describe.js';
 import { withAllocations } from '../incomePlans/api.js';
 import { PaidForOthersLink } from '../loans/PaidForOthersLink.js';
 import { photoChange } from '../photos/api.js';
+import { GivenPhoto } from '../photos/PhotoField.js';
 import { withdrawalChanges } from '../pockets/api.js';
 import { DraftKeeper, forgetDraft } from './draft.js';
 import { EntryFields } from './EntryFields.js';
@@ -88,6 +89,7 @@ export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
               This is where you left off.
             </Notice>
           )}
+          <GivenPhoto />
           <EntryFields
             entry={entryOf(values, start.base, find)}
             saved={saved}

@@ -27,6 +27,13 @@ export function QuickAddBar() {
         enterKeyHint="go"
         style={styles.sentence}
       />
+      <Button
+        variant="secondary"
+        icon="camera"
+        iconOnly
+        label="Scan"
+        onPress={() => navigation.navigate('Scan')}
+      />
       <Button icon="plus" iconOnly label="Add entry" onPress={open} />
     </Stack>
   );

@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { duringErrand } from '../../shared/errands.js';
 import { deleteTempFile } from '../../shared/platform/tempFiles';
 
 // Enough to read the small print of a long receipt.
@@ -26,12 +27,12 @@ export async function shrinkPicture({ uri, width, height }) {
 
 /** Each gives `{ uri, width, height }`, or undefined if the person backs out. */
 export const fromGallery = async () =>
-  (await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
+  (await duringErrand(() => ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' }))).assets?.[0];
 
 export async function fromCamera() {
-  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  const { granted } = await duringErrand(() => ImagePicker.requestCameraPermissionsAsync());
   if (!granted) throw new Error('The camera is not allowed. Choose a photo from the gallery instead.');
-  return (await ImagePicker.launchCameraAsync({ mediaTypes: 'images' })).assets?.[0];
+  return (await duringErrand(() => ImagePicker.launchCameraAsync({ mediaTypes: 'images' }))).assets?.[0];
 }
 
 /** A photo as forms hold it, in base64, or undefined if the person backs out. */

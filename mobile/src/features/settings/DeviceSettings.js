@@ -1,6 +1,8 @@
 import { Card, Field, Segmented } from '../../shared/ui/index.js';
 import { BudgetAlertsSwitch } from '../budgets/alerts.js';
+import { LockSwitch } from '../lock/LockSwitch.js';
 import { useRateSource } from '../rates/hooks.js';
+import { VersionRow } from '../updates/VersionRow.js';
 import { useThemePreference } from './hooks.js';
 
 const THEMES = [
@@ -20,6 +22,7 @@ export function DeviceSettings() {
   const [source, setSource] = useRateSource();
   return (
     <Card icon="📱" title="This device">
+      <LockSwitch />
       <Field label="Theme">
         <Segmented label="Theme" options={THEMES} value={theme} onChange={setTheme} />
       </Field>
@@ -27,6 +30,7 @@ export function DeviceSettings() {
         <Segmented label="Rate source" options={RATE_SOURCES} value={source} onChange={setSource} />
       </Field>
       <BudgetAlertsSwitch />
+      <VersionRow />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts.js';
 import { billRoutes } from './bills.js';
 import { budgetRoutes } from './budgets.js';
+import { captureRoutes } from './capture.js';
 import { entryRoutes } from './entries.js';
 import { homeRoutes } from './home.js';
 import { loanRoutes } from './loans.js';
@@ -14,6 +15,7 @@ export const householdRoutes = {
   ...accountRoutes,
   ...entryRoutes,
   ...budgetRoutes,
+  ...captureRoutes,
   ...loanRoutes,
   ...billRoutes,
   ...pocketRoutes,

@@ -7,6 +7,7 @@ import {
   passwordRule,
 } from '../../features/auth/fields.js';
 import { useEntrance } from '../../features/auth/hooks.js';
+import { SocialButtons } from '../../features/auth/SocialButtons.js';
 import { Button, FormScreen, HeroCard, Notice, Text } from '../../shared/ui/index.js';
 
 const schema = object({ ...entranceRules, password: passwordRule });
@@ -39,6 +40,7 @@ export default function SignInScreen({ navigation }) {
       <AddressField />
       <EmailField />
       <PasswordField submitOnEnter />
+      <SocialButtons />
       <Button variant="link" label="Use a recovery code" onPress={() => navigation.navigate('Recover')} />
     </FormScreen>
   );

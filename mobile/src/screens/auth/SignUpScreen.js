@@ -7,6 +7,7 @@ import {
   newPasswordRule,
 } from '../../features/auth/fields.js';
 import { useEntrance } from '../../features/auth/hooks.js';
+import { SocialButtons } from '../../features/auth/SocialButtons.js';
 import { FormScreen, TextField } from '../../shared/ui/index.js';
 
 const schema = object({
@@ -35,6 +36,7 @@ export default function SignUpScreen() {
       />
       <EmailField />
       <NewPasswordField />
+      <SocialButtons />
     </FormScreen>
   );
 }

@@ -7,6 +7,7 @@ import { QuickAddBar } from '../../features/home/QuickAddBar.js';
 import { TILES } from '../../features/home/sections.js';
 import { TotalCard } from '../../features/home/TotalCard.js';
 import { SyncButton } from '../../features/sync/SyncButton.js';
+import { UpdateNotice } from '../../features/updates/UpdateNotice.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { HeaderButton, Notice, Screen, Stack, Tile, TileGrid } from '../../shared/ui/index.js';
 
@@ -40,6 +41,7 @@ export default function HomeScreen({ navigation }) {
           Bring your family in, each on their own phone.
         </Notice>
       )}
+      <UpdateNotice />
       <DueSoon />
       <BudgetsToWatch />
       {(hasAccounts || !mayRecord) && (

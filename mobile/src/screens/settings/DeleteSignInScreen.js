@@ -3,23 +3,36 @@ import { PasswordField, passwordRule } from '../../features/auth/fields.js';
 import { useOwnSignIn } from '../../features/auth/hooks.js';
 import { ExportEverything } from '../../features/reports/ExportEverything.js';
 import { useDirectory } from '../../shared/store/hooks.js';
-import { FormScreen, Notice } from '../../shared/ui/index.js';
+import { FormScreen, Notice, useConfirm } from '../../shared/ui/index.js';
 
 const schema = object({ password: passwordRule });
 
 export default function DeleteSignInScreen() {
   const { household, activeMembers } = useDirectory();
-  const { deleteSignIn } = useOwnSignIn();
+  const { hasPassword, deleteSignIn } = useOwnSignIn();
   const consequence =
     activeMembers.length > 1
       ? `Your only-me and balance-only accounts are erased for good. What you shared stays in ${household.name}, under your name.`
       : `${household.name} and everything in it are erased for good.`;
+
+  const confirm = useConfirm();
+  async function submit({ password }) {
+    // With no password to type, one stray tap would otherwise be enough.
+    const question = {
+      title: 'Delete your sign-in?',
+      message: consequence,
+      confirmLabel: 'Delete',
+      danger: true,
+    };
+    if (hasPassword || (await confirm(question))) await deleteSignIn(password);
+  }
+
   return (
     <FormScreen
       title="Delete my sign-in"
       initialValues={{ password: '' }}
-      schema={schema}
-      onSubmit={({ password }) => deleteSignIn(password)}
+      schema={hasPassword ? schema : object()}
+      onSubmit={submit}
       submitLabel="Delete for good"
       submitVariant="danger"
       confirmLeave={false}
@@ -28,7 +41,7 @@ export default function DeleteSignInScreen() {
       <Notice tone="warning" icon="⚠️">
         {consequence}
       </Notice>
-      <PasswordField />
+      {hasPassword && <PasswordField />}
     </FormScreen>
   );
 }

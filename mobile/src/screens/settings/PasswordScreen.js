@@ -11,16 +11,16 @@ import { FormScreen, Notice } from '../../shared/ui/index.js';
 const schema = object({ password: passwordRule, newPassword: newPasswordRule });
 
 export default function PasswordScreen() {
-  const { changePassword } = useOwnSignIn();
+  const { hasPassword, changePassword } = useOwnSignIn();
   return (
     <FormScreen
-      title="Change password"
+      title={hasPassword ? 'Change password' : 'Set a password'}
       initialValues={{ password: '', newPassword: '' }}
-      schema={schema}
+      schema={hasPassword ? schema : schema.omit(['password'])}
       onSubmit={changePassword}
       confirmLeave={false}
     >
-      <PasswordField label="Current password" />
+      {hasPassword && <PasswordField label="Current password" />}
       <NewPasswordField name="newPassword" label="New password" />
       <Notice icon="🔑">Your other devices are signed out, and you get a new recovery code.</Notice>
     </FormScreen>

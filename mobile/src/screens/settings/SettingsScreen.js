@@ -43,7 +43,11 @@ export default function SettingsScreen({ navigation }) {
       <ExportEverything />
       <Card icon="🙂" title={me.displayName}>
         <Text variant="caption" tone="muted">{`${user?.email} · ${address}`}</Text>
-        <Row icon="🔑" title="Change password" {...leadsTo('Password')} />
+        <Row
+          icon="🔑"
+          title={user?.hasPassword ? 'Change password' : 'Set a password'}
+          {...leadsTo('Password')}
+        />
         <Row icon="🗑️" title="Delete my sign-in" {...leadsTo('DeleteSignIn')} />
       </Card>
       <Button variant="secondary" label="Sign out" onPress={signOut} />

@@ -47,6 +47,13 @@ export async function openSession({ secrets, defaultAddress, httpConfig }) {
     await refreshing;
   }
 
+  async function leave({ isExpired }) {
+    const { refreshToken } = tokens ?? {};
+    await update({ user: null, recoveryCode: null, isExpired }, null);
+    // Signing out must work offline, where the server cannot be told.
+    guest.post(endpoints.logout, { refreshToken }).catch(() => {});
+  }
+
   const accessToken = () => tokens?.accessToken;
 
   return {
@@ -63,11 +70,12 @@ export async function openSession({ secrets, defaultAddress, httpConfig }) {
     /** A new recovery code stays here until the person says that they have kept it. */
     setRecoveryCode: (recoveryCode) => update({ recoveryCode }),
 
-    async end() {
-      const { refreshToken } = tokens ?? {};
-      await update({ user: null, recoveryCode: null, isExpired: false }, null);
-      // Signing out must work offline, where the server cannot be told.
-      guest.post(endpoints.logout, { refreshToken }).catch(() => {});
-    },
+    /** Setting a first password changes what the app asks for from then on. */
+    notePassword: () => update({ user: { ...state.get().user, hasPassword: true } }),
+
+    end: () => leave({ isExpired: false }),
+
+    /** Asks for a fresh sign-in, and keeps what is on the device for it. */
+    expire: () => leave({ isExpired: true }),
   };
 }
