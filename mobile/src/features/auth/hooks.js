@@ -1,5 +1,6 @@
 import { countOf } from '@household-budget/entities';
 import { useSession, useSessionState } from '../../shared/auth/SessionProvider.js';
+import { modelSecret } from '../../shared/platform/modelSecret';
 import { removeExportedFiles } from '../../shared/platform/share';
 import { clearReminders } from '../../shared/reminders/index.js';
 import { useStore } from '../../shared/store/hooks.js';
@@ -25,6 +26,7 @@ function useForgetMe() {
   const store = useStore();
   return async () => {
     await clearReminders();
+    await modelSecret.remove();
     removeExportedFiles();
     await signOut(session, store);
   };

@@ -14,6 +14,7 @@ export const MORE = [
   { route: 'Calendar', label: 'Calendar', icon: '🗓️', hint: 'What was recorded, and what is due' },
   { route: 'ShoppingLists', label: 'Shopping lists', icon: '🛒' },
   { route: 'IncomePlans', label: 'Income plans', icon: '💼' },
+  { route: 'Assistant', label: 'Assistant', icon: '💬', hint: 'With your own AI key' },
   { route: 'Categories', label: 'Categories', icon: '🏷️' },
   { route: 'Members', label: 'Members', icon: '👥', hint: 'Invites and roles' },
   { route: 'Settings', label: 'Settings', icon: '⚙️' },

@@ -1,4 +1,5 @@
 import { Card, Field, Segmented } from '../../shared/ui/index.js';
+import { KeyRow } from '../assistant/KeyRow.js';
 import { BudgetAlertsSwitch } from '../budgets/alerts.js';
 import { LockSwitch } from '../lock/LockSwitch.js';
 import { useRateSource } from '../rates/hooks.js';
@@ -30,6 +31,7 @@ export function DeviceSettings() {
         <Segmented label="Rate source" options={RATE_SOURCES} value={source} onChange={setSource} />
       </Field>
       <BudgetAlertsSwitch />
+      <KeyRow />
       <VersionRow />
     </Card>
   );
