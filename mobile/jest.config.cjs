@@ -27,6 +27,7 @@ const project = (platform) => ({
     '/node_modules/@react-native/babel-preset/',
   ],
   moduleNameMapper: {
+    '^expo-local-authentication$': fake('localAuthentication'),
     '^expo-notifications$': fake('notifications'),
     '^expo-secure-store$': fake('secureStore'),
     '^expo-sqlite$': fake('sqlite'),
