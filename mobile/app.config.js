@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import plugins from 'expo/config-plugins.js';
 
 const APP_ID = process.env.APP_ID ?? 'app.householdbudget';
 const BRAND_COLOUR = '#0369a1';
@@ -7,6 +8,14 @@ const CAMERA_REASON = 'Photograph a receipt to fill in an entry. Its text is rea
 // Android cannot allow plain HTTP for home networks alone, as iOS does, so a release build allows
 // it only on request (the `home-network` profile in eas.json). Development builds always do.
 const allowsPlainHttp = process.env.ALLOW_PLAIN_HTTP === '1';
+
+// The queue of unsent Saves lives in AsyncStorage, which Android caps at 6 MB unless told otherwise.
+const QUEUE_SIZE = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '200' };
+const withRoomForQueue = (config) =>
+  plugins.withGradleProperties(config, (gradle) => ({
+    ...gradle,
+    modResults: [...gradle.modResults.filter(({ key }) => key !== QUEUE_SIZE.key), QUEUE_SIZE],
+  }));
 
 export default ({ projectRoot }) => ({
   name: 'Household Budget',
@@ -65,6 +74,7 @@ export default ({ projectRoot }) => ({
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOUR }],
     ['expo-build-properties', { android: { usesCleartextTraffic: allowsPlainHttp } }],
+    withRoomForQueue,
     'expo-localization',
     'expo-web-browser',
     '@react-native-community/datetimepicker',

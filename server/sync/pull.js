@@ -15,6 +15,11 @@ const readFeed = (db, memberId) =>
     .where('memberId', '=', memberId)
     .executeTakeFirst();
 
+/** Throws `cursor_reset` unless a pull could go on from `since`. */
+export async function checkCursor(db, memberId, since) {
+  readCursor(await readFeed(db, memberId), since);
+}
+
 async function catchUp(db, feed, { seq }, limit) {
   const lines = seq < feed.seq ? await readNewer(db, feed.memberId, seq, limit) : [];
   return { lines, next: { seq: lines.at(-1)?.seq ?? seq } };

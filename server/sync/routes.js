@@ -1,16 +1,18 @@
 import { applyChanges, LIMITS, RuleError } from '#entities';
 import { object } from '../http/schemas.js';
-import { pull } from './pull.js';
+import { checkCursor, pull } from './pull.js';
 import { checkHasHousehold, inHousehold, wrongHousehold } from './turns.js';
 
 const DEFAULT_PAGE = 1000;
+
+const CURSOR = { title: 'The cursor', description: 'one that an earlier pull gave' };
 
 const PULL = {
   summary: 'What has changed for the reader since a cursor',
   querystring: object(
     {},
     {
-      since: { title: 'The cursor', description: 'one that an earlier pull gave' },
+      since: CURSOR,
       limit: {
         type: 'string',
         title: 'The limit',
@@ -25,7 +27,10 @@ const PUSH = {
   summary: 'Apply a list of changes, all or nothing',
   body: object(
     { changes: { type: 'array', title: 'The changes', description: 'a list' } },
-    { householdId: { type: 'string', nullable: true, title: 'The household', description: 'an id' } },
+    {
+      householdId: { type: 'string', nullable: true, title: 'The household', description: 'an id' },
+      since: { type: 'string', nullable: true, ...CURSOR },
+    },
   ),
 };
 
@@ -45,8 +50,10 @@ export async function syncRoutes(app) {
         `Send at most ${LIMITS.changesPerPush} changes at a time.`,
       );
     }
-    return inHousehold(app, caller, async (books, writer, { now }) => {
+    return inHousehold(app, caller, async (books, writer, { trx, now }) => {
       if ((body.householdId ?? books.id).toLowerCase() !== books.id) throw wrongHousehold();
+      // After a restore, an account that the phone takes for only-me may be shared again.
+      if (body.since) await checkCursor(trx, writer.id, body.since);
       const results = await applyChanges(books.ledger, body.changes, { writer, now });
       await books.save();
       return { results };

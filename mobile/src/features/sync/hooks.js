@@ -18,6 +18,26 @@ export function useOutbox() {
   return { waiting, notSaved: notSavedIn(saves), retry: store.retry, discard: store.discard };
 }
 
+export function useLacking() {
+  const store = useStore();
+  return { count: useObservable(store.lacking), sendBack: store.sendBack, dismiss: store.dismissLacking };
+}
+
+/** Says so when this device's copy had to be rebuilt, and when a restored server lacks something. */
+export function useRecoveryToasts() {
+  const wasRebuilt = useObservable(useStore().wasRebuilt);
+  const { count, sendBack } = useLacking();
+  const toast = useToast();
+
+  useEffect(() => {
+    if (wasRebuilt) toast('This device’s copy was damaged, so it was fetched again. Unsent Saves were kept.');
+  }, [wasRebuilt, toast]);
+  useEffect(() => {
+    const action = { label: 'Send back', onPress: sendBack };
+    if (count > 0) toast(`The server was restored, and lacks ${count} of your records.`, { action });
+  }, [count, sendBack, toast]);
+}
+
 /** Says so at once, on whatever screen, when a Save is turned away. */
 export function useNotSavedToast() {
   const { outbox } = useStore();

@@ -1,5 +1,6 @@
-import { useOutbox, useSyncStatus } from '../../features/sync/hooks.js';
+import { useLacking, useOutbox, useSyncStatus } from '../../features/sync/hooks.js';
 import { NotSavedCard } from '../../features/sync/NotSavedCard.js';
+import { RestoredCard } from '../../features/sync/RestoredCard.js';
 import { Button, Card, EmptyState, Notice, Row, Screen, Text } from '../../shared/ui/index.js';
 
 const MOST_SHOWN = 50;
@@ -7,6 +8,7 @@ const MOST_SHOWN = 50;
 export default function SyncScreen() {
   const { phase, message, sync } = useSyncStatus();
   const { waiting, notSaved } = useOutbox();
+  const lacking = useLacking();
 
   return (
     <Screen title="Sync" footer={<Button variant="secondary" label="Sync now" onPress={sync} />}>
@@ -15,6 +17,7 @@ export default function SyncScreen() {
           {`${message} You can go on recording: it is kept on this device and sent later.`}
         </Notice>
       )}
+      <RestoredCard />
       {notSaved.length > 0 && (
         <Text variant="heading" role="heading" aria-level={2}>
           Not saved
@@ -30,7 +33,7 @@ export default function SyncScreen() {
           ))}
         </Card>
       )}
-      {waiting.length + notSaved.length === 0 && (
+      {waiting.length + notSaved.length + lacking.count === 0 && (
         <EmptyState
           icon="✅"
           title="Nothing is waiting"

@@ -2,6 +2,7 @@ import { create } from 'axios';
 import { ApiError } from './ApiError.js';
 
 const TIMEOUT_MS = 30_000;
+const OUR_TYPES = /^(application\/json|image\/)/;
 
 /** An axios instance that resolves to the reply's body and rejects with an ApiError. */
 export function createClient(addressOf, config) {
@@ -9,8 +10,8 @@ export function createClient(addressOf, config) {
   client.interceptors.request.use((request) => ({ ...request, baseURL: addressOf() }));
   client.interceptors.response.use(
     (response) => {
-      const isPage = String(response.headers['content-type']).startsWith('text/html');
-      if (isPage) throw new ApiError(response);
+      if (response.status !== 204 && !OUR_TYPES.test(response.headers['content-type']))
+        throw new ApiError(response);
       return response.data;
     },
     (error) => Promise.reject(new ApiError(error.response)),

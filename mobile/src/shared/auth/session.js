@@ -1,3 +1,4 @@
+import { expecting } from '../api/ApiError.js';
 import { createClient, signedIn } from '../api/client.js';
 import { endpoints } from '../api/endpoints.js';
 import { observable } from '../observable.js';
@@ -11,6 +12,7 @@ const SECRET_NAME = 'session';
 export async function openSession({ secrets, defaultAddress, httpConfig }) {
   const { tokens: savedTokens, ...saved } = JSON.parse(await secrets.get(SECRET_NAME)) ?? {};
   let tokens = savedTokens;
+  let userId = saved.user?.id;
   let refreshing = null;
   const state = observable({
     address: defaultAddress,
@@ -24,6 +26,7 @@ export async function openSession({ secrets, defaultAddress, httpConfig }) {
   async function update(changes, newTokens = tokens) {
     const next = { ...state.get(), ...changes };
     tokens = newTokens && { accessToken: newTokens.accessToken, refreshToken: newTokens.refreshToken };
+    userId = next.user?.id;
     await secrets.set(SECRET_NAME, JSON.stringify({ ...next, tokens }));
     state.set(next);
   }
@@ -32,7 +35,7 @@ export async function openSession({ secrets, defaultAddress, httpConfig }) {
     const used = tokens;
     try {
       const renewed = await guest.post(endpoints.refresh, { refreshToken: used.refreshToken });
-      if (tokens === used) await update({}, renewed);
+      if (tokens === used) await update({}, expecting('refreshToken', renewed));
     } catch (error) {
       if (error.status === 401 && error.code && tokens === used)
         await update({ user: null, isExpired: true }, null);
@@ -56,11 +59,18 @@ export async function openSession({ secrets, defaultAddress, httpConfig }) {
 
   const accessToken = () => tokens?.accessToken;
 
+  /** Work that outlasts its person's sign-in must not go on under the next person's. */
+  const accessTokenOf = (id) => () => {
+    if (id !== userId) throw new Error('You are signed out. Sign in again.');
+    return accessToken();
+  };
+
   return {
     state,
     guest,
     accessToken,
     api: signedIn(guest, { accessToken, refresh }),
+    apiOf: (id) => signedIn(guest, { accessToken: accessTokenOf(id), refresh }),
     setAddress: (address) => update({ address, user: null }, null),
 
     /** Takes the reply to a registration, sign-in or recovery. */

@@ -1,11 +1,20 @@
 import pLimit from 'p-limit';
 
+// SQLite's own words. SQLCipher says the last of a file whose key is gone.
+const DAMAGE = /disk image is malformed|malformed database schema|file is not a database/i;
+
+const isDamage = (error) => Boolean(error) && (DAMAGE.test(error.message) || isDamage(error.cause));
+
 /**
  * Runs all work on an expo-sqlite database one piece at a time. Its transactions share the one
- * connection, so any query that overlapped one would become part of it.
+ * connection, so any query that overlapped one would become part of it. A damaged database is
+ * replaced by an empty one, on which `onEmptied(sql)` runs first. No other error removes anything.
  */
-export function connect(database) {
+export async function connect({ open, remove, settings }, key, onEmptied) {
   const inTurn = pLimit(1);
+  let database = await open(key);
+  let closing;
+  let isClosed = false;
   const sql = {
     all: (text, params = []) => database.getAllAsync(text, params),
     run: (text, params = []) => database.runAsync(text, params),
@@ -23,11 +32,29 @@ export function connect(database) {
       }
     },
   };
-  let closing;
-  return {
-    use: (work) => inTurn(() => work(sql)),
-    close: () => (closing ??= inTurn(() => database.closeAsync())),
-  };
+
+  async function run(work) {
+    if (isClosed) throw new Error('You are signed out. Sign in again.');
+    try {
+      return await work(sql);
+    } catch (error) {
+      if (!isDamage(error)) throw error;
+      await database.closeAsync();
+      await remove();
+      database = await open(key);
+      await sql.exec(settings);
+      await onEmptied(sql);
+      return work(sql);
+    }
+  }
+
+  function close() {
+    isClosed = true;
+    return database.closeAsync();
+  }
+
+  await run(() => sql.exec(settings));
+  return { use: (work) => inTurn(run, work), close: () => (closing ??= inTurn(close)) };
 }
 
 /** SQL for a list passed as one JSON parameter, which has no limit on its length. */

@@ -58,3 +58,12 @@ export function sourceOf(sql) {
     ofType: (type) => where(`type = ? AND type != 'entry'`, type),
   };
 }
+
+/** What the server last sent for a record, beneath any Save that is still queued. */
+export async function confirmedRecord(sql, id) {
+  const [row] = await sql.all(
+    'SELECT body FROM confirmed WHERE id = ? UNION ALL SELECT body FROM records WHERE id = ? LIMIT 1',
+    [id, id],
+  );
+  return JSON.parse(row?.body ?? null);
+}

@@ -1,5 +1,6 @@
 import { DECLARATIONS } from '@household-budget/entities';
 import { observable } from '../observable.js';
+import { keepFormer } from './former.js';
 import { liftOff, replay } from './overlay.js';
 import { forgetPhoto, prunePhotos } from './photos.js';
 import { replaceRows, sourceOf } from './records.js';
@@ -15,7 +16,7 @@ const fingerprintOf = (saves) => `${saves.length} ${saves[0]?.id} ${saves.at(-1)
  */
 export async function openReplica({ connection, outbox, userId }) {
   const changed = observable(new Set());
-  let notes = await connection.use((sql) => prepare(sql, userId));
+  let notes;
 
   async function findMe(sql) {
     const members = await sourceOf(sql).ofType('member');
@@ -59,10 +60,21 @@ export async function openReplica({ connection, outbox, userId }) {
     if (save.photo) await forgetPhoto(sql, save.id);
   }
 
-  const refresh = () => connection.use((sql) => rebase(sql, async () => []));
+  const refresh = (sql, settled) => rebase(sql, async () => [], settled);
 
-  // The phone may have been killed between writing the outbox and writing the database.
-  if (notes.appliedSaves !== fingerprintOf(outbox.waiting())) await refresh();
+  async function forget(sql) {
+    const me = await findMe(sql);
+    if (me) await keepFormer(sql, me);
+    await forgetHousehold(sql);
+    return ALL_TYPES;
+  }
+
+  async function open(sql) {
+    notes = await prepare(sql, userId);
+    // The phone may have been killed between writing the outbox and writing the database.
+    if (notes.appliedSaves !== fingerprintOf(outbox.waiting())) await refresh(sql);
+  }
+  await connection.use(open);
 
   return {
     changed,
@@ -74,16 +86,32 @@ export async function openReplica({ connection, outbox, userId }) {
     /** Stores a pulled page. `settled` are the Saves that the server's records now include. */
     receive: (page, settled) =>
       connection.use(async (sql) => {
+        if (page.since !== notes.cursor) throw new Error('This phone’s copy is being downloaded again.');
         await rebase(sql, () => storePage(sql, page), settled);
         for (const save of settled) await (save.problem ? outbox.update(save) : discard(sql, save));
       }),
 
     /** Takes a Save out of the queue, undoes it here, and keeps it with its reason. */
-    async setAside(save, problem) {
-      await outbox.update({ ...save, problem });
-      await refresh();
+    setAside: (save, problem) =>
+      connection.use(async (sql) => {
+        await refresh(sql, [save]);
+        await outbox.update({ ...save, problem });
+      }),
+
+    /** Shows the queue again, after Saves in it were rewritten. */
+    refresh,
+
+    async note(sql, values) {
+      await writeNotes(sql, values);
+      notes = await readNotes(sql);
     },
 
-    forget: () => connection.use((sql) => rebase(sql, () => forgetHousehold(sql).then(() => ALL_TYPES))),
+    forget: () => connection.use((sql) => rebase(sql, () => forget(sql))),
+
+    /** Starts again on the empty database that has replaced a damaged one. */
+    async reopen(sql) {
+      await open(sql);
+      changed.set(new Set(ALL_TYPES));
+    },
   };
 }

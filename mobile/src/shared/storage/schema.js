@@ -9,6 +9,8 @@ const TABLES = `
   CREATE INDEX IF NOT EXISTS records_by_type ON records (type) WHERE type != 'entry';
   -- What the server last sent for each record that a queued Save has changed. No body: nothing yet.
   CREATE TABLE IF NOT EXISTS confirmed (id TEXT PRIMARY KEY, type TEXT, body TEXT);
+  -- The reader's own records from before the server refused their cursor, which a backup may lack.
+  CREATE TABLE IF NOT EXISTS former (id TEXT PRIMARY KEY, type TEXT, body TEXT);
   -- The key is the entry's attachmentPath, or the id of the Save that is still to send the photo.
   CREATE TABLE IF NOT EXISTS photos (key TEXT PRIMARY KEY, entry_id TEXT, is_unsent INTEGER, bytes BLOB);`;
 
@@ -49,7 +51,10 @@ export async function prepare(sql, userId) {
 
   await sql.transaction(async () => {
     if (notes.indexSchema !== indexSchema) await rebuildIndexes(sql);
-    if (notes.userId !== userId) await forgetHousehold(sql);
+    if (notes.userId !== userId) {
+      await forgetHousehold(sql);
+      await sql.exec('DELETE FROM former; DELETE FROM notes');
+    }
     await writeNotes(sql, { indexSchema, userId });
   });
   return readNotes(sql);

@@ -1,11 +1,14 @@
+import { observable } from '../observable.js';
 import { connect } from '../storage/connection.js';
 import { deviceKey } from '../storage/keys.js';
 import { openOutbox } from '../storage/outbox.js';
 import { readPhoto } from '../storage/photos.js';
+import { confirmedRecord } from '../storage/records.js';
 import { openReplica } from '../storage/replica.js';
 import { createVault } from '../storage/vault.js';
+import { createRestoration } from '../sync/restoration.js';
 import { createSyncer } from '../sync/syncer.js';
-import { confirmedRecord, createReads } from './reads.js';
+import { createReads } from './reads.js';
 import { createWrites } from './writes.js';
 
 /**
@@ -13,17 +16,24 @@ import { createWrites } from './writes.js';
  * so tests and benchmarks run it under Node. `device` is `{ secrets, storage, database, now }`.
  */
 export async function openStore(device, session) {
-  const { api } = session;
   const { id: userId } = session.state.get().user;
+  const api = session.apiOf(userId);
   const vault = createVault(device.storage, await deviceKey(device.secrets, 'vault-key'), userId);
   const outbox = await openOutbox(vault);
-  const connection = connect(await device.database.open(await deviceKey(device.secrets, 'database-key')));
-  await connection.use((sql) => sql.exec(device.database.settings));
-  const replica = await openReplica({ connection, outbox, userId });
+  const wasRebuilt = observable(false);
+  let replica = null;
+  const databaseKey = await deviceKey(device.secrets, 'database-key');
+  const connection = await connect(device.database, databaseKey, async (sql) => {
+    await replica?.reopen(sql);
+    wasRebuilt.set(true);
+  });
+  replica = await openReplica({ connection, outbox, userId });
 
   const parts = { api, connection, outbox, replica, now: device.now };
+  const restoration = await createRestoration(parts);
   const syncer = createSyncer({
     ...parts,
+    restoration,
     confirmedRecord: (id) => connection.use((sql) => confirmedRecord(sql, id)),
     unsentPhoto: (saveId) => connection.use((sql) => readPhoto(sql, saveId)),
   });
@@ -41,6 +51,14 @@ export async function openStore(device, session) {
 
     /** False while the history is still arriving, when sums over entries would be too small. */
     isComplete: () => Boolean(replica.notes().isComplete),
+
+    /** True once a damaged database has been replaced by an empty one, which the next sync fills. */
+    wasRebuilt,
+
+    /** How many of this person's records a restored server lacks, and the two answers to that. */
+    lacking: restoration.lacking,
+    sendBack: () => restoration.queueLacking().then(syncer.sync),
+    dismissLacking: restoration.dismiss,
 
     close: connection.close,
 

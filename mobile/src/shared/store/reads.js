@@ -63,12 +63,3 @@ export function createReads({ api, connection, outbox, replica }) {
     },
   };
 }
-
-/** What the server last sent for a record, beneath any Save that is still queued. */
-export async function confirmedRecord(sql, id) {
-  const [row] = await sql.all(
-    'SELECT body FROM confirmed WHERE id = ? UNION ALL SELECT body FROM records WHERE id = ? LIMIT 1',
-    [id, id],
-  );
-  return JSON.parse(row?.body ?? null);
-}

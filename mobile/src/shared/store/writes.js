@@ -1,10 +1,11 @@
-import { declarationOf, invalid, Ledger, LIMITS, mapLinks, RuleError } from '@household-budget/entities';
+import { declarationOf, invalid, Ledger, LIMITS, RuleError } from '@household-budget/entities';
 import { v4 as newId } from 'uuid';
 import { endpoints } from '../api/endpoints.js';
 import { observable } from '../observable.js';
-import { layOver, rehearse } from '../storage/overlay.js';
+import { layOver, publishedRows, rehearse } from '../storage/overlay.js';
 import { keepUnsentPhoto, readPhoto } from '../storage/photos.js';
 import { sourceOf } from '../storage/records.js';
+import { withoutOldLinks } from '../sync/carryOver.js';
 
 // Android cannot read back an AsyncStorage value above 2 MB, and encryption doubles the size.
 const MAX_SAVE_BYTES = 900_000;
@@ -12,6 +13,14 @@ const MAX_SAVE_BYTES = 900_000;
 const conflict = (message) => new RuleError(409, 'stale', message);
 
 const changedElsewhere = () => conflict('This was changed or deleted on another phone. Open it again.');
+
+/** A Save from before a record was hidden must not show it again. */
+function refusePublishing(ledger, results) {
+  const revealsRecord = publishedRows(ledger).some(({ record }) => ledger.before.row(record.id));
+  if (revealsRecord || results.some(({ status }) => status === 'stale')) {
+    throw conflict('This has been hidden or deleted since. Open it and make the change there.');
+  }
+}
 
 function refuseOversized(changes, photo) {
   const bytes = new TextEncoder().encode(JSON.stringify(changes)).length;
@@ -50,18 +59,25 @@ export function createWrites({ api, connection, outbox, replica, syncer, now }) 
     const ledger = new Ledger(sourceOf(sql));
     await ledger.load(changes.map(({ record }) => record.id));
     const stamped = changes.map((change) => stamp(change, ledger.find(change.record.id)));
-    return { householdId: me.householdId, changes: stamped, ...(await rehearse(ledger, stamped, me)) };
+    return {
+      householdId: me.householdId,
+      changes: stamped,
+      ledger,
+      ...(await rehearse(ledger, stamped, me)),
+    };
   }
 
   /**
    * Checks, queues and shows a list of `{ type, record }` as one Save. `label` names it under "Not saved".
    * `photo` is `{ entryId, bytes, mimeType }`, or only `{ entryId }` to remove one. `mayLose` is for a
-   * Save that another phone may rightly make first, such as paying a bill.
+   * Save that another phone may rightly make first, such as paying a bill. `check(ledger, results)` may
+   * throw at what the Save would do.
    */
-  async function save(inputs, { label, photo, mayLose }) {
+  async function save(inputs, { label, photo, mayLose, check }) {
     refuseOversized(inputs, photo);
     await connection.use(async (sql) => {
-      const { householdId, changes, results, rows } = await draft(sql, inputs);
+      const { householdId, changes, results, rows, ledger } = await draft(sql, inputs);
+      check?.(ledger, results);
       if (!mayLose && results.some(({ status }) => status === 'stale')) throw changedElsewhere();
 
       const item = {
@@ -75,13 +91,16 @@ export function createWrites({ api, connection, outbox, replica, syncer, now }) 
       if (photo) item.photo = { entryId: photo.entryId, mimeType: photo.mimeType };
       try {
         if (photo?.bytes) await keepUnsentPhoto(sql, item.id, photo.entryId, photo.bytes);
-        await outbox.add(item);
-        await replica.commit(sql, outbox.waiting(), async () => {
+        await replica.commit(sql, [...outbox.waiting(), item], async () => {
           await layOver(sql, rows);
+          // Last, since a sync may send it from here on.
+          await outbox.add(item);
           return rows.map(({ type }) => type);
         });
       } catch (cause) {
-        await replica.discard(sql, item);
+        await replica.discard(sql, item).catch(() => {});
+        // One that could not be taken back will be sent, so asking for it again would make two.
+        if (outbox.waiting().some(({ id }) => id === item.id)) return;
         throw new Error('This phone could not store the Save. Free some space and try again.', { cause });
       }
     });
@@ -107,18 +126,15 @@ export function createWrites({ api, connection, outbox, replica, syncer, now }) 
 
   /** Makes a Save under "Not saved" again, as of now. */
   async function retry(item) {
-    const withoutOldMembers = ({ type, record, ...was }) => ({
-      ...was,
-      type,
-      record: mapLinks(type, record, (id, link) => (link.type === 'member' ? null : id)),
-    });
     const changes =
-      item.problem.kind === 'otherHousehold' ? item.changes.map(withoutOldMembers) : item.changes;
+      item.problem.kind === 'otherHousehold'
+        ? await connection.use((sql) => withoutOldLinks(sql, item.changes))
+        : item.changes;
     const photo = item.photo && {
       ...item.photo,
       bytes: await connection.use((sql) => readPhoto(sql, item.id)),
     };
-    await save(changes, { label: item.label, photo });
+    await save(changes, { label: item.label, photo, check: refusePublishing });
     await discard(item);
   }
 

@@ -1,5 +1,7 @@
 import { LIMITS } from '@household-budget/entities';
+import { expecting } from '../api/ApiError.js';
 import { endpoints } from '../api/endpoints.js';
+import { carryOver } from './carryOver.js';
 import { lostEditOf } from './lostEdits.js';
 
 // A small first page puts the balances on screen while the history is still arriving.
@@ -7,12 +9,14 @@ const FIRST_PAGE = 100;
 const CLOCK_TOLERANCE_MS = 1000;
 
 /** One round with the server: send what is waiting, then pull until nothing is left. */
-export function createExchange({ api, outbox, replica, pusher, confirmedRecord, now, onProgress }) {
+export function createExchange(parts) {
+  const { api, outbox, replica, pusher, restoration, confirmedRecord, now, onProgress } = parts;
+
   async function fetchPage() {
     const { cursor: since } = replica.notes();
     const params = since ? { since, limit: LIMITS.changesPerPull / 2 } : { limit: FIRST_PAGE };
-    const page = await api.get(endpoints.sync, { params });
-    return { ...page, clockOffset: Date.parse(page.serverTime) - now() };
+    const page = expecting('cursor', await api.get(endpoints.sync, { params }));
+    return { ...page, since, clockOffset: Date.parse(page.serverTime) - now() };
   }
 
   function isNews({ changes, cursor, clockOffset }) {
@@ -51,11 +55,19 @@ export function createExchange({ api, outbox, replica, pusher, confirmedRecord, 
     await replica.forget();
   }
 
+  /** Gives whether there is more to do. */
+  async function step() {
+    // Nothing is sent until the phone knows that what it takes for hidden is hidden on the server.
+    const maySend = replica.notes().cursor && !replica.notes().formerMemberId;
+    if (maySend) await pusher.push();
+    if ((await pullPage()) || (await restoration.reconcile()) || (await carryOver(parts))) return true;
+    return !maySend && pusher.unsent().length > 0;
+  }
+
   return async function exchange() {
     for (let more = true; more;) {
       try {
-        await pusher.push();
-        more = await pullPage();
+        more = await step();
       } catch (error) {
         const isOutdated = ['cursor_reset', 'no_household'].includes(error.code) && replica.notes().cursor;
         if (!isOutdated) throw error;

@@ -31,7 +31,10 @@ export function keepInSync(store, session) {
     timer = setTimeout(store.sync, hasFailed ? backoff : POLL_MS);
   }
 
-  const subscriptions = [store.status.subscribe(planNext), store.saved.subscribe(() => store.sync())];
+  const subscriptions = [
+    store.status.subscribe(planNext),
+    ...[store.saved, store.wasRebuilt].map((event) => event.subscribe(() => store.sync())),
+  ];
   // Events sent while the socket was away are lost, and being dropped can mean being removed.
   for (const event of ['connect', 'disconnect', 'household:changed']) socket.on(event, () => store.sync());
   store.sync();

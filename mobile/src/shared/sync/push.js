@@ -1,4 +1,5 @@
 import { LIMITS } from '@household-budget/entities';
+import { expecting } from '../api/ApiError.js';
 import { endpoints } from '../api/endpoints.js';
 
 // A character takes at most three bytes.
@@ -12,14 +13,8 @@ const LOST_PHOTO = {
 };
 
 /** Whether sending the same thing again would get the same answer. */
-const isRefusal = ({ status, code }) =>
+export const isRefusal = ({ status, code }) =>
   status === 413 || (Boolean(code) && [400, 403, 404, 422].includes(status));
-
-function problemOf(error) {
-  if (isRefusal(error)) return { kind: 'refused', message: error.message };
-  if (error.code !== 'wrong_household') throw error;
-  return { kind: 'otherHousehold', message: 'This was saved in a household that you are no longer in.' };
-}
 
 /** As many of the first Saves as fit in one request. */
 function firstBatch(saves) {
@@ -46,14 +41,15 @@ export function createPusher({ api, outbox, replica, unsentPhoto }) {
     const url = endpoints.attachment(save.photo.entryId);
     if (!save.photo.mimeType) return api.delete(url);
     const bytes = await unsentPhoto(save.id);
-    if (!bytes) return replica.setAside({ ...save, photo: null }, LOST_PHOTO);
+    if (!bytes) return replica.setAside({ ...save, changes: [], photo: null }, LOST_PHOTO);
     const headers = { 'Content-Type': save.photo.mimeType };
     return api.put(url, new Uint8Array(bytes).buffer, { headers, timeout: UPLOAD_TIMEOUT_MS });
   }
 
   async function send(saves) {
     const changes = saves.flatMap((save) => save.changes);
-    const { results } = await api.post(endpoints.sync, { householdId: saves[0].householdId, changes });
+    const body = { householdId: saves[0].householdId, since: replica.notes().cursor, changes };
+    const { results } = expecting('results', await api.post(endpoints.sync, body));
     let index = 0;
     for (const save of saves) {
       const stale = save.changes.filter(() => results[index++].status === 'stale');
@@ -66,11 +62,12 @@ export function createPusher({ api, outbox, replica, unsentPhoto }) {
     try {
       await send(batch);
     } catch (error) {
-      const problem = problemOf(error);
+      if (!isRefusal(error)) throw error;
       const left = batch.filter(({ id }) => !accepted.has(id));
       const holders = left.filter(({ changes }) => changes.some(({ record }) => record.id === error.id));
       const suspects = holders.length > 0 ? holders : left;
-      if (suspects.length === 1) await replica.setAside(suspects[0], problem);
+      if (suspects.length === 1)
+        await replica.setAside(suspects[0], { kind: 'refused', message: error.message });
       else await sendOrSetAside(left.slice(0, Math.ceil(left.length / 2)));
     }
   }
@@ -79,7 +76,12 @@ export function createPusher({ api, outbox, replica, unsentPhoto }) {
     accepted,
     unsent,
     async push() {
-      while (unsent().length > 0) await sendOrSetAside(firstBatch(unsent()));
+      try {
+        while (unsent().length > 0) await sendOrSetAside(firstBatch(unsent()));
+      } catch (error) {
+        // The pull that follows brings the new household, and then these Saves are sorted out.
+        if (error.code !== 'wrong_household') throw error;
+      }
     },
   };
 }

@@ -2,6 +2,11 @@ import { observable } from '../observable.js';
 import { createExchange } from './exchange.js';
 import { createPusher } from './push.js';
 
+const OUT_OF_SPACE = 'This device is out of storage. Free some space and sync again.';
+
+// SQLite's words, which Android's AsyncStorage uses too, and then a browser's.
+const messageOf = ({ message }) => (/disk is full|quota/i.test(message) ? OUT_OF_SPACE : message);
+
 /**
  * Runs one exchange at a time. `status` is `{ phase, message, received }`, where `phase` is 'syncing',
  * 'synced', 'offline', 'failed' or 'noHousehold', and `received` counts a long download.
@@ -25,7 +30,7 @@ export function createSyncer(parts) {
     } catch (error) {
       const failure = error.isOffline ? 'offline' : 'failed';
       const phase = error.code === 'no_household' ? 'noHousehold' : failure;
-      status.set({ ...status.get(), phase, message: error.message });
+      status.set({ ...status.get(), phase, message: messageOf(error) });
     }
     running = null;
     return status.get();
