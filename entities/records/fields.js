@@ -3,6 +3,7 @@
 // `read(value, siblings, context)` turns what a client sent into the stored form, or throws.
 // `siblings` holds the fields read so far, so links and the currency are declared before amounts.
 // `mapLinks(value, replace)` visits the ids in a value, and must cope with unchecked input.
+// `about` describes the values that a kind takes, for tests that make up records of every type.
 import { isDay, partsOf } from '../dates/days.js';
 import { invalid } from '../errors.js';
 import { LIMITS } from '../limits.js';
@@ -19,9 +20,10 @@ export const isId = (value) => typeof value === 'string' && UUID.test(value);
 
 export const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
-function field(label, read, traits) {
+function field(label, about, read, traits) {
   return {
     label,
+    about,
     required: true,
     unset: null,
     read: (value, siblings, context) =>
@@ -43,7 +45,7 @@ export function readField(kind, value, siblings, context) {
 }
 
 const anyText = (label, maxLength, tidy) =>
-  field(label, (value, refuse) => {
+  field(label, { is: 'text' }, (value, refuse) => {
     if (typeof value !== 'string') throw refuse('must be text');
     // An emoji is two UTF-16 units but one character.
     if (value.length > maxLength && (value.length > 2 * maxLength || [...value].length > maxLength)) {
@@ -59,7 +61,7 @@ export const note = (label) => optional(anyText(label, LIMITS.noteLength, (value
 
 export const flag = (label) =>
   optional(
-    field(label, (value, refuse) => {
+    field(label, { is: 'choice', choices: [true, false] }, (value, refuse) => {
       if (typeof value !== 'boolean') throw refuse('must be true or false');
       return value;
     }),
@@ -67,13 +69,13 @@ export const flag = (label) =>
   );
 
 export const choice = (label, choices) =>
-  field(label, (value, refuse) => {
+  field(label, { is: 'choice', choices }, (value, refuse) => {
     if (!choices.includes(value)) throw refuse(`must be one of: ${choices.join(', ')}`);
     return value;
   });
 
 export const wholeNumber = (label, min, max) =>
-  field(label, (value, refuse) => {
+  field(label, { is: 'choice', choices: [min, max] }, (value, refuse) => {
     if (!Number.isInteger(value) || value < min || value > max) {
       throw refuse(`must be a whole number from ${min} to ${max}`);
     }
@@ -81,7 +83,7 @@ export const wholeNumber = (label, min, max) =>
   });
 
 export const day = (label) =>
-  field(label, (value, refuse) => {
+  field(label, { is: 'day' }, (value, refuse) => {
     if (!isDay(value)) throw refuse('must be a real day, written YYYY-MM-DD');
     const { year } = partsOf(value);
     if (year < LIMITS.firstYear || year > LIMITS.lastYear) {
@@ -91,7 +93,7 @@ export const day = (label) =>
   });
 
 export const currency = () =>
-  field('Currency', (value, refuse) => {
+  field('Currency', { is: 'currency' }, (value, refuse) => {
     if (!isCurrency(value)) throw refuse('must be an ISO 4217 code such as USD');
     return value;
   });
@@ -105,7 +107,7 @@ function decimalPlaces(value, refuse) {
 
 /** Money in the record's own currency, unless `currencyOf(siblings, context)` names another. */
 export const amount = (label, { allowZero, signed, currencyOf } = {}) =>
-  field(label, (value, refuse, siblings, context) => {
+  field(label, { is: 'decimal' }, (value, refuse, siblings, context) => {
     const code = currencyOf ? currencyOf(siblings, context) : context.currency();
     const decimals = decimalsOf(code);
     if (decimalPlaces(value, refuse) > decimals) {
@@ -122,7 +124,7 @@ export const amount = (label, { allowZero, signed, currencyOf } = {}) =>
 
 /** A rate, quantity or percentage: above zero, and kept as it was written. */
 export const positiveDecimal = (label, max = Infinity) =>
-  field(label, (value, refuse) => {
+  field(label, { is: 'decimal' }, (value, refuse) => {
     decimalPlaces(value, refuse);
     if (Number(value) <= 0) throw refuse('must be above zero');
     if (Number(value) > max) throw refuse(`cannot be above ${max}`);
@@ -133,6 +135,7 @@ export const positiveDecimal = (label, max = Infinity) =>
 export const link = (label, type, { hideable = !PUBLIC_TYPES.includes(type) } = {}) =>
   field(
     label,
+    { is: 'link', type },
     (value, refuse, siblings, context) => {
       if (!isId(value)) throw refuse('must be an id');
       const id = value.toLowerCase();
@@ -157,6 +160,7 @@ export function shape(label, kinds) {
   };
   return field(
     label,
+    { is: 'shape', kinds },
     (value, refuse, _siblings, context) => {
       if (!isObject(value)) throw refuse('must be an object');
       const result = {};
@@ -173,6 +177,7 @@ export function list(label, item, maxLength = LIMITS.listLength) {
     fits(value) ? value.map((each) => item.mapLinks(each, replace)).filter((each) => each !== null) : value;
   const kind = field(
     label,
+    { is: 'list', item },
     (value, refuse, siblings, context) => {
       if (!fits(value)) throw refuse(`must be a list of at most ${maxLength}`);
       return value.map((each) => readField(item, each, siblings, context));

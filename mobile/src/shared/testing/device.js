@@ -25,18 +25,26 @@ function memoryStorage() {
   };
 }
 
+const UNREADABLE = {
+  execAsync: () => Promise.reject(new Error('file is not a database')),
+  closeAsync: async () => {},
+};
+
 function databaseAt(file) {
   let inMemory = null;
+  let keyInUse = null;
   return {
     settings: 'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL',
-    async open() {
+    async open(key) {
+      // As with SQLCipher, another key opens the file, and then no statement can read it.
+      if ((keyInUse ??= key) !== key) return UNREADABLE;
       // One in memory is never closed, so that it outlives a restart as a file does.
       if (!file) return asExpoDatabase((inMemory ??= new Database(':memory:')), () => {});
       const sqlite = new Database(file);
       return asExpoDatabase(sqlite, () => sqlite.close());
     },
     async remove() {
-      inMemory = null;
+      inMemory = keyInUse = null;
       if (file) rmSync(file);
     },
   };
@@ -50,5 +58,42 @@ export function createDevice({ file, now = Date.now } = {}) {
     storage: memoryStorage(),
     database: databaseAt(file),
     now,
+  };
+}
+
+/**
+ * A device whose writes stop after `faults.failAfter(count)` more, until `faults.end()`. When `fault` is
+ * 'full', what frees space still works. When it is 'killed', nothing does.
+ */
+export function withFaults(device, fault) {
+  let writesLeft = Infinity;
+  const faults = {
+    hasStruck: false,
+    failAfter(count) {
+      writesLeft = count;
+      faults.hasStruck = false;
+    },
+    end: () => void (writesLeft = Infinity),
+  };
+  const faulty =
+    (write) =>
+    async (...args) => {
+      const isSpared = fault === 'full' && args[0] === 'ROLLBACK';
+      if (isSpared || writesLeft-- > 0) return write(...args);
+      faults.hasStruck = true;
+      throw new Error(fault === 'full' ? 'database or disk is full' : 'Killed');
+    };
+
+  const { storage, database } = device;
+  const removeItem = fault === 'full' ? storage.removeItem : faulty(storage.removeItem);
+  async function open(key) {
+    const opened = await database.open(key);
+    return { ...opened, execAsync: faulty(opened.execAsync), runAsync: faulty(opened.runAsync) };
+  }
+  return {
+    ...device,
+    faults,
+    storage: { ...storage, setItem: faulty(storage.setItem), removeItem },
+    database: { ...database, open },
   };
 }

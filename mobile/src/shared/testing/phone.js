@@ -1,17 +1,21 @@
+import assert from 'node:assert/strict';
 import { AxiosError, getAdapter } from 'axios';
 import { openSession } from '../auth/session.js';
+import { INDEXES } from '../storage/indexes.js';
 import { newId, put } from '../store/changes.js';
 import { openStore } from '../store/openStore.js';
 import { createDevice } from './device.js';
 
 const http = getAdapter('http');
 
-/** The real network, behind switches: `isOffline`, `latencyMs`, and how many `repliesToLose`. */
+/** The real network, behind switches: `isOffline`, `latencyMs`, and how many `repliesToLose`.
+ * `onReply(request, response)` hears each success, lost or not. */
 function switchable(network) {
   return async (config) => {
     if (network.isOffline) throw new AxiosError('Network Error');
     if (network.latencyMs) await new Promise((resolve) => setTimeout(resolve, network.latencyMs));
     const response = await http(config);
+    network.onReply?.(config, response);
     if (network.repliesToLose === 0) return response;
     network.repliesToLose -= 1;
     throw new AxiosError('Network Error');
@@ -54,4 +58,17 @@ export async function openPhone(person, { device = createDevice(), sync = true }
   };
   if (sync) await phone.store.sync();
   return phone;
+}
+
+/** The phone holds just what the server gives `person`, and its indexes are those of a new phone. */
+export async function assertLikeFreshPhone({ store }, person) {
+  const held = await store.select('SELECT id, body FROM records');
+  assert.deepEqual(new Map(held.map(({ id, body }) => [id, JSON.parse(body)])), await person.pull());
+
+  const fresh = await openPhone(person);
+  for (const table of ['confirmed', ...INDEXES.map((index) => index.table)]) {
+    const rowsIn = async ({ select }) =>
+      (await select(`SELECT * FROM ${table}`)).map((row) => JSON.stringify(row)).sort();
+    assert.deepEqual(await rowsIn(store), await rowsIn(fresh.store), table);
+  }
 }
