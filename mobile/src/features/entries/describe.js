@@ -64,7 +64,7 @@ export function describeEntry(entry, { find, activeMembers }, fromAccountId) {
   return {
     icon,
     title,
-    subtitle: facts.filter(Boolean).join(' · '),
+    subtitle: [...new Set(facts)].filter(Boolean).join(' · '),
     ...figureOf(entry, find, fromAccountId),
   };
 }

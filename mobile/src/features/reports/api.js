@@ -1,15 +1,15 @@
 // Every figure is a sum of postings, and carries the filter that lists its entries.
-import { ESSENTIAL_TYPES, sum, totalsByCurrency } from '@household-budget/entities';
+import { ESSENTIAL_TYPES, givingCategoryIds, sum, totalsByCurrency } from '@household-budget/entities';
 import { directoryOf } from '../../shared/store/directory.js';
 import { NO_CATEGORY, wherePostings } from '../entries/filter.js';
 import { DIMENSIONS } from './dimensions.js';
 
-async function selectSums(store, filter, categories, { key, label = 'NULL', join = '' }) {
+async function selectSums(store, filter, categories, { key, label = 'NULL', join = '', only = 'TRUE' }) {
   const [where, ...params] = wherePostings(filter, categories);
   return store.select(
     `SELECT currency, key, minor, ${label} AS label FROM (
        SELECT p.currency, ${key} AS key, sum(p.minor) AS minor ${join && ', max(p.id) AS entry_id'}
-       FROM postings p ${join} WHERE ${where} GROUP BY 2, 1
+       FROM postings p ${join} WHERE ${only} AND ${where} GROUP BY 2, 1
      )`,
     params,
   );
@@ -32,6 +32,19 @@ function selectCategoryTotals(store, { flow, from, to }, { accounts, categories 
 
 const isWholePeriod = ({ flow, from, to, ...narrowing }) => Object.keys(narrowing).length === 0;
 
+/** The part of each sum that is giving. A giving category's whole sum is, so only flagged entries are read. */
+async function givingAmong(sums, store, filter, by, categories) {
+  if (by !== 'category')
+    return selectSums(store, { ...filter, givingOnly: true }, categories, DIMENSIONS[by]);
+  const givingIds = givingCategoryIds(categories);
+  const isGiving = ({ key }) => givingIds.includes(key);
+  const flagged = await selectSums(store, filter, categories, {
+    ...DIMENSIONS.category,
+    only: 'p.is_giving',
+  });
+  return [...sums.filter(isGiving), ...flagged.filter((each) => !isGiving(each))];
+}
+
 function rowsOf(currency, sums, givingSums, describe) {
   const rows = new Map();
   const addTo = (field) => (each) => {
@@ -53,12 +66,11 @@ export async function loadReport(store, filter, by) {
   const [[household], members, accounts, categories] = await Promise.all(ESSENTIAL_TYPES.map(store.all));
   const directory = directoryOf({ members, accounts, categories });
   const dimension = DIMENSIONS[by];
-  const [sums, givingSums] = await Promise.all([
+  const sums =
     by === 'category' && isWholePeriod(filter)
-      ? selectCategoryTotals(store, filter, directory)
-      : selectSums(store, filter, categories, dimension),
-    filter.flow === 'spent' ? selectSums(store, { ...filter, givingOnly: true }, categories, dimension) : [],
-  ]);
+      ? await selectCategoryTotals(store, filter, directory)
+      : await selectSums(store, filter, categories, dimension);
+  const givingSums = filter.flow === 'spent' ? await givingAmong(sums, store, filter, by, categories) : [];
   const describe = (each) => dimension.describe(each, directory, filter);
 
   return totalsByCurrency(sums, household.baseCurrency).map(({ currency, minor }) => {

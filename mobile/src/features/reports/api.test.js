@@ -138,6 +138,13 @@ test('exports keep each currency’s decimals, and text as text', async (t) => {
       ['-12.50', 'USD', "'=1+1", "'@home"],
     ],
   );
+  const printable = await reportDocument(store, {
+    filter: MARCH,
+    by: 'account',
+    format: 'pdf',
+    locale: 'en-US',
+  });
+  assert.match((await renderDocument(printable, 'pdf', { locale: 'en-US' })).html, /1,200<.*1\.235</s);
   const accounts = (await csvOf(everythingDocument(store, make.DAY))).filter(
     (row) => row.Record === 'Account',
   );
