@@ -152,7 +152,18 @@ test('a sentence fills the form with no key, and the assistant proposes with a k
   const stored = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
   assert.ok(!`${JSON.stringify(sent)}${stored}`.includes(KEY));
 
-  await page.goto('/settings');
+  await tap(page, 'AI key');
+  assert.equal(await field(page, 'Key').inputValue(), KEY);
+  for (const heading of ['Assistant', 'More']) {
+    await goBack(page);
+    await page.getByRole('heading', { name: heading }).waitFor();
+  }
+  await tap(page, /Settings/);
+  await tap(page, 'Sign out');
+  await tapInSheet(page, 'Sign out');
+  await fill(page, { Email: owner.email, Password: owner.password });
+  await tap(page, 'Sign in');
+  await tap(page, 'Settings');
   await sees(page, 'Needs the phone app', 'Not set', '99.0.0 is available');
   await screenshot(page, 'settings');
   await goBack(page);

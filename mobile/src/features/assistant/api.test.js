@@ -5,7 +5,9 @@ import { openPhone } from '../../shared/testing/phone.js';
 import { answer } from './api.js';
 import { cannedModel } from './testing/cannedModel.js';
 
-const READ_ALL = ['get_balances', 'find_entries', 'get_loans', 'get_due'].map((name) => [name]);
+const READ_ALL = ['get_balances', 'find_entries', 'get_loans', 'get_due', 'get_budgets'].map((name) => [
+  name,
+]);
 
 async function setUp(t) {
   const family = await createFamily(await startTestServer(t));
@@ -19,6 +21,9 @@ async function setUp(t) {
   await owner.save('entry', make.expense(mine, { amount: '30', shop: 'Secret jeweller' }));
   await owner.save('entry', make.transfer(mine, joint, { notes: 'Secret top-up' }));
   await owner.save('plannedPayment', make.plannedPayment(mine, { name: 'Secret club' }));
+  await owner.save('budget', make.budget('shared'));
+  await owner.save('budget', make.budget('private', { name: 'Secret treats' }));
+  await owner.save('pocket', make.pocket(mine, { name: 'Secret ring' }));
   const loan = owner.change('loan', make.loan(mine, { counterparty: 'Secret friend' }));
   await owner.push([loan, owner.change('entry', make.lending(mine, loan.record))]);
   await member.save('entry', make.expense(sams, { amount: '55', shop: 'Sam’s own shop' }));
@@ -42,12 +47,14 @@ test('a provider gets shared figures only, unless the person includes their own,
   const shared = await call(store, calls);
   assert.deepEqual(shared.results[0].totals, [{ spent: '7.00 EUR' }, { spent: '12.50 USD' }]);
   assert.deepEqual(shared.results[2].totals, ['97.50 USD', '93.00 EUR']);
+  assert.equal(shared.results[6][0].left, '287.50 USD');
   assert.doesNotMatch(shared.sent, /Secret|Sam’s own/);
 
   const all = await call(store, calls, true);
   assert.deepEqual(all.results[0].totals, [{ spent: '7.00 EUR' }, { spent: '42.50 USD' }]);
+  assert.equal(all.results[6][0].left, '257.50 USD');
   assert.equal(all.results[4][0].remaining, '10.00 USD');
-  for (const name of ['stash', 'jeweller', 'top-up', 'club', 'friend'])
+  for (const name of ['stash', 'jeweller', 'top-up', 'club', 'friend', 'treats', 'ring'])
     assert.ok(all.sent.includes(`Secret ${name}`), name);
   assert.doesNotMatch(all.sent, /Sam’s own/);
 });

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import { usePreference } from '../../shared/config/preferences.js';
-import { Button, Card, Stack } from '../../shared/ui/index.js';
+import { Button, Card, Row } from '../../shared/ui/index.js';
 import { useUpdate, useUpdateNotification } from './hooks.js';
 
 /** Stays until it is answered, and then not again for that version. */
@@ -12,11 +12,22 @@ export function UpdateNotice() {
   if (!version || !isLoaded || dismissed === version) return null;
   const open = () => Linking.openURL(url).then(() => dismiss(version));
   return (
-    <Card icon="✨" title={`Version ${version} is available`}>
-      <Stack row wrap gap="xl">
-        {url && <Button variant="link" label="Get the update" onPress={open} />}
-        <Button variant="link" tone="muted" label="Dismiss" onPress={() => dismiss(version)} />
-      </Stack>
+    <Card>
+      <Row
+        icon="✨"
+        title={`Version ${version} is available`}
+        {...(url && { subtitle: 'Get the update', subtitleTone: 'primary', onPress: open })}
+        trailing={
+          <Button
+            variant="link"
+            tone="muted"
+            iconOnly
+            icon="close"
+            label="Dismiss"
+            onPress={() => dismiss(version)}
+          />
+        }
+      />
     </Card>
   );
 }

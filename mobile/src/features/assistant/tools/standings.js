@@ -1,4 +1,5 @@
-import { addDays, balanceOf, householdTotals } from '@household-budget/entities';
+import { addDays, balanceOf, freeToSpend, householdTotals } from '@household-budget/entities';
+import { listBudgets, loadBudget } from '../../budgets/api.js';
 import { loadDue } from '../../due/api.js';
 import { SOURCES } from '../../due/sources.js';
 import { loadLoans } from '../../loans/api.js';
@@ -8,18 +9,52 @@ const MOST_DUE = 60;
 
 export const getBalances = {
   name: 'get_balances',
-  description: 'Each account’s balance, and the total per currency. A balance below zero is owed.',
+  description:
+    'Each account’s balance and pockets, and the total per currency. A balance below zero is owed.',
   input: {},
-  run: ({ accounts, directory }) => ({
-    accounts: accounts.map((account) => ({
-      name: account.name,
-      type: account.type,
-      balance: figure(balanceOf(account), account.currency),
-    })),
-    totals: householdTotals(accounts, directory.household.baseCurrency).map(({ minor, currency }) =>
-      figure(minor, currency),
-    ),
-  }),
+  async run({ store, accounts, directory }) {
+    const allPockets = await store.all('pocket');
+    function describe(account) {
+      const { id, name, type, currency } = account;
+      const pockets = allPockets.filter(({ accountId }) => accountId === id);
+      return {
+        ...{ name, type, currency, balance: figure(balanceOf(account), currency) },
+        freeToSpend: pockets.length > 0 && figure(freeToSpend(account, pockets), currency),
+        pockets: pockets.map((pocket) => ({
+          name: pocket.name,
+          holds: pocket.allocated,
+          target: pocket.target,
+        })),
+      };
+    }
+    const totals = householdTotals(accounts, directory.household.baseCurrency);
+    return {
+      accounts: accounts.map(describe),
+      totals: totals.map(({ minor, currency }) => figure(minor, currency)),
+    };
+  },
+};
+
+export const getBudgets = {
+  name: 'get_budgets',
+  description:
+    'How each budget stands in the period that holds a day, by default today. Below zero, "left" is overspent.',
+  input: { day: DAY },
+  async run({ store, today, isSent, includesPrivate }, input) {
+    const day = checkedDay(input.day) ?? today;
+    async function describe(standing) {
+      const { budget, period } = standing;
+      // A shared budget counts the reader's own accounts too, which the other members' figures do not.
+      const others = !includesPrivate && (await loadBudget(store, budget.id, day)).others;
+      const { spent, left } = others || standing;
+      return {
+        ...{ name: budget.name, from: period.from, to: period.to },
+        spent: figure(spent, budget.currency),
+        left: figure(left, budget.currency),
+      };
+    }
+    return Promise.all((await listBudgets(store, day)).filter(({ budget }) => isSent(budget)).map(describe));
+  },
 };
 
 export const getLoans = {

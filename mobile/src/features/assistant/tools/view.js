@@ -12,7 +12,7 @@ export async function openView(store, { today, includesPrivate }) {
   // To a filter, an empty list means every account.
   const accountIds = includesPrivate ? undefined : [...accounts.map(({ id }) => id), 'none'];
   const sendsAccount = (id) => isSent(directory.find(id));
-  return { store, directory, today, isSent, sendsAccount, accounts, accountIds };
+  return { store, directory, today, includesPrivate, isSent, sendsAccount, accounts, accountIds };
 }
 
 export const figure = (minor, currency) => `${fromMinor(minor, currency)} ${currency}`;
