@@ -45,11 +45,13 @@ async function givingAmong(sums, store, filter, by, categories) {
   return [...sums.filter(isGiving), ...flagged.filter((each) => !isGiving(each))];
 }
 
-function rowsOf(currency, sums, givingSums, describe) {
+function rowsOf(filter, sums, givingSums, describe) {
+  const { currency } = filter;
   const rows = new Map();
   const addTo = (field) => (each) => {
-    const { id, narrowing, ...about } = describe(each);
-    if (!rows.has(id)) rows.set(id, { id, ...about, narrowing, minor: 0, givingMinor: 0 });
+    const { id, title, icon, narrowing } = describe(each);
+    if (!rows.has(id))
+      rows.set(id, { id, title, icon, minor: 0, givingMinor: 0, filter: { ...filter, ...narrowing } });
     rows.get(id)[field] += each.minor;
   };
   sums.filter((each) => each.currency === currency).forEach(addTo('minor'));
@@ -74,12 +76,10 @@ export async function loadReport(store, filter, by) {
   const describe = (each) => dimension.describe(each, directory, filter);
 
   return totalsByCurrency(sums, household.baseCurrency).map(({ currency, minor }) => {
-    const rows = rowsOf(currency, sums, givingSums, describe).map(({ narrowing, ...row }) => ({
-      ...row,
-      filter: { ...filter, currency, ...narrowing },
-    }));
+    const inCurrency = { ...filter, currency };
+    const rows = rowsOf(inCurrency, sums, givingSums, describe);
     const givingMinor = sum(rows.map((row) => row.givingMinor));
-    return { currency, minor, givingMinor, filter: { ...filter, currency }, rows };
+    return { currency, minor, givingMinor, filter: inCurrency, rows };
   });
 }
 

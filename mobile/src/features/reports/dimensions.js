@@ -11,7 +11,7 @@ function describeCategory({ key }, { categories, find }, filter) {
     return { id: NO_CATEGORY, title: 'No category', icon: '🧾', narrowing: { categoryIds: [NO_CATEGORY] } };
   const isDetailed = filter.categoryIds?.length > 0;
   const category = (!isDetailed && find(own.parentId)) || own;
-  const children = categories.filter(({ parentId }) => isDetailed && parentId === category.id);
+  const children = isDetailed ? categories.filter(({ parentId }) => parentId === category.id) : [];
   return {
     id: category.id,
     title: categoryLabel(category, find),
