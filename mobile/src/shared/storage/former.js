@@ -10,7 +10,7 @@ export async function keepFormer(sql, me) {
      ON CONFLICT DO UPDATE SET body = excluded.body WHERE excluded.body->>'updatedAt' > body->>'updatedAt'`,
     [me.id],
   );
-  await writeNotes(sql, { formerMemberId: me.id });
+  await writeNotes(sql, { formerMemberId: me.id, hasNarrowed: false });
 }
 
 /** Leaves only what the server lacks: records that it has not got, or has older or more widely seen. */

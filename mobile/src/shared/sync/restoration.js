@@ -36,6 +36,20 @@ async function narrowingsIn(sql, formerRows) {
   return narrowings;
 }
 
+const STILL_SHOWN = {
+  kind: 'refused',
+  message:
+    'Since the server was restored, others would see this. Hide its account or list before you try again.',
+};
+
+/** Gives a function that holds back a Save which rests on something that the server refused to hide again. */
+async function holdingBack(sql) {
+  const narrowings = await narrowingsIn(sql, await readFormer(sql));
+  const shownIds = new Set(narrowings.map((changes) => changes.at(-1).record.id));
+  const isShown = ({ type, record }) => [record, ...linksOf(type, record)].some(({ id }) => shownIds.has(id));
+  return (save) => (save.changes.some(isShown) ? { ...save, problem: STILL_SHOWN } : save);
+}
+
 /** `lacking` counts this person's records that the backup lacks, until they send or dismiss them. */
 export async function createRestoration({ api, connection, outbox, replica, now }) {
   const lacking = observable(0);
@@ -69,7 +83,13 @@ export async function createRestoration({ api, connection, outbox, replica, now 
       await count(sql);
     });
 
-  let hasNarrowed = false;
+  async function compare(sql) {
+    await dropFormerOnServer(sql);
+    const held = outbox.waiting().map(await holdingBack(sql));
+    for (const save of held.filter(({ problem }) => problem)) await outbox.update(save);
+    await replica.refresh(sql);
+  }
+
   if (!replica.notes().formerMemberId) await connection.use(count);
 
   return {
@@ -78,16 +98,16 @@ export async function createRestoration({ api, connection, outbox, replica, now 
 
     /** Call after each whole pull. Gives whether another must follow. */
     async reconcile() {
-      const { formerMemberId } = replica.notes();
+      const { formerMemberId, hasNarrowed } = replica.notes();
       if (!formerMemberId) return false;
       // Someone who is another member now has moved, and nothing was restored.
       const hasMoved = (await connection.use(replica.findMe))?.id !== formerMemberId;
-      if (hasMoved || hasNarrowed) await finish(hasMoved ? dropFormer : dropFormerOnServer);
+      if (hasMoved || hasNarrowed) await finish(hasMoved ? dropFormer : compare);
       else {
         const narrowings = await connection.use(async (sql) => narrowingsIn(sql, await readFormer(sql)));
         for (const changes of narrowings) await narrow(changes);
+        await connection.use((sql) => replica.note(sql, { hasNarrowed: true }));
       }
-      hasNarrowed = !hasMoved && !hasNarrowed;
       return true;
     },
 
@@ -95,7 +115,8 @@ export async function createRestoration({ api, connection, outbox, replica, now 
     queueLacking: () =>
       finish(async (sql) => {
         const rows = (await lackingRows(sql)).sort((a, b) => rankOf(a) - rankOf(b));
-        for (const row of rows) await outbox.add(saveOf([row], 'Send back'));
+        const holdBack = await holdingBack(sql);
+        for (const row of rows) await outbox.add(holdBack(saveOf([row], 'Send back')));
         await replica.refresh(sql);
         await dropFormer(sql);
       }),

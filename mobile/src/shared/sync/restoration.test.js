@@ -1,37 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { backUp } from '../../../../server/testing/backUp.js';
 import { assertHas, make } from '../../../../server/testing/index.js';
 import { saveWithVisibility } from '../store/changes.js';
 import { openCouple, problemsOn } from '../testing/household.js';
 import { assertLikeFreshPhone } from '../testing/phone.js';
-
-const TABLES = ['records', 'links', 'feed'];
-
-/** Gives a function that puts the household's records back as they are now, under a new epoch. */
-async function backUp({ db }) {
-  const read = (table) => db.selectFrom(table).selectAll().execute();
-  const [memberships, records, links, feed] = await Promise.all(['memberships', ...TABLES].map(read));
-  return async () => {
-    for (const table of ['feed', 'links']) await db.deleteFrom(table).execute();
-    await db
-      .deleteFrom('records')
-      .where(
-        'key',
-        'not in',
-        records.map(({ key }) => key),
-      )
-      .execute();
-    for (const { key, data } of records)
-      await db.updateTable('records').set({ data }).where('key', '=', key).execute();
-    for (const [table, rows] of Object.entries({ links, feed })) {
-      if (rows.length > 0) await db.insertInto(table).values(rows).execute();
-    }
-    for (const { memberId, seq } of memberships) {
-      await db.updateTable('memberships').set({ seq }).where('memberId', '=', memberId).execute();
-    }
-    await db.updateTable('settings').set({ value: 'restored' }).where('name', '=', 'epoch').execute();
-  };
-}
 
 test('after a restore, each phone offers its own records that the backup lacks', async (t) => {
   const { server, alex, sam, cash, alexPhone, samPhone } = await openCouple(t);
@@ -86,4 +59,21 @@ test('what was hidden since the backup is hidden again unasked, before any Save 
   assert.deepEqual(removedIds.sort(), [cash.id, gift.id, list.id].sort());
   assert.ok(!changes.some(({ id }) => id === queued.id));
   assertHas(await sam.view(queued), { accountId: cash.id });
+});
+
+test('when an account cannot be hidden again, its owner is told and nothing more is sent to it', async (t) => {
+  const { server, alex, sam, cash, samPhone } = await openCouple(t);
+  const others = await alex.save('entry', make.expense(cash));
+  const restore = await backUp(server);
+  await alex.delete('entry', others);
+  await saveWithVisibility(samPhone.store, 'account', { ...cash, visibility: 'private' }, cash);
+  await sam.save('entry', make.expense(cash));
+  await samPhone.store.sync();
+  await samPhone.save('entry', make.expense(cash));
+
+  await restore();
+  await samPhone.store.sync();
+  await samPhone.store.sendBack();
+  assert.deepEqual([...(await alex.pull('entry')).keys()], [others.id]);
+  assert.deepEqual(problemsOn(samPhone), Array(4).fill('refused'));
 });
