@@ -6,6 +6,7 @@ export * from './category/index.js';
 export * from './dates/index.js';
 export * from './entry/index.js';
 export * from './errors.js';
+export * from './giving/index.js';
 export * from './household/index.js';
 export * from './ledger/index.js';
 export * from './limits.js';

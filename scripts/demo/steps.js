@@ -2,6 +2,7 @@ import { addAccounts } from './accounts.js';
 import { addBills } from './bills.js';
 import { addBudgets } from './budgets.js';
 import { addEverydayMoney } from './everyday.js';
+import { addGiving } from './giving.js';
 import { addLoans } from './loans.js';
 import { addPockets } from './pockets.js';
 import { addShoppingLists } from './shopping.js';
@@ -11,6 +12,7 @@ export const STEPS = [
   addEverydayMoney,
   addBudgets,
   addLoans,
+  addGiving,
   addBills,
   addPockets,
   addShoppingLists,

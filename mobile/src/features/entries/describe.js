@@ -1,4 +1,4 @@
-import { amountReceived, isInflow, isLoanEntry, toMinor } from '@household-budget/entities';
+import { amountReceived, isGift, isInflow, isLoanEntry, toMinor } from '@household-budget/entities';
 import { money } from '../../shared/format.js';
 import { accountLabel } from '../accounts/labels.js';
 import { categoryIcon } from '../categories/labels.js';
@@ -51,11 +51,11 @@ export function describeEntry(entry, { find, activeMembers }, fromAccountId) {
   const accounts = [entry.accountId, entry.toAccountId].map(find).filter(Boolean);
   const facts = [
     entry.isRefund && 'Refund',
-    entry.isGiving && 'Giving',
+    isGift(entry, find) && '💝 Giving',
     entry.noCash && 'No money moved',
     categories
       .map(({ name }) => name)
-      .filter((name) => name !== title)
+      .filter((name) => name !== title && name !== 'Giving')
       .join(', '),
     (accounts.length > 1 || !fromAccountId) && accounts.map(accountLabel).join(' → '),
     activeMembers.length > 1 && find(entry.memberId)?.displayName,

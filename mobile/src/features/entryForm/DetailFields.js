@@ -1,3 +1,4 @@
+import { isGift } from '@household-budget/entities';
 import { useDirectory } from '../../shared/store/hooks.js';
 import {
   Chip,
@@ -8,6 +9,7 @@ import {
   TextField,
   useForm,
 } from '../../shared/ui/index.js';
+import { GivingSwitch } from '../giving/GivingFields.js';
 import { memberOption } from '../household/labels.js';
 import { PhotoField } from '../photos/PhotoField.js';
 import { ItemFields } from './ItemFields.js';
@@ -41,8 +43,9 @@ export function DetailFields({ entry, saved, knownTags }) {
   const { kind } = entry;
   const people = members.filter(({ id, leftAt }) => !leftAt || id === entry.memberId);
   const asksWho = people.length > 1 && find(entry.accountId)?.visibility === 'shared';
+  const who = isGift(entry, find) ? 'Who gave' : WHO[kind];
   const topics = [
-    asksWho && WHO[kind],
+    asksWho && who,
     asksWho ? 'notes' : 'Notes',
     'tags',
     kind !== 'transfer' && 'items',
@@ -57,7 +60,7 @@ export function DetailFields({ entry, saved, knownTags }) {
       label={topics.filter(Boolean).join(', ')}
       initiallyOpen={isInUse || Boolean(saved?.attachmentPath)}
     >
-      {asksWho && <ChipsField name="memberId" label={WHO[kind]} options={people.map(memberOption)} />}
+      {asksWho && <ChipsField name="memberId" label={who} options={people.map(memberOption)} />}
       <TextField name="notes" label="Notes" multiline />
       <TagsField chosen={entry.tags} known={knownTags} />
       {kind !== 'transfer' && <ItemFields currency={entry.currency} />}
@@ -65,6 +68,7 @@ export function DetailFields({ entry, saved, knownTags }) {
       {kind === 'expense' && (
         <SwitchField name="isRefund" label="This is a refund" hint="The money came back." />
       )}
+      <GivingSwitch entry={entry} />
     </Disclosure>
   );
 }

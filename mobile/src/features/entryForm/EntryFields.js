@@ -1,3 +1,4 @@
+import { givingCategoryIds } from '@household-budget/entities';
 import { useDirectory } from '../../shared/store/hooks.js';
 import {
   AmountField,
@@ -11,6 +12,7 @@ import {
 import { likeliestAccounts } from '../accounts/choices.js';
 import { accountOption } from '../accounts/labels.js';
 import { BudgetNotice } from '../budgets/BudgetNotice.js';
+import { GivingFields } from '../giving/GivingFields.js';
 import { AllocationPreview } from '../incomePlans/AllocationPreview.js';
 import { AudienceNotice } from '../privacy/AudienceNotice.js';
 import { onTyped } from '../rates/conversion.js';
@@ -44,6 +46,11 @@ export function EntryFields({ entry, saved, habits, notice }) {
   const { initialValues } = useForm();
   const isTransfer = entry.kind === 'transfer';
   const accounts = likeliestAccounts(directory, habits.accountIds, entry.accountId);
+  const cameAsGift = initialValues.isGiving && entry.isGiving;
+  const kindIds = cameAsGift ? givingCategoryIds(directory.categories) : [];
+  const usedIds = [...new Set([...kindIds, ...habits.categoryIds])];
+  // A gift has a recipient in place of a shop.
+  const asksShop = !isTransfer && (!cameAsGift || Boolean(initialValues.shop || entry.shop));
   useShopHabit();
 
   return (
@@ -55,7 +62,7 @@ export function EntryFields({ entry, saved, habits, notice }) {
         autoFocus={!initialValues.amount}
         onChange={onTyped.amount}
       />
-      {!isTransfer && !entry.isCorrection && <CategoryFields entry={entry} usedIds={habits.categoryIds} />}
+      {!isTransfer && !entry.isCorrection && <CategoryFields entry={entry} usedIds={usedIds} />}
       <ChipsField
         name="accountId"
         label={isTransfer ? 'From' : 'Account'}
@@ -65,7 +72,7 @@ export function EntryFields({ entry, saved, habits, notice }) {
       />
       {isTransfer && <TransferFields entry={entry} />}
       <Stack row align="flex-start">
-        {!isTransfer && (
+        {asksShop && (
           <TextField
             grow
             name="shop"
@@ -75,6 +82,7 @@ export function EntryFields({ entry, saved, habits, notice }) {
         )}
         <DateField grow name="date" label="Date" />
       </Stack>
+      <GivingFields entry={entry} />
       <AudienceNotice entry={entry} />
       {notice?.(entry)}
       <BudgetNotice entry={entry} />

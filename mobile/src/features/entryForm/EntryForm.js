@@ -63,7 +63,12 @@ export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
     await store.save(all, { label, mayLose, photo: photoChange(record.id, values.photo) });
     toast(`Saved ${label}`);
     if (intent === 'again')
-      await startOver({ kind: entry.kind, accountId: entry.accountId, date: entry.date });
+      await startOver({
+        kind: entry.kind,
+        accountId: entry.accountId,
+        date: entry.date,
+        isGiving: entry.isGiving && handoff.entry?.isGiving,
+      });
     else navigation.goBack();
   }
 

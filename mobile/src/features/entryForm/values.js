@@ -1,5 +1,5 @@
 // Between an entry and the form's values, which hold amounts as typed.
-import { foldText, multiply, parseDecimal, sum, toMinor } from '@household-budget/entities';
+import { foldText, isGift, multiply, parseDecimal, sum, toMinor } from '@household-budget/entities';
 import { array, lazy, object, string } from 'yup';
 import { locale } from '../../shared/format.js';
 import { newId } from '../../shared/store/changes.js';
@@ -76,18 +76,21 @@ export function entryOf(values, base, find) {
   const amount = readAmount(values.amount, currency);
   const toAccountId = isTransfer ? values.toAccountId : null;
   const [isRefund, isGiving] = [isExpense && values.isRefund, isExpense && values.isGiving];
+  const splits = isTransfer ? [] : readSplits(values, amount, currency);
+  const hasGivingDetails =
+    isGift({ kind, isGiving, splits }, find) && Object.values(values.giving).some(Boolean);
   return {
     ...base,
     ...{ id, kind, accountId, toAccountId, currency, amount, date, notes, memberId, isRefund, isGiving },
     ...readConversion(values, currency, find(toAccountId)?.currency),
-    splits: isTransfer ? [] : readSplits(values, amount, currency),
+    splits,
     lineItems: isTransfer ? [] : readItems(values.lineItems, currency),
     shop: isTransfer ? null : values.shop,
     tags: readTags(values.tags),
     refundOf: isRefund ? base.refundOf : null,
     isCorrection: !isTransfer && base.isCorrection,
     noCash: isGiving && values.noCash,
-    giving: isExpense && Object.values(values.giving).some(Boolean) ? values.giving : null,
+    giving: hasGivingDetails ? values.giving : null,
   };
 }
 

@@ -3,6 +3,7 @@ export const TILES = [
   { route: 'Accounts', label: 'Accounts', icon: '🏦', tone: 'primary' },
   { route: 'Budgets', label: 'Budgets', icon: '🎯', tone: 'positive' },
   { route: 'Loans', label: 'Loans', icon: '🤝', tone: 'warning' },
+  { route: 'Giving', label: 'Giving', icon: '💝', tone: 'primary' },
   { route: 'Pockets', label: 'Pockets', icon: '🐷', tone: 'neutral' },
   { route: 'Bills', label: 'Bills', icon: '🧾', tone: 'neutral' },
   { route: 'Reports', label: 'Reports', icon: '📊', tone: 'neutral' },

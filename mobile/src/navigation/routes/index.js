@@ -3,6 +3,7 @@ import { billRoutes } from './bills.js';
 import { budgetRoutes } from './budgets.js';
 import { captureRoutes } from './capture.js';
 import { entryRoutes } from './entries.js';
+import { givingRoutes } from './giving.js';
 import { homeRoutes } from './home.js';
 import { loanRoutes } from './loans.js';
 import { pocketRoutes } from './pockets.js';
@@ -17,6 +18,7 @@ export const householdRoutes = {
   ...budgetRoutes,
   ...captureRoutes,
   ...loanRoutes,
+  ...givingRoutes,
   ...billRoutes,
   ...pocketRoutes,
   ...reportRoutes,

@@ -3,6 +3,7 @@ import { EntryAccounts, EntryAuthors, EntryNotes, EntryParts } from '../../featu
 import { EntryRow } from '../../features/entries/EntryRow.js';
 import { useRefundsOf } from '../../features/entries/hooks.js';
 import { useEntryActions } from '../../features/entries/useEntryActions.js';
+import { GiftOfEntry } from '../../features/giving/GiftOfEntry.js';
 import { IncomeAllocations, IncomeOfTransfer } from '../../features/incomePlans/IncomeAllocations.js';
 import { useDirectoryFor } from '../../features/loans/hooks.js';
 import { LoanOfEntry } from '../../features/loans/LoanRow.js';
@@ -46,6 +47,7 @@ function Entry({ entry }) {
       </Stack>
       <AudienceNotice entry={entry} loan={loan} saved />
       <LoanOfEntry entry={entry} />
+      <GiftOfEntry entry={entry} />
       {entry.entryId && <IncomeOfTransfer transfer={entry} />}
       <EntryAccounts entry={entry} />
       {entry.kind === 'income' && <IncomeAllocations income={entry} />}

@@ -14,6 +14,19 @@ const conflict = (message) => new RuleError(409, 'stale', message);
 
 const changedElsewhere = () => conflict('This was changed or deleted on another phone. Open it again.');
 
+const bytesOf = (value) => new TextEncoder().encode(JSON.stringify(value)).length;
+
+/** Changes that do not depend on each other, in lists that each fit one Save. */
+export function splitIntoSaves(changes) {
+  if (changes.length === 0) return [];
+  if (changes.length === 1 || fitsOneSave(changes)) return [changes];
+  const half = Math.ceil(changes.length / 2);
+  return [changes.slice(0, half), changes.slice(half)].flatMap(splitIntoSaves);
+}
+
+const fitsOneSave = (changes) =>
+  changes.length <= LIMITS.changesPerPush && bytesOf(changes) <= MAX_SAVE_BYTES;
+
 /** A Save from before a record was hidden must not show it again. */
 function refusePublishing(ledger, results) {
   const revealsRecord = publishedRows(ledger).some(({ record }) => ledger.before.row(record.id));
@@ -23,8 +36,7 @@ function refusePublishing(ledger, results) {
 }
 
 function refuseOversized(changes, photo) {
-  const bytes = new TextEncoder().encode(JSON.stringify(changes)).length;
-  if (changes.length > LIMITS.changesPerPush || bytes > MAX_SAVE_BYTES) {
+  if (!fitsOneSave(changes)) {
     throw invalid(undefined, 'This is too much for one Save. Save it in smaller parts.');
   }
   if (photo?.bytes?.length > LIMITS.bytesPerPhoto) throw invalid('photo', 'A photo can be at most 10 MB.');

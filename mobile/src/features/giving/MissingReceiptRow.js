@@ -1,0 +1,16 @@
+import { usePermissions, useStoreAction } from '../../shared/store/hooks.js';
+import { Button, useToast } from '../../shared/ui/index.js';
+import { markReceiptReceived } from './api.js';
+import { GiftRow } from './GiftList.js';
+
+export function MissingReceiptRow({ gift }) {
+  const [mark, toast] = [useStoreAction(markReceiptReceived), useToast()];
+  const { mayChange } = usePermissions('entry', gift.id);
+  async function received() {
+    await mark(gift);
+    toast('Receipt received', { action: { label: 'Undo', onPress: () => mark(gift, false) } });
+  }
+  const label = `Receipt received from ${gift.recipient}`;
+  const tick = <Button variant="secondary" icon="check" iconOnly label={label} onPress={received} />;
+  return <GiftRow gift={gift} trailing={mayChange && tick} />;
+}

@@ -1,0 +1,53 @@
+import { countOf, foldText, LIMITS } from '@household-budget/entities';
+import { object, string } from 'yup';
+import { useStoreAction } from '../../shared/store/hooks.js';
+import { Form, FormError, Sheet, SubmitButton, TextField, useToast } from '../../shared/ui/index.js';
+import { useRecipients } from './hooks.js';
+import { renameRecipient } from './rename.js';
+
+const SCHEMA = object({
+  name: string().trim().required('Enter a name.').max(LIMITS.nameLength, 'Enter a shorter name.'),
+});
+
+function outcomeOf({ renamedIds, left }) {
+  const kept = [
+    left.gifts > 0 && countOf(left.gifts, 'gift'),
+    left.plans > 0 && countOf(left.plans, 'pledge or planned gift', 'pledges or planned gifts'),
+  ].filter(Boolean);
+  const done = `Renamed ${countOf(renamedIds.length, 'gift')}.`;
+  return kept.length > 0 ? `${done} Left alone: ${kept.join(' and ')} that you may not edit.` : done;
+}
+
+/** Renames the recipient of `gift`. `onRenamed` gets the id of a gift that has the new name. */
+export function RenameSheet({ gift, onRenamed, onClose }) {
+  const [rename, toast] = [useStoreAction(renameRecipient), useToast()];
+  const others = useRecipients().filter(({ key }) => key !== gift.recipientKey);
+  const namesakeOf = (name) => others.find(({ key }) => key === foldText(name));
+
+  async function submit({ name }) {
+    const outcome = await rename(gift.recipientKey, namesakeOf(name)?.name ?? name.trim());
+    onClose();
+    if (outcome.renamedIds.length > 0) onRenamed(outcome.renamedIds[0]);
+    toast(outcomeOf(outcome));
+  }
+
+  return (
+    <Sheet title={`Rename ${gift.recipient}`} onClose={onClose}>
+      <Form initialValues={{ name: '' }} schema={SCHEMA} confirmLeave={false} onSubmit={submit}>
+        {({ values }) => (
+          <>
+            <TextField
+              name="name"
+              label="New name"
+              hint="Another recipient’s name merges the two. Whoever sees these gifts will see the name."
+              suggestions={others.map(({ name }) => name)}
+              submitOnEnter
+            />
+            <FormError />
+            <SubmitButton label={namesakeOf(values.name) ? 'Merge' : 'Rename'} />
+          </>
+        )}
+      </Form>
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { isManager, isViewer } from '@household-budget/entities';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useGivingRange } from '../../features/giving/hooks.js';
+import { PledgeFields } from '../../features/giving/PledgeFields.js';
+import { pledgeOf, pledgeSchema, pledgeValuesOf } from '../../features/giving/pledgeValues.js';
+import { newId, saveWithVisibility } from '../../shared/store/changes.js';
+import { useDirectory, useRecord, useStoreAction } from '../../shared/store/hooks.js';
+import { FormScreen, Found, Interlude } from '../../shared/ui/index.js';
+
+const blankPledge = ({ me, household }, year) => ({
+  id: newId(),
+  name: '',
+  currency: household.baseCurrency,
+  visibility: isManager(me) ? 'shared' : 'private',
+  start: year.from,
+  end: year.to,
+  categoryIds: [],
+  incomeCategoryIds: [],
+});
+
+function PledgeForm({ saved }) {
+  const [navigation, directory, year] = [useNavigation(), useDirectory(), useGivingRange()];
+  const save = useStoreAction(saveWithVisibility);
+  const [initialValues] = useState(() => pledgeValuesOf(saved ?? blankPledge(directory, year)));
+  if (isViewer(directory.me)) return <Interlude icon="👁️" title="Viewers do not make pledges" />;
+  return (
+    <FormScreen
+      title={saved ? 'Edit pledge' : 'New pledge'}
+      initialValues={initialValues}
+      schema={pledgeSchema}
+      onSubmit={(values) => save('pledge', pledgeOf(values), saved).then(navigation.goBack)}
+    >
+      <PledgeFields saved={saved} />
+    </FormScreen>
+  );
+}
+
+export default function PledgeFormScreen({ route }) {
+  const id = route.params?.id;
+  const query = useRecord('pledge', id);
+  if (!id) return <PledgeForm />;
+  return (
+    <Found query={query} noun="pledge">
+      {(saved) => <PledgeForm saved={saved} />}
+    </Found>
+  );
+}
