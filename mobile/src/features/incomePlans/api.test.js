@@ -119,8 +119,10 @@ test('two offline phones that apply the plan to one income make one set of alloc
   const { phone, admin, pay, plan, state } = await setUp(t);
   const income = await record(phone, pay, NO_ALLOCATIONS);
   await sync(phone);
-  const other = await openPhone(admin);
   await record(phone, { ...income, amount: '3000' }, plan.id);
+  // Phones know the server's time only roughly, so the second edit must be clearly later.
+  admin.server.advanceClock(60_000);
+  const other = await openPhone(admin);
   await record(other, { ...income, amount: '2000' }, plan.id);
   await sync(phone, other);
   assert.deepEqual(await state(other), [200, 100, 1800, 200]);
