@@ -5,9 +5,9 @@ import { openPhone } from '../../shared/testing/phone.js';
 import { answer } from './api.js';
 import { cannedModel } from './testing/cannedModel.js';
 
-const READ_ALL = ['get_balances', 'find_entries', 'get_loans', 'get_due', 'get_budgets'].map((name) => [
-  name,
-]);
+const READ_ALL = ['get_balances', 'find_entries', 'get_loans', 'get_due', 'get_budgets', 'get_giving'].map(
+  (name) => [name],
+);
 
 async function setUp(t) {
   const family = await createFamily(await startTestServer(t));
@@ -16,9 +16,9 @@ async function setUp(t) {
   const travel = await owner.save('account', make.account('shared', { name: 'Travel', currency: 'EUR' }));
   const mine = await owner.save('account', make.account('private', { name: 'Secret stash' }));
   const sams = await member.save('account', make.account('private', { name: 'Sam’s own' }));
-  await owner.save('entry', make.expense(joint, { amount: '12.50', shop: 'Bakery' }));
+  await owner.save('entry', make.expense(joint, { amount: '12.50', shop: 'Food bank', isGiving: true }));
   await owner.save('entry', make.expense(travel, { amount: '7' }));
-  await owner.save('entry', make.expense(mine, { amount: '30', shop: 'Secret jeweller' }));
+  await owner.save('entry', make.expense(mine, { amount: '30', shop: 'Secret jeweller', isGiving: true }));
   await owner.save('entry', make.transfer(mine, joint, { notes: 'Secret top-up' }));
   await owner.save('plannedPayment', make.plannedPayment(mine, { name: 'Secret club' }));
   await owner.save('budget', make.budget('shared'));
@@ -48,6 +48,9 @@ test('a provider gets shared figures only, unless the person includes their own,
   assert.deepEqual(shared.results[0].totals, [{ spent: '7.00 EUR' }, { spent: '12.50 USD' }]);
   assert.deepEqual(shared.results[2].totals, ['97.50 USD', '93.00 EUR']);
   assert.equal(shared.results[6][0].left, '287.50 USD');
+  assert.deepEqual(shared.results[7], [
+    { money: '12.50 USD', recipients: [{ name: 'Food bank', money: '12.50 USD' }] },
+  ]);
   assert.doesNotMatch(shared.sent, /Secret|Sam’s own/);
 
   const all = await call(store, calls, true);

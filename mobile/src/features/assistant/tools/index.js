@@ -1,9 +1,9 @@
 import { isViewer } from '@household-budget/entities';
 import { findEntries, sumEntries } from './entries.js';
 import { proposeEntry } from './propose.js';
-import { getBalances, getBudgets, getDue, getLoans } from './standings.js';
+import { getBalances, getBudgets, getDue, getGiving, getLoans } from './standings.js';
 
-const READING = [getBalances, sumEntries, findEntries, getBudgets, getLoans, getDue];
+const READING = [getBalances, sumEntries, findEntries, getBudgets, getLoans, getGiving, getDue];
 
 const withoutBlanks = (_key, value) => (value === null || value === false ? undefined : value);
 

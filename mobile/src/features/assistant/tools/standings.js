@@ -1,7 +1,14 @@
-import { addDays, balanceOf, freeToSpend, householdTotals } from '@household-budget/entities';
+import {
+  addDays,
+  balanceOf,
+  freeToSpend,
+  householdTotals,
+  summarizeGiving,
+} from '@household-budget/entities';
 import { listBudgets, loadBudget } from '../../budgets/api.js';
 import { loadDue } from '../../due/api.js';
 import { SOURCES } from '../../due/sources.js';
+import { loadGifts } from '../../giving/api.js';
 import { loadLoans } from '../../loans/api.js';
 import { checkedDay, DAY, figure } from './view.js';
 
@@ -68,6 +75,28 @@ export const getLoans = {
       remaining: figure(owed, currency),
       overdue: overdue > 0 && figure(overdue, currency),
     }));
+  },
+};
+
+export const getGiving = {
+  name: 'get_giving',
+  description: 'Gifts and donations between two days, per currency and by recipient.',
+  input: { from: DAY, to: DAY },
+  required: ['from', 'to'],
+  async run({ store, sendsAccount }, input) {
+    const gifts = await loadGifts(store, { from: checkedDay(input.from), to: checkedDay(input.to) });
+    return summarizeGiving(gifts.filter(({ accountId }) => sendsAccount(accountId))).map(
+      ({ currency, byRecipient, ...total }) => {
+        const figuresOf = ({ minor, inKindMinor }) => ({
+          money: figure(minor, currency),
+          inKind: inKindMinor > 0 && figure(inKindMinor, currency),
+        });
+        return {
+          ...figuresOf(total),
+          recipients: byRecipient.map((group) => ({ name: group.gifts[0].recipient, ...figuresOf(group) })),
+        };
+      },
+    );
   },
 };
 
