@@ -15,7 +15,8 @@ Environment:
   RATE_LIMITS      "off" lifts the limits on guessing, for load tests
   TRUST_PROXY      addresses of reverse proxies whose X-Forwarded-For is believed
   LATEST_VERSION   the newest version of the phone app (this server's version)
-  UPDATE_URL       where people get that version`;
+  UPDATE_URL       where people get that version
+  OIDC_PROVIDERS   social sign-in, with PUBLIC_URL; see docs/sign-in.md`;
 
 const PLAIN_CAUSES = {
   EADDRINUSE: ({ port }) => `Port ${port} is already in use. Stop what is using it, or set PORT to another.`,

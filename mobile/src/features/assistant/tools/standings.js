@@ -93,7 +93,7 @@ export const getGiving = {
         });
         return {
           ...figuresOf(total),
-          recipients: byRecipient.map((group) => ({ name: group.gifts[0].recipient, ...figuresOf(group) })),
+          recipients: byRecipient.map((group) => ({ name: group.name, ...figuresOf(group) })),
         };
       },
     );
