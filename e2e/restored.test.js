@@ -15,7 +15,8 @@ test('after a restore, one tap sends back what the backup lacks', async (t) => {
   await sees(alex, 'Bakery');
 
   await restore();
-  await alex.goto('/sync-status');
+  await alex.reload();
+  await tap(alex, /1 to send back/);
   await sees(alex, 'The server was restored from a backup', /It lacks 1 of your records/);
   await screenshot(alex, 'restored');
   await assertAccessible(alex);
