@@ -113,11 +113,12 @@ test('a manager covers overspending, raises a limit and changes the period, and 
 });
 
 test('a viewer reads budgets and is offered nothing to change', async (t) => {
-  const { viewer, budgetFor } = await startHousehold(t);
-  await budgetFor('Fuel');
+  const { owner, viewer, joint, budgetFor } = await startHousehold(t);
+  const { scopeId } = await budgetFor('Fuel');
+  await owner.save('plannedPayment', make.plannedPayment(joint, { categoryId: scopeId, dueDate: today }));
   await budgetFor('Gifts', { archived: true });
   const page = await phoneOf(t, viewer, '/budgets');
-  await sees(page, '$300.00 left');
+  await sees(page, '$300.00 left', '$30.00 still to come');
   assert.equal(await button(page, 'Add budget').count(), 0);
   assert.equal(await text(page, 'Gifts').count(), 0);
   await tap(page, 'Ended and archived');

@@ -85,3 +85,30 @@ test('opened again, the phone reminds of a bill, opens it from the reminder, and
   const paths = () => [...phone.pending.values()].map((request) => request.content.data.path);
   await waitFor(() => expect(paths()).not.toContain(content.data.path), PATIENCE);
 }, 120_000);
+
+test('a budget that passes 80% is told of once, and opens from its notification', async () => {
+  const alerts = () =>
+    [...phone.shown.values()].filter(({ content }) => content.title.startsWith('Groceries'));
+  render(<App />);
+  await press('Budgets');
+  await press('Add budget');
+  await press('Groceries', 'radio');
+  await type('Amount', '15');
+  await press('Save');
+
+  await waitFor(() => expect(alerts()).toHaveLength(1), PATIENCE);
+  const [{ identifier, content }] = alerts();
+  expect(content).toMatchObject({
+    title: 'Groceries: Near the limit',
+    body: expect.stringContaining('2.50 left'),
+  });
+  await act(async () => tapNotification(identifier));
+  await sees(/At this pace/);
+
+  await press('More');
+  await press(/Change the limit/);
+  await type('Limit', '14');
+  await press('Save');
+  await sees(/1\.50 left/);
+  expect(alerts()).toHaveLength(0);
+}, 120_000);

@@ -113,6 +113,23 @@ test('a move is one Save, and does not name a private budget', async (t) => {
   assertHas(await otherHalfOf(phone.store, moves[0]), { budgetId: own.id, amount: '-12.50' });
 });
 
+test('a period lists what an income put into it, and knows which spending paid a bill', async (t) => {
+  const { phone, joint, spend, keep, standing } = await startHousehold(t);
+  const budget = await keep({ limit: '0' });
+  const income = await phone.save('entry', make.income(joint));
+  await phone.save('budgetMove', make.budgetMove(budget, { entryId: income.id }));
+  const bill = await phone.save('plannedPayment', make.plannedPayment(joint));
+  await spend({ home: '30' }, { plannedPaymentId: bill.id });
+  await spend({ food: '4' });
+
+  const { available, moves, byDay } = await standing(budget);
+  assert.deepEqual([available, moves[0].entryId], [500, income.id]);
+  assert.deepEqual(byDay, [
+    { date: DAY, isBill: 1, minor: 3000 },
+    { date: DAY, isBill: 0, minor: 400 },
+  ]);
+});
+
 test('a successor takes over what was carried and the plans that fund it', async (t) => {
   const { phone, joint, spend, keep, standing } = await startHousehold(t);
   const saved = await keep({ start: '2027-02-01', rollover: 'surplus' });
