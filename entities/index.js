@@ -11,6 +11,7 @@ export * from './household/index.js';
 export * from './ledger/index.js';
 export * from './limits.js';
 export * from './loan/index.js';
+export * from './memoize.js';
 export * from './money/index.js';
 export * from './pocket/index.js';
 export * from './receipt/index.js';

@@ -14,14 +14,16 @@ import {
 } from '@household-budget/entities';
 import { currenciesOf } from '../../shared/storage/dayTotals.js';
 import { byName } from '../../shared/store/directory.js';
-import { breakDown, spendingFrom, spentByCurrency, spentByPeriod } from './sums.js';
+import { breakDown, childCategories, spendingFrom, spentByCurrency, spentByPeriod } from './sums.js';
 
 const PAST_PERIODS = 6;
 
 async function loadContext(store) {
-  const [categories, accounts, moves] = await Promise.all(
-    ['category', 'account', 'budgetMove'].map(store.all),
-  );
+  const [categories, accounts, moves] = await Promise.all([
+    childCategories(store),
+    store.all('account'),
+    store.all('budgetMove'),
+  ]);
   return {
     categories,
     currencies: currenciesOf(accounts),
@@ -125,7 +127,7 @@ export async function loadBudget(store, id, day) {
 export async function lookBack(store, budget, today) {
   const current = periodIndexOn(budget, today);
   const periods = calendarPeriods(budget, current - 3, current - 1);
-  const coverage = coverageOf(budget, await store.all('category'));
+  const coverage = coverageOf(budget, await childCategories(store));
   const amounts = await spentByPeriod(store, { budget, coverage }, periods);
   return {
     periods: periods.map((period, position) => ({ ...period, spent: amounts[position] })),

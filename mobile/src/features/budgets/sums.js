@@ -3,6 +3,13 @@ import { JSON_LIST } from '../../shared/storage/connection.js';
 import { ALL_CATEGORIES } from '../../shared/storage/dayTotals.js';
 import { wherePostings } from '../entries/filter.js';
 
+/** All that coverage needs to know of the categories, at a fraction of the cost of reading them. */
+export const childCategories = (store) =>
+  store.select(
+    `SELECT id, body->>'parentId' AS parentId FROM records
+     WHERE type = 'category' AND type != 'entry' AND parentId NOT NULL`,
+  );
+
 /** The `day_totals` categories to add (1) and to take away (-1). */
 function termsOf({ only, except }) {
   if (only) return only.filter((id) => !except.includes(id)).map((id) => [id, 1]);

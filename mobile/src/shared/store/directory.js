@@ -1,7 +1,10 @@
-import { ESSENTIAL_TYPES, foldText } from '@household-budget/entities';
+import { ESSENTIAL_TYPES, foldText, memoize } from '@household-budget/entities';
+
+// A sort would fold each name many times over.
+const foldName = memoize(foldText);
 
 export const byName = (a, b) => {
-  const [first, second] = [a, b].map((record) => foldText(record.name ?? record.displayName));
+  const [first, second] = [a, b].map((record) => foldName(record.name ?? record.displayName));
   return first < second ? -1 : Number(first > second);
 };
 
