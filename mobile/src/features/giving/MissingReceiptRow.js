@@ -12,5 +12,5 @@ export function MissingReceiptRow({ gift }) {
   }
   const label = `Receipt received from ${gift.recipient}`;
   const tick = <Button variant="secondary" icon="check" iconOnly label={label} onPress={received} />;
-  return <GiftRow gift={gift} trailing={mayChange && tick} />;
+  return <GiftRow gift={gift} initial={null} trailing={mayChange && tick} />;
 }

@@ -28,7 +28,7 @@ export function PledgeCard({ progress, still }) {
   const shareOf = (minor) => (target > 0 ? Math.min(1, Math.max(0, minor / target)) : 0);
   const isShared = pledge.visibility === 'shared';
   const facts = [
-    `${format(given)} of ${format(target)}`,
+    target > 0 ? `${format(given)} of ${format(target)}` : `${format(given)} given`,
     formatRange(pledge.start, pledge.end, { locale }),
     paceOf(progress),
   ];

@@ -39,7 +39,7 @@ export function RenameSheet({ gift, onRenamed, onClose }) {
             <TextField
               name="name"
               label="New name"
-              hint="Another recipient’s name merges the two. Whoever sees these gifts will see the name."
+              hint="Another recipient’s name merges the two. Pledges and planned gifts follow, and whoever sees any of them will see the name."
               suggestions={others.map(({ name }) => name)}
               submitOnEnter
             />

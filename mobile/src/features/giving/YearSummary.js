@@ -10,9 +10,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { today } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
-import { Card, Chips, EmptyState, Notice, Row } from '../../shared/ui/index.js';
+import { Card, Chips, EmptyState, Loaded, Notice, Row } from '../../shared/ui/index.js';
 import { KindsAndGivers, MonthsCard, RecipientsCard } from './Breakdowns.js';
-import { useRangeName, useReceiptThresholds } from './hooks.js';
+import { useGifts, useRangeName, useReceiptThresholds } from './hooks.js';
 import { PledgeCard } from './PledgeCard.js';
 import { YearsCard } from './YearsCard.js';
 import { YearTotal } from './YearTotal.js';
@@ -34,8 +34,11 @@ function LastYearNotice({ range, allGifts, onRange }) {
   );
 }
 
-export function YearSummary({ totals, pledges, allGifts, range, onRange }) {
+export function YearSummary({ totals, pledges, range, onRange }) {
   const [navigation, nameOf] = [useNavigation(), useRangeName()];
+  // Every year's gifts take longer to read, so this year's figures do not wait for them.
+  const history = useGifts();
+  const allGifts = history.data ?? [];
   const [thresholds] = useReceiptThresholds();
   const [currency, setCurrency] = useState(null);
   const total = totals.find((each) => each.currency === currency) ?? totals[0];
@@ -75,7 +78,11 @@ export function YearSummary({ totals, pledges, allGifts, range, onRange }) {
         <Row
           icon="🧾"
           title="Missing receipts"
-          subtitle={missing.length > 0 ? `${countOf(missing.length, 'receipt')} to ask for` : 'None'}
+          subtitle={
+            missing.length > 0
+              ? `${countOf(missing.length, 'receipt')} to ask for`
+              : 'Deductible gifts that have none'
+          }
           subtitleTone={missing.length > 0 ? 'warning' : undefined}
           chevron
           onPress={() => navigation.push('MissingReceipts', range)}
@@ -95,7 +102,7 @@ export function YearSummary({ totals, pledges, allGifts, range, onRange }) {
           onPress={() => navigation.push('Categories')}
         />
       </Card>
-      <YearsCard gifts={allGifts} onRange={onRange} />
+      <Loaded query={history}>{(gifts) => <YearsCard gifts={gifts} onRange={onRange} />}</Loaded>
     </>
   );
 }

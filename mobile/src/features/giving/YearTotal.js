@@ -1,4 +1,4 @@
-import { countGifts, countOf, formatPercent, minorIn, moneyGifts } from '@household-budget/entities';
+import { countOf, formatPercent, minorIn, moneyGifts } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
 import { locale, money, today } from '../../shared/format.js';
 import { Figure, Figures, HeroCard, Text } from '../../shared/ui/index.js';
@@ -18,11 +18,11 @@ function comparison({ minor, currency, before }, range, nameOf) {
 export function YearTotal({ total, others, range, onRange }) {
   const [navigation, nameOf] = [useNavigation(), useRangeName()];
   const { currency, minor, inKindMinor, income, before } = total;
-  const given = moneyGifts(total.gifts);
-  const privateMinor = minorIn(given.filter(({ isPrivate }) => isPrivate));
-  const opens = (only) => () => navigation.push('Gifts', { ...range, currency, only });
+
+  const privateMinor = minorIn(moneyGifts(total.gifts).filter(({ isPrivate }) => isPrivate));
+  const opens = (narrowing) => () => navigation.push('Gifts', { ...range, currency, ...narrowing });
   const facts = [
-    countOf(countGifts(given), 'gift'),
+    countOf(total.count, 'gift'),
     income > 0 && minor > 0 && `${formatPercent((100 * minor) / income, { locale, decimals: 1 })} of income`,
     comparison(total, range, nameOf),
   ];
@@ -34,7 +34,7 @@ export function YearTotal({ total, others, range, onRange }) {
         label={`Given in ${nameOf(range)}`}
         value={money(minor, currency, { style: 'code' })}
         detail={facts.filter(Boolean).join(' · ')}
-        onPress={opens('money')}
+        onPress={opens()}
       >
         {privateMinor !== 0 && (
           <Text variant="caption">{`🔒 Includes ${money(privateMinor, currency)} that only you see`}</Text>
@@ -55,7 +55,11 @@ export function YearTotal({ total, others, range, onRange }) {
             />
           )}
           {inKindMinor !== 0 && (
-            <Figure label={IN_KIND} value={money(inKindMinor, currency)} onPress={opens('inKind')} />
+            <Figure
+              label={IN_KIND}
+              value={money(inKindMinor, currency)}
+              onPress={opens({ only: 'inKind' })}
+            />
           )}
         </Figures>
       )}

@@ -4,7 +4,6 @@ import {
   giftOf,
   giftsOfKinds,
   giftsToward,
-  giftsWithin,
   minorIn,
   pledgeProgress,
   pledgeRange,
@@ -51,6 +50,16 @@ export async function loadGifts(store, { from, to, currency, memberId, kindId, o
   return kindId ? giftsOfKinds(gifts, [kindId]) : gifts;
 }
 
+/** The money given in a range, `whole` and `soFar` (up to `day`), in each currency. */
+function sumGiven(store, range, day, categories) {
+  const [where, ...params] = wherePostings({ ...range, flow: 'spent', givingOnly: true }, categories);
+  return store.select(
+    `SELECT currency, sum(minor) AS whole, sum(minor * (day <= ?)) AS soFar
+     FROM postings p WHERE ${where} GROUP BY currency`,
+    [day, ...params],
+  );
+}
+
 const sumIncome = (store, filter) => sumEntries(store, { ...filter, flow: 'earned' });
 
 /**
@@ -61,22 +70,19 @@ export async function loadGivingYear(store, range, today) {
   const directory = await loadDirectory(store);
   const { baseCurrency, givingYearStart } = directory.household;
   const earlier = stepGivingYear(range, -1, givingYearStart);
-  const [gifts, incomes] = await Promise.all([
-    selectGifts(store, { from: earlier.from, to: range.to }, directory),
+  const [gifts, incomes, earlierSums] = await Promise.all([
+    selectGifts(store, range, directory),
     sumIncome(store, range),
+    sumGiven(store, earlier, addMonths(today, -12), directory.categories),
   ]);
-  const earlierMoney = giftsWithin(gifts, earlier).filter(({ inKind }) => !inKind);
-  const yearAgo = addMonths(today, -12);
 
-  return summarizeGiving(giftsWithin(gifts, range), baseCurrency).map((total) => {
+  return summarizeGiving(gifts, baseCurrency).map((total) => {
     const inCurrency = (items) => items.filter(({ currency }) => currency === total.currency);
-    const whole = inCurrency(earlierMoney);
-    const soFar = whole.filter(({ date }) => date <= yearAgo);
+    const { whole = 0, soFar = 0 } = inCurrency(earlierSums)[0] ?? {};
     return {
       ...total,
       income: minorIn(inCurrency(incomes)),
-      before:
-        earlier.to < range.from ? { range: earlier, whole: minorIn(whole), soFar: minorIn(soFar) } : null,
+      before: earlier.to < range.from ? { range: earlier, whole, soFar } : null,
     };
   });
 }

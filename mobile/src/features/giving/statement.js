@@ -22,10 +22,10 @@ function sectionsOf(gifts, { household, find }) {
   const labels = hasInKind ? ['Money given', IN_KIND] : ['Money given'];
   const amountColumns = labels.map((label) => ({ label, type: 'money' }));
   const amountsOf = ({ currency, minor, inKindMinor }) =>
-    [
-      { currency, minor },
-      { currency, minor: inKindMinor },
-    ].slice(0, labels.length);
+    [{ currency, minor }, inKindMinor === 0 ? null : { currency, minor: inKindMinor }].slice(
+      0,
+      labels.length,
+    );
   const totalsOf = (some) => givingTotals(some, household.baseCurrency);
   const summed = (label, some) => totalsOf(some).map((total) => [label, total.count, ...amountsOf(total)]);
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useGifts, useGive, useGivingRange, useGivingYear, usePledges } from '../../features/giving/hooks.js';
+import { useGive, useGivingRange, useGivingYear, usePledges } from '../../features/giving/hooks.js';
 import { StatementSheet } from '../../features/giving/StatementSheet.js';
 import { YearPicker } from '../../features/giving/YearPicker.js';
 import { YearSummary } from '../../features/giving/YearSummary.js';
@@ -8,7 +8,7 @@ import { Button, HeaderButton, Loaded, Screen } from '../../shared/ui/index.js';
 export default function GivingScreen({ navigation, route }) {
   const range = useGivingRange(route.params);
   const [year, give] = [useGivingYear(range), useGive()];
-  const queries = [year, usePledges({ range }), useGifts()];
+  const queries = [year, usePledges({ range })];
   const [isExporting, setExporting] = useState(false);
   const gifts = year.data?.flatMap((total) => total.gifts) ?? [];
   const onRange = ({ from, to }) => navigation.setParams({ from, to });
@@ -21,7 +21,7 @@ export default function GivingScreen({ navigation, route }) {
     >
       <YearPicker range={range} onRange={onRange} />
       <Loaded query={queries}>
-        {(totals, pledges, allGifts) => <YearSummary {...{ totals, pledges, allGifts, range, onRange }} />}
+        {(totals, pledges) => <YearSummary {...{ totals, pledges, range, onRange }} />}
       </Loaded>
       {isExporting && <StatementSheet range={range} gifts={gifts} onClose={() => setExporting(false)} />}
     </Screen>
