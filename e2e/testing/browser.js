@@ -15,7 +15,7 @@ const FLAGS = [
   '--disable-component-update',
   '--disable-sync',
 ];
-const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US' };
+const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', serviceWorkers: 'block' };
 const TIMEOUT_MS = 20_000;
 
 // One browser serves all the tests of a file.

@@ -2,6 +2,8 @@ import { createHash } from 'node:crypto';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
+import { join } from 'node:path';
+import { makeInstallable } from './installable.js';
 import { MOBILE, ROOT, runQuietly, sourceFiles } from './run.js';
 
 export const WEB_DIR = join(MOBILE, 'dist');
@@ -37,6 +39,7 @@ export async function buildWebIfStale() {
   for (const file of TEXT_READER_FILES) {
     cpSync(join(ROOT, 'node_modules', file), join(WEB_DIR, 'ocr', basename(file)));
   }
+  makeInstallable(WEB_DIR, hash);
   writeFileSync(STAMP, hash);
 }
 

@@ -32,13 +32,13 @@ export async function runNode(label, args, { cwd = ROOT } = {}) {
 
 /** Runs a step that shows a line of dots as it goes, and its output only if it fails. */
 export async function runQuietly(label, command, args, { cwd = ROOT, shell } = {}) {
-  process.stdout.write(`${label} `);
-  const dots = setInterval(() => process.stdout.write('.'), 2000);
+  process.stderr.write(`${label} `);
+  const dots = setInterval(() => process.stderr.write('.'), 2000);
   const child = spawn(command, args, { cwd, shell, env: { ...process.env, ...ENV } });
   const output = [];
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => output.push(chunk));
   const [code] = await once(child, 'close').finally(() => clearInterval(dots));
-  console.log(code === 0 ? ' done' : ' failed');
+  console.error(code === 0 ? ' done' : ' failed');
   if (code !== 0) throw new StepError(Buffer.concat(output).toString().trim());
 }
 
