@@ -8,15 +8,18 @@ import { profileRoutes } from './auth/profileRoutes.js';
 import { createSessions, requireSignIn } from './auth/sessions.js';
 import { signInRoutes } from './auth/signInRoutes.js';
 import { socialRoutes } from './auth/social/routes.js';
+import { dailyBackups } from './backups/backups.js';
 import { inviteRoutes } from './household/inviteRoutes.js';
 import { householdRoutes } from './household/routes.js';
 import { acceptOnlyJson } from './http/bodies.js';
 import { describeError, replyWithError } from './http/errors.js';
 import { CORS_OPTIONS, SECURITY_HEADERS } from './http/headers.js';
+import { listRoutes } from './http/openApi.js';
 import { VALIDATION_OPTIONS } from './http/schemas.js';
 import { statusRoutes } from './http/statusRoutes.js';
 import { webApp } from './http/webApp.js';
 import { rateRoutes } from './rates/routes.js';
+import { hasDatabaseFile } from './settings.js';
 import { syncRoutes } from './sync/routes.js';
 import { openSockets } from './sync/sockets.js';
 
@@ -36,6 +39,7 @@ export async function buildApp({ db, pool }, settings) {
 
   app.decorate('db', db);
   app.decorate('settings', settings);
+  app.decorate('apiRoutes', []);
   app.decorate('clock', settings.clock);
   app.decorate('sessions', await createSessions(app));
   app.decorate('limitGuesses', createGuessLimit(app));
@@ -45,9 +49,11 @@ export async function buildApp({ db, pool }, settings) {
   await app.register(cors, CORS_OPTIONS);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 
+  if (hasDatabaseFile(settings)) app.register(dailyBackups);
   app.register(webApp);
   app.register(async (api) => {
     api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+    listRoutes(api, app.apiRoutes);
     api.register(statusRoutes);
     api.register(signInRoutes);
     api.register(socialRoutes);

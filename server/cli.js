@@ -1,11 +1,17 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
 import { setFlagsFromString } from 'node:v8';
-import { VERSION } from './settings.js';
+import { settingsFrom, VERSION } from './settings.js';
 
-const HELP = `Usage: household-budget [--help] [--version]
+const HELP = `Usage: household-budget [COMMAND] [--help] [--version]
 
-Serves the Family Household Budget API and web app, and prints the address.
+With no command, serves the Family Household Budget API and web app, and prints the address.
+
+Commands:
+  backup [FILE]    copy the SQLite database, even while it is being served
+  restore FILE     put a backup in its place; stop the server first
+  migrate-to URL   copy it into an empty PostgreSQL database; stop the server first
+  openapi          print the description of the API
 
 Environment:
   PORT, HOST       where to listen (4100, 127.0.0.1)
@@ -22,6 +28,7 @@ const PLAIN_CAUSES = {
   EADDRINUSE: ({ port }) => `Port ${port} is already in use. Stop what is using it, or set PORT to another.`,
   EADDRNOTAVAIL: ({ address }) => `This computer has no address ${address}. Check HOST.`,
   EACCES: ({ port, path }) => `Not allowed to use ${path ?? `port ${port}`}.`,
+  ENOENT: ({ path }) => `The folder of ${path} does not exist.`,
   ENOTFOUND: ({ hostname }) => `The name ${hostname} was not found. Check HOST.`,
 };
 
@@ -43,12 +50,21 @@ async function serve() {
   console.log(`Family Household Budget is running at ${server.url}`);
 }
 
+async function runCommand([name, argument, ...extra]) {
+  const { COMMANDS } = await import('./commands.js');
+  if (!Object.hasOwn(COMMANDS, name)) throw new Error(`There is no command "${name}". See --help.`);
+  if (extra.length > 0) throw new Error(`Did not expect "${extra[0]}". See --help.`);
+  console.log(await COMMANDS[name](settingsFrom(process.env), argument));
+}
+
 try {
-  const { values } = parseArgs({
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
     options: { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } },
   });
   if (values.help) console.log(HELP);
   else if (values.version) console.log(VERSION);
+  else if (positionals.length > 0) await runCommand(positionals);
   else await serve();
 } catch (error) {
   console.error(`household-budget: ${PLAIN_CAUSES[error.code]?.(error) ?? error.message}`);

@@ -44,3 +44,5 @@ export const settingsFrom = (env) => ({
   logStream: process.stderr,
   clock: () => Date.now(),
 });
+
+export const hasDatabaseFile = ({ databaseUrl, inMemory }) => !databaseUrl && !inMemory;

@@ -19,7 +19,7 @@ export async function startServer(overrides = {}) {
   try {
     app = await buildApp(database, settings);
     const url = await app.listen({ port: settings.port, host: settings.host });
-    return { url, close, db: database.db, settings };
+    return { url, close, db: database.db, settings, routes: app.apiRoutes };
   } catch (error) {
     await close();
     throw error;

@@ -24,8 +24,12 @@ export const sourceFiles = (folder, root = ROOT) =>
     .sort();
 
 /** Runs a Node script with its output shown. */
-export async function runNode(label, args, { cwd = ROOT } = {}) {
-  const child = spawn(process.execPath, args, { cwd, env: { ...process.env, ...ENV }, stdio: 'inherit' });
+export async function runNode(label, args, { cwd = ROOT, env } = {}) {
+  const child = spawn(process.execPath, args, {
+    cwd,
+    env: { ...process.env, ...ENV, ...env },
+    stdio: 'inherit',
+  });
   const [code] = await once(child, 'exit');
   if (code !== 0) throw new StepError(`${label} failed.`);
 }

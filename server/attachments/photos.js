@@ -7,9 +7,11 @@ const SIGNATURES = {
   'image/webp': /^52494646.{8}57454250/,
 };
 
+export const IMAGE_TYPES = Object.keys(SIGNATURES);
+
 /** The type of image that the bytes begin as, whatever their sender called them. */
 export const imageTypeOf = (bytes) =>
-  Object.keys(SIGNATURES).find((type) => SIGNATURES[type].test(bytes.toString('hex', 0, 12)));
+  IMAGE_TYPES.find((type) => SIGNATURES[type].test(bytes.toString('hex', 0, 12)));
 
 /** The path changes with the photo, so that phones notice a new one, and a retry changes nothing. */
 export const pathOf = (entryId, bytes) =>

@@ -3,7 +3,7 @@ import { inSnapshot } from '../db/queries.js';
 import { notFound } from '../http/errors.js';
 import { RecordStore } from '../sync/RecordStore.js';
 import { checkHasHousehold, inHousehold } from '../sync/turns.js';
-import { deletePhotos, imageTypeOf, pathOf, readPhoto, savePhoto } from './photos.js';
+import { deletePhotos, IMAGE_TYPES, imageTypeOf, pathOf, readPhoto, savePhoto } from './photos.js';
 
 const PATH = '/attachments/:entryId';
 
@@ -34,7 +34,10 @@ export async function attachmentRoutes(app) {
       await books.save();
     });
 
-  const upload = { schema: { summary: "Set an entry's photo" }, bodyLimit: LIMITS.bytesPerPhoto };
+  const upload = {
+    schema: { summary: "Set an entry's photo", consumes: IMAGE_TYPES },
+    bodyLimit: LIMITS.bytesPerPhoto,
+  };
   app.put(PATH, upload, async (request, reply) => {
     const contentType = request.body && imageTypeOf(request.body);
     if (!contentType) throw invalid('photo', 'The photo must be a JPEG, PNG or WebP image.');

@@ -4,12 +4,14 @@ import { Migrator } from 'kysely';
 
 const FOLDER = new URL('./migrations/', import.meta.url);
 
+export const migrationNames = async () => (await readdir(FOLDER)).map((file) => basename(file, '.js'));
+
 /** Each file in `migrations/` exports `up(db, engine)`, where `engine` is the TRAITS of the database in use. */
 async function loadMigrations(engine) {
   const migrations = {};
-  for (const file of await readdir(FOLDER)) {
-    const { up } = await import(new URL(file, FOLDER));
-    migrations[basename(file, '.js')] = {
+  for (const name of await migrationNames()) {
+    const { up } = await import(new URL(`${name}.js`, FOLDER));
+    migrations[name] = {
       // Kysely wraps a migration in a transaction on PostgreSQL only.
       up: (db) => (db.isTransaction ? up(db, engine) : db.transaction().execute((trx) => up(trx, engine))),
     };
@@ -17,8 +19,14 @@ async function loadMigrations(engine) {
   return migrations;
 }
 
-export async function migrate(db, engine) {
-  const provider = { getMigrations: () => loadMigrations(engine) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+/** `beforeUpgrade` runs first if the database was made by an earlier release. */
+export async function migrate(db, engine, beforeUpgrade) {
+  const migrator = new Migrator({ db, provider: { getMigrations: () => loadMigrations(engine) } });
+  const isApplied = (await migrator.getMigrations()).map(({ executedAt }) => Boolean(executedAt));
+  if (isApplied.includes(true) && isApplied.includes(false)) await beforeUpgrade();
+  const { error } = await migrator.migrateToLatest();
+  if (error?.message.includes('previously executed migration')) {
+    throw new Error('it was made by a later release. Upgrade, or restore a backup from before the upgrade.');
+  }
   if (error) throw error;
 }

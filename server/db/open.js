@@ -1,4 +1,6 @@
 import { Kysely } from 'kysely';
+import { takeBackup } from '../backups/backups.js';
+import { hasDatabaseFile } from '../settings.js';
 import { migrate } from './migrate.js';
 
 /** Opens the database that the settings name and brings its tables up to date. `pool` is PostgreSQL's only. */
@@ -8,11 +10,15 @@ export async function openDatabase(settings) {
   try {
     const { dialect, pool } = engine.connect(settings);
     db = new Kysely({ dialect });
-    await migrate(db, engine.TRAITS);
+    await migrate(
+      db,
+      engine.TRAITS,
+      () => hasDatabaseFile(settings) && takeBackup(settings, 'before-upgrade'),
+    );
     return { db, pool };
   } catch (cause) {
     await db?.destroy();
-    const place = settings.databaseUrl ? 'at DATABASE_URL' : `in ${settings.dataDir}`;
+    const place = settings.databaseUrl ? 'on PostgreSQL' : `in ${settings.dataDir}`;
     throw new Error(`Cannot open the database ${place}: ${cause.message || cause.code}`, { cause });
   }
 }

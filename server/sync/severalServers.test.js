@@ -8,13 +8,12 @@ import {
   bodyOf,
   createFamily,
   make,
+  NEEDS_POSTGRES,
   send,
   startTestServer,
 } from '../testing/index.js';
 
-const skip = !process.env.TEST_DATABASE_URL && 'needs PostgreSQL at TEST_DATABASE_URL';
-
-test('servers that share a PostgreSQL database act as one', { skip }, async (t) => {
+test('servers that share a PostgreSQL database act as one', NEEDS_POSTGRES, async (t) => {
   const first = await startTestServer();
   const second = await startTestServer(t, { databaseUrl: first.databaseUrl });
   t.after(first.close);

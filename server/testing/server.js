@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { startServer } from '../start.js';
 
+/** The options of a test that only PostgreSQL can run. */
+export const NEEDS_POSTGRES = { skip: !process.env.TEST_DATABASE_URL && 'needs PostgreSQL' };
+
 async function administer(statement) {
   const { default: pg } = await import('pg');
   const client = new pg.Client(process.env.TEST_DATABASE_URL);

@@ -1,0 +1,74 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import { databaseFileIn } from '../db/sqlite.js';
+
+// How many of each kind stay. Those that a person asked for are theirs to delete.
+const KEPT = { daily: 14, 'before-upgrade': 3, 'before-restore': 3, manual: Infinity };
+const FIRST_CHECK_MS = 60_000;
+const CHECK_EVERY_MS = 3_600_000;
+
+const folderIn = (dataDir) => join(dataDir, 'backups');
+
+/** A path such as `backups/daily-2027-01-31T093000.000Z.sqlite`. Names of one kind sort by age. */
+export async function newBackupPath({ dataDir, clock }, kind) {
+  await mkdir(folderIn(dataDir), { recursive: true, mode: 0o700 });
+  return join(folderIn(dataDir), `${kind}-${new Date(clock()).toISOString().replaceAll(':', '')}.sqlite`);
+}
+
+async function namesOf(dataDir, kind) {
+  const names = existsSync(folderIn(dataDir)) ? await readdir(folderIn(dataDir)) : [];
+  return names.filter((name) => name.startsWith(`${kind}-`) && name.endsWith('.sqlite')).sort();
+}
+
+export async function prune(dataDir, kind) {
+  for (const name of (await namesOf(dataDir, kind)).slice(0, -KEPT[kind])) {
+    for (const suffix of ['', '-wal']) await rm(join(folderIn(dataDir), name + suffix), { force: true });
+  }
+}
+
+/** Copies one moment of a database, a few pages at a time, into one file that appears only when whole. */
+export async function copyDatabase(from, to) {
+  const partial = `${to}.partial`;
+  const source = new Database(from, { readonly: true });
+  try {
+    await writeFile(partial, '', { mode: 0o600 });
+    // Outside a read transaction the copy would start again after each write to the source.
+    source.exec('begin; select count(*) from sqlite_schema');
+    await source.backup(partial);
+    new Database(partial).exec('pragma journal_mode = DELETE').close();
+    await rename(partial, to);
+  } finally {
+    source.close();
+    await rm(partial, { force: true });
+  }
+}
+
+/** Adds a dated backup to the data folder, and gives its path. */
+export async function takeBackup(settings, kind) {
+  const path = await newBackupPath(settings, kind);
+  await copyDatabase(databaseFileIn(settings.dataDir), path);
+  await prune(settings.dataDir, kind);
+  return path;
+}
+
+export async function backUpIfDue(settings) {
+  const today = `daily-${new Date(settings.clock()).toISOString().slice(0, 10)}`;
+  const names = await namesOf(settings.dataDir, 'daily');
+  if (!names.some((name) => name.startsWith(today))) await takeBackup(settings, 'daily');
+}
+
+/** Keeps one backup for each day on which the server runs. */
+export async function dailyBackups(app) {
+  let running;
+  const check = () => {
+    running = backUpIfDue(app.settings).catch((err) => app.log.error({ err }, 'daily_backup_failed'));
+    timer = setTimeout(check, CHECK_EVERY_MS);
+  };
+  let timer = setTimeout(check, FIRST_CHECK_MS);
+  app.addHook('onClose', async () => {
+    clearTimeout(timer);
+    await running;
+  });
+}

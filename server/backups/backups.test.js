@@ -1,0 +1,152 @@
+import assert from 'node:assert/strict';
+import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import Database from 'better-sqlite3';
+import { Kysely, Migrator } from 'kysely';
+import { COMMANDS } from '../commands.js';
+import { connect, databaseFileIn } from '../db/sqlite.js';
+import { runCommand, temporaryFolder } from '../testing/command.js';
+import {
+  assertHas,
+  assertRefused,
+  bodyOf,
+  createTestDatabase,
+  make,
+  NEEDS_POSTGRES,
+  register,
+  send,
+  startTestServer,
+} from '../testing/index.js';
+import { backUpIfDue, takeBackup } from './backups.js';
+
+const DAY_MS = 86_400_000;
+const newSettings = () => ({ dataDir: temporaryFolder(), clock: Date.now });
+const backupsIn = (dataDir) => readdir(join(dataDir, 'backups'));
+
+async function startHousehold(t) {
+  const settings = newSettings();
+  const server = await startTestServer(t, settings);
+  const person = await (await register(server)).createHousehold();
+  const account = await person.save('account', make.account('shared'));
+  return { settings, dataDir: settings.dataDir, server, person, account };
+}
+
+test('a backup taken during writes restores whole, and phones pull again', async (t) => {
+  const { settings, dataDir, server, person, account } = await startHousehold(t);
+  const file = join(temporaryFolder(), 'copy.sqlite');
+  await person.save('entry', make.expense(account));
+  let result;
+  runCommand(['backup', file], { DATA_DIR: dataDir }).then((ended) => (result = ended));
+  while (!result) await person.save('entry', make.expense(account));
+  assert.equal(result.code, 0, result.errors);
+  assert.equal((await stat(file)).mode & 0o077, 0);
+  await assert.rejects(COMMANDS.backup(settings, file), /already exists/);
+  const late = await person.save('entry', make.expense(account));
+  const { cursor } = await person.changesSince();
+
+  const refused = await runCommand(['restore', file], { DATA_DIR: dataDir });
+  assert.match(refused.errors, /A server is using/);
+  await server.close();
+  const [, replaced] = /kept as (.+)/.exec(await COMMANDS.restore(settings, file));
+
+  person.server = await startTestServer(t, settings);
+  assertRefused(await person.request('GET', `/sync?since=${cursor}`), 409, 'cursor_reset');
+  const entries = await person.pull('entry');
+  assert.ok(entries.size > 0 && !entries.has(late.id));
+  assertHas(await person.view(account), { balance: `${100 - 10 * entries.size}.00` });
+
+  await person.server.close();
+  await COMMANDS.restore(settings, replaced);
+  person.server = await startTestServer(t, settings);
+  assert.ok(await person.view(late), 'Restoring can be undone');
+});
+
+test('restoring revives no old password, signed-out phone or invite', async (t) => {
+  const { settings, server, person } = await startHousehold(t);
+  const stolen = await person.signIn();
+  const code = await person.invite('admin');
+  const guest = await register(server);
+  const file = await takeBackup(settings, 'manual');
+  const { email, password } = person;
+  bodyOf(await person.request('POST', '/me/password', { password, newPassword: 'a better one' }));
+  await server.close();
+
+  await COMMANDS.restore(settings, file);
+  const restored = await startTestServer(t, settings);
+  for (const each of [person, stolen, guest]) each.server = restored;
+  bodyOf(await person.request('GET', '/me'));
+  assertRefused(await stolen.request('GET', '/me'), 401);
+  assertRefused(await send(restored, 'POST', '/auth/login', { email, password }), 401);
+  assertRefused(await guest.request('POST', '/invites/redeem', { code }), 404);
+});
+
+test('a bad backup changes nothing, and a good one replaces a ruined database', async (t) => {
+  const { settings, dataDir, server, person, account } = await startHousehold(t);
+  const file = await takeBackup(settings, 'manual');
+  await server.close();
+  const [good, before] = [await readFile(file), await readFile(databaseFileIn(dataDir))];
+  const bad = join(temporaryFolder(), 'bad.sqlite');
+  for (const bytes of [
+    '',
+    'a letter',
+    good.subarray(0, good.length / 2),
+    Buffer.from(good).fill(7, 50_000),
+  ]) {
+    await writeFile(bad, bytes);
+    await assert.rejects(COMMANDS.restore(settings, bad), /damaged, or is not a backup/);
+  }
+  await writeFile(bad, good);
+  new Database(bad).exec("insert into kysely_migration values ('999-future', '2200')").close();
+  await assert.rejects(COMMANDS.restore(settings, bad), /later release/);
+  assert.ok(before.equals(await readFile(databaseFileIn(dataDir))));
+
+  await writeFile(databaseFileIn(dataDir), 'ruined '.repeat(1000));
+  await COMMANDS.restore(settings, file);
+  const again = await person.signIn(await startTestServer(t, settings));
+  assert.ok(await again.view(account));
+});
+
+test('one backup is kept a day, for two weeks', async (t) => {
+  const { settings, dataDir } = await startHousehold(t);
+  await takeBackup(settings, 'manual');
+  for (let halfDays = 0; halfDays < 32; halfDays++) {
+    await backUpIfDue({ dataDir, clock: () => Date.UTC(2027, 0, 1) + (halfDays * DAY_MS) / 2 });
+  }
+  const names = await backupsIn(dataDir);
+  assert.equal(names.length, 15);
+  assert.match(names[0], /^daily-2027-01-03T00/);
+  assert.match(names.at(-1), /^manual-/);
+});
+
+test("an earlier release's database is backed up before it is upgraded", async (t) => {
+  const settings = newSettings();
+  const { up } = await import('../db/migrations/001-people.js');
+  const db = new Kysely(connect(settings));
+  await new Migrator({ db, provider: { getMigrations: () => ({ '001-people': { up } }) } }).migrateToLatest();
+  await db.destroy();
+
+  for (let start = 0; start < 2; start++) await (await startTestServer(t, settings)).close();
+  assert.match(String(await backupsIn(settings.dataDir)), /^before-upgrade-[^,]+$/);
+});
+
+test('migrate-to moves everything, and phones carry on', NEEDS_POSTGRES, async (t) => {
+  const { settings, server, person, account } = await startHousehold(t);
+  const path = `/attachments/${(await person.save('entry', make.expense(account))).id}`;
+  bodyOf(await person.request('PUT', path, make.photo()));
+  bodyOf(await person.push(Array.from({ length: 600 }, () => person.change('entry', make.income(account)))));
+  const before = await person.changesSince();
+  const { url, drop } = await createTestDatabase();
+
+  await assert.rejects(COMMANDS['migrate-to'](settings, url), /A server is using/);
+  await server.close();
+  await COMMANDS['migrate-to'](settings, url);
+  await assert.rejects(COMMANDS['migrate-to'](settings, url), /already has people/);
+
+  person.server = await startTestServer(t, { databaseUrl: url });
+  t.after(drop);
+  assert.deepEqual(await person.changesSince(), before);
+  assert.deepEqual(bodyOf(await person.request('GET', path)), make.photo());
+  const { id } = await person.save('entry', make.expense(account));
+  assert.ok((await person.changesSince(before.cursor)).changes.some((change) => change.id === id));
+});

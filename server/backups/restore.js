@@ -1,0 +1,93 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, rename, rm } from 'node:fs/promises';
+import Database from 'better-sqlite3';
+import { migrationNames } from '../db/migrate.js';
+import { databaseFileIn } from '../db/sqlite.js';
+import { copyDatabase, newBackupPath, prune } from './backups.js';
+import { openAlone } from './idle.js';
+
+const isDamage = (error) => /^SQLITE_(CORRUPT|NOTADB|ERROR)/.test(error.code);
+const unusable = (file) => new Error(`${file} is damaged, or is not a backup. Nothing was changed.`);
+
+/** Who can sign in today, or nobody if the database in use is missing or too damaged to say. */
+function readSignIns(dataDir) {
+  const none = { users: [], sessions: [] };
+  if (!existsSync(databaseFileIn(dataDir))) return none;
+  let database;
+  try {
+    database = openAlone(dataDir);
+    const all = (table) => database.prepare(`select * from ${table}`).all();
+    return { users: all('users'), sessions: all('sessions') };
+  } catch (error) {
+    if (isDamage(error)) return none;
+    throw error;
+  } finally {
+    database?.close();
+  }
+}
+
+/** Money goes back in time, but a changed password, a signed-out phone and a spent invite must not. */
+function bringSignInsUpToDate(database, { users, sessions }) {
+  database.exec('delete from sessions; delete from invites where usedAt is null');
+  const setSecrets = database.prepare(
+    'update users set passwordHash = @passwordHash, recoveryHash = @recoveryHash where id = @id',
+  );
+  const addSession = database.prepare(`insert into sessions (id, userId, generation, expiresAt)
+    select @id, id, @generation, @expiresAt from users where id = @userId`);
+  for (const user of users) setSecrets.run(user);
+  for (const session of sessions) addSession.run(session);
+}
+
+async function prepareCopy(file, copy, signIns) {
+  const known = await migrationNames();
+  await copyDatabase(file, copy);
+  const database = new Database(copy);
+  try {
+    if (database.pragma('integrity_check', { simple: true }) !== 'ok') throw unusable(file);
+    const applied = database.prepare('select name from kysely_migration').pluck().all();
+    if (applied.some((name) => !known.includes(name))) {
+      throw new Error(`${file} was made by a later release. Upgrade first. Nothing was changed.`);
+    }
+    database.transaction(() => {
+      bringSignInsUpToDate(database, signIns);
+      // Cursors carry the epoch, so every phone pulls from the start.
+      database
+        .prepare("update settings set value = ? where name = 'epoch'")
+        .run(randomBytes(8).toString('hex'));
+    })();
+  } finally {
+    database.close();
+  }
+}
+
+/** Moved rather than copied, since it may be damaged. */
+async function setAside(settings, live) {
+  const path = await newBackupPath(settings, 'before-restore');
+  for (const suffix of ['-wal', ''])
+    if (existsSync(live + suffix)) await rename(live + suffix, path + suffix);
+  return path;
+}
+
+/** Makes a backup the data folder's database. Gives where the one that it replaced, if any, now is. */
+export async function restore(settings, file) {
+  const { dataDir } = settings;
+  if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
+  const signIns = readSignIns(dataDir);
+  const live = databaseFileIn(dataDir);
+  const copy = `${live}.restoring`;
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  try {
+    await prepareCopy(file, copy, signIns);
+    const replaced = existsSync(live) ? await setAside(settings, live) : null;
+    // The log of a lost database must not be replayed onto this one.
+    for (const suffix of ['-wal', '-shm']) await rm(live + suffix, { force: true });
+    await rename(copy, live);
+    await prune(dataDir, 'before-restore');
+    return replaced;
+  } catch (error) {
+    throw isDamage(error) ? unusable(file) : error;
+  } finally {
+    await rm(copy, { force: true });
+  }
+}
