@@ -69,8 +69,9 @@ export function describeApi(routes) {
 /** Adds each route of `api` to `routes`, and serves their description, which is made only when asked for. */
 export function listRoutes(api, routes) {
   api.addHook('onRoute', function ({ method, url, schema = {} }) {
-    if (method !== 'HEAD')
-      routes.push({ method, url, schema, needsSignIn: this.hasRequestDecorator('caller') });
+    const needsSignIn = this.hasRequestDecorator('caller');
+    for (const one of [method].flat())
+      if (one !== 'HEAD') routes.push({ method: one, url, schema, needsSignIn });
   });
   api.get('/openapi.json', { schema: { summary: 'This description of the API' } }, async () =>
     describeApi(routes),
