@@ -4,13 +4,21 @@ import { randomUUID, subtle } from 'node:crypto';
 import { jwtVerify } from 'jose/jwt/verify';
 import { SignJWT } from 'jose/jwt/sign';
 import { RuleError } from '#entities';
-import { selectSetting } from '../db/queries.js';
+import { compiledOnce, selectSetting } from '../db/queries.js';
 import { lockUser } from './users.js';
 
 const ACCESS_SECONDS = 3600;
 const IDLE_SESSION_MS = 180 * 86_400_000;
 
 export const notSignedIn = () => new RuleError(401, 'not_signed_in', 'Please sign in again.');
+
+const readCaller = compiledOnce((db, sessionId) =>
+  db
+    .selectFrom('sessions')
+    .leftJoin('memberships', 'memberships.userId', 'sessions.userId')
+    .select(['sessions.id as sessionId', 'sessions.userId', 'householdId', 'memberId'])
+    .where('sessions.id', '=', sessionId),
+);
 
 async function loadSigningKey(db) {
   const { value } = await selectSetting(db, 'signingKey').executeTakeFirstOrThrow();
@@ -83,14 +91,7 @@ export async function createSessions({ db, clock }) {
     /** Gives `{ sessionId, userId, householdId, memberId }`. The last two are null outside a household. */
     async callerOf(accessToken) {
       const claims = await claimsOf(accessToken, 'access');
-      const caller =
-        claims &&
-        (await db
-          .selectFrom('sessions')
-          .leftJoin('memberships', 'memberships.userId', 'sessions.userId')
-          .select(['sessions.id as sessionId', 'sessions.userId', 'householdId', 'memberId'])
-          .where('sessions.id', '=', claims.sid)
-          .executeTakeFirst());
+      const [caller] = claims ? await readCaller(db, claims.sid) : [];
       if (!caller) throw notSignedIn();
       return caller;
     },

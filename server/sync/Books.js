@@ -1,6 +1,22 @@
 import { changedViews, DECLARATIONS, Ledger, sees, viewOf } from '#entities';
+import { compiledOnce } from '../db/queries.js';
 import { appendToFeeds } from './feed.js';
 import { RecordStore } from './RecordStore.js';
+
+const takeTurn = compiledOnce((db, id) =>
+  db
+    .updateTable('households')
+    .set((eb) => ({ turn: eb('turn', '+', 1) }))
+    .where('id', '=', id),
+);
+
+const readMembers = compiledOnce((db, id) =>
+  db
+    .selectFrom('records')
+    .select(['key', 'data'])
+    .where('householdId', '=', id)
+    .where('id', 'in', db.selectFrom('memberships').select('memberId').where('householdId', '=', id)),
+);
 
 /** The `household` and `member` records of a caller, or nulls. */
 export async function readMembership(db, { householdId, memberId }) {
@@ -28,17 +44,8 @@ export class Books {
   /** Waits for the household's other writers. One that was deleted meanwhile has no members. */
   static async open(work, id) {
     const { trx } = work;
-    await trx
-      .updateTable('households')
-      .set((eb) => ({ turn: eb('turn', '+', 1) }))
-      .where('id', '=', id)
-      .execute();
-    const found = await trx
-      .selectFrom('records')
-      .select(['key', 'data'])
-      .where('householdId', '=', id)
-      .where('id', 'in', trx.selectFrom('memberships').select('memberId').where('householdId', '=', id))
-      .execute();
+    await takeTurn(trx, id);
+    const found = await readMembers(trx, id);
     const books = new Books(work, id);
     const rows = found.map(books.store.parse);
     await books.ledger.include(rows);

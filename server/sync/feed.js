@@ -2,7 +2,7 @@
 // view of the record changes, its line takes that member's next sequence number.
 import { sql } from 'kysely';
 import { ESSENTIAL_TYPES, sees } from '#entities';
-import { inChunks, upsert } from '../db/queries.js';
+import { compiledOnce, inChunks, upsert } from '../db/queries.js';
 
 /** A pull from the start reads the first two sections in turn, and needs no removals. */
 export const SECTIONS = { essential: 0, history: 1, removed: 2 };
@@ -45,8 +45,9 @@ const selectLines = (db, memberId, limit) =>
     .where('memberId', '=', memberId)
     .limit(limit);
 
-export const readNewer = (db, memberId, seq, limit) =>
-  selectLines(db, memberId, limit).where('seq', '>', seq).orderBy('seq').execute();
+export const readNewer = compiledOnce((db, memberId, seq, limit) =>
+  selectLines(db, memberId, limit).where('seq', '>', seq).orderBy('seq'),
+);
 
 // The section is a literal so that the planner can use the index of the essential records.
 export const readOlder = (db, memberId, { section, before }, limit) =>

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { Ledger, viewOf } from '#entities';
-import { inSnapshot, selectSetting } from '../db/queries.js';
+import { compiledOnce, inSnapshot, selectSetting } from '../db/queries.js';
 import { cursorReset, readCursor, writeCursor } from './cursor.js';
 import { readNewer, readOlder, SECTIONS } from './feed.js';
 import { RecordStore } from './RecordStore.js';
@@ -8,12 +8,12 @@ import { RecordStore } from './RecordStore.js';
 // Between this many records, other requests get their turn.
 const SLICE = 500;
 
-const readFeed = (db, memberId) =>
+const readFeed = compiledOnce((db, memberId) =>
   db
     .selectFrom('memberships')
     .select(['memberId', 'seq', selectSetting(db, 'epoch').as('epoch')])
-    .where('memberId', '=', memberId)
-    .executeTakeFirst();
+    .where('memberId', '=', memberId),
+);
 
 /** Throws `cursor_reset` unless a pull could go on from `since`. */
 export async function checkCursor(db, memberId, since) {
@@ -38,7 +38,7 @@ async function readBacklog(db, feed, { seq, backlog }, limit) {
 }
 
 async function readPage(db, { householdId, memberId }, since, limit) {
-  const feed = await readFeed(db, memberId);
+  const [feed] = await readFeed(db, memberId);
   if (!feed) throw cursorReset();
   const start = { seq: feed.seq, backlog: { section: SECTIONS.essential, before: feed.seq + 1 } };
   const position = since ? readCursor(feed, since) : start;
@@ -56,6 +56,12 @@ async function readPage(db, { householdId, memberId }, since, limit) {
   };
 }
 
+/** Most pulls find nothing new, which one read can tell with no transaction. */
+async function emptyPage(db, { memberId }, since) {
+  const [feed] = since ? await readFeed(db, memberId) : [];
+  return feed && writeCursor(feed, feed) === since ? { rows: [], cursor: since, more: false } : null;
+}
+
 function changeOf(row, reader, ledger) {
   const record = viewOf(row, reader, ledger);
   return { type: row.type, id: row.record.id, ...(record ? { record } : { removed: true }) };
@@ -63,7 +69,9 @@ function changeOf(row, reader, ledger) {
 
 /** One page of the caller's feed, as the JSON text of the reply. */
 export async function pull({ db, clock }, caller, since, limit) {
-  const { rows, ledger, cursor, more } = await inSnapshot(db, (trx) => readPage(trx, caller, since, limit));
+  const { rows, ledger, cursor, more } =
+    (await emptyPage(db, caller, since)) ??
+    (await inSnapshot(db, (trx) => readPage(trx, caller, since, limit)));
   const reader = { id: caller.memberId };
   const changes = [];
   for (const row of rows) {
