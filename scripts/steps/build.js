@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
-import { join } from 'node:path';
 import { makeInstallable } from './installable.js';
 import { MOBILE, ROOT, runQuietly, sourceFiles } from './run.js';
 
