@@ -5,7 +5,7 @@ import { request } from 'node:http';
 import { test } from 'node:test';
 import { LIMITS } from '#entities';
 import { spawnServer } from '../testing/command.js';
-import { assertRefused, bodyOf, make, register } from '../testing/index.js';
+import { addMember, assertRefused, bodyOf, make, register } from '../testing/index.js';
 
 const many = (length, item) => Array.from({ length }, item);
 
@@ -56,6 +56,16 @@ test('just past a limit and far past it, a server with a 128 MB heap refuses and
     }
   }
   assert.deepEqual(await person.pull(), before);
+
+  await Promise.all(many(LIMITS.members - 1, () => addMember(person, 'viewer')));
+  const code = await person.invite('viewer');
+  const latecomer = await register(server);
+  assertRefused(await latecomer.request('POST', '/invites/redeem', { code }), 422, 'household_full');
+
+  const guess = () => latecomer.request('POST', '/invites/redeem', { code: 'AAAAAAAA' });
+  for (let count = 0; count < 10; count++) assertRefused(await guess(), 404);
+  assertRefused(await guess(), 429);
+
   bodyOf(
     await person.request('PUT', `/attachments/${entry.id}`, make.photo('x'.repeat(LIMITS.bytesPerPhoto - 4))),
   );
