@@ -62,9 +62,12 @@ export function useEntryActions(entry, refunds) {
   const navigation = useNavigation();
   const store = useStore();
   const directory = useDirectory();
-  const { mayChange, mayDelete } = usePermissions('entry', entry.id);
+  const { mayChange, mayDelete, isPending } = usePermissions('entry', entry.id);
   const [openForm, deleteWithUndo, confirm] = [useOpenEntryForm(), useDelete(), useConfirm()];
   const deleteWithLoan = useDeleteWithLoan(entry);
+
+  // A sheet keeps the actions that it opened with, so none are offered until all are known.
+  if (isPending) return { others: [] };
 
   const isEveryday = !isLoanEntry(entry) && !entry.isCorrection;
   const mayRepeat =

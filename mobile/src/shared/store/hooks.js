@@ -26,13 +26,13 @@ export function useStoreAction(action) {
 export const useRecord = (type, id) =>
   useStoreQuery([type, id], [type], (store) => (id ? store.get(id) : null));
 
-/** `{ mayChange, mayDelete }`, both false until known. */
+/** `{ mayChange, mayDelete }`, both false while `isPending`. */
 export function usePermissions(type, id) {
   const read = (store) => store.permissionsOf(id);
   const { data } = useStoreQuery(['permissions', id], [type, 'account', 'member'], read, {
     enabled: Boolean(id),
   });
-  return data ?? { mayChange: false, mayDelete: false };
+  return data ?? { mayChange: false, mayDelete: false, isPending: true };
 }
 
 /** `[value, set, isLoaded]`, kept encrypted for this person on this device until they sign out. */
