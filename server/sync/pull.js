@@ -17,7 +17,8 @@ const readFeed = compiledOnce((db, memberId) =>
 
 /** Throws `cursor_reset` unless a pull could go on from `since`. */
 export async function checkCursor(db, memberId, since) {
-  readCursor(await readFeed(db, memberId), since);
+  const [feed] = await readFeed(db, memberId);
+  readCursor(feed, since);
 }
 
 async function catchUp(db, feed, { seq }, limit) {
