@@ -88,7 +88,13 @@ test('nothing on another member’s only-me account is found, counted or suggest
   await store.sync();
 
   assert.deepEqual([await found({ text: 'ring' }), await spent({})], [[], 0]);
-  assert.deepEqual(await loadHabits(store), { shops: [], tags: [], categoryIds: [], accountIds: [] });
+  assert.deepEqual(await loadHabits(store), {
+    shops: [],
+    payers: [],
+    tags: [],
+    categoryIds: [],
+    accountIds: [],
+  });
   assert.deepEqual(await usualAt(store, 'ring shop', 'expense'), {
     categoryId: undefined,
     accountId: undefined,

@@ -44,7 +44,7 @@ function onAccountChosen(accountId, { setValues }) {
 export function EntryFields({ entry, saved, habits, notice }) {
   const directory = useDirectory();
   const { initialValues } = useForm();
-  const isTransfer = entry.kind === 'transfer';
+  const [isTransfer, isIncome] = [entry.kind === 'transfer', entry.kind === 'income'];
   const accounts = likeliestAccounts(directory, habits.accountIds, entry.accountId);
   const cameAsGift = initialValues.isGiving && entry.isGiving;
   const kindIds = cameAsGift ? givingCategoryIds(directory.categories) : [];
@@ -76,8 +76,8 @@ export function EntryFields({ entry, saved, habits, notice }) {
           <TextField
             grow
             name="shop"
-            label={entry.kind === 'income' ? 'Payer' : 'Shop'}
-            suggestions={habits.shops}
+            label={isIncome ? 'Payer' : 'Shop'}
+            suggestions={isIncome ? habits.payers : habits.shops}
           />
         )}
         <DateField grow name="date" label="Date" />

@@ -7,16 +7,21 @@ async function byUse(store, sql, params) {
   return (await store.select(sql, params)).map(({ value }) => value);
 }
 
-/** Shops, tags and category ids by how often they are used, and the reader's accounts by how lately. */
+const shopsOf = (store, kind) =>
+  byUse(
+    store,
+    `SELECT body->>'shop' AS value FROM (
+       SELECT id, count(*) AS uses, max(day) FROM (${RECENT}) WHERE shop_key NOT NULL AND kind = ? GROUP BY shop_key
+     ) JOIN records USING (id) ORDER BY uses DESC`,
+    [kind],
+  );
+
+/** Shops, payers, tags and category ids by how often they are used, and the reader's accounts by how lately. */
 export async function loadHabits(store) {
   const me = await store.me();
-  const [shops, tags, categoryIds, accountIds] = await Promise.all([
-    byUse(
-      store,
-      `SELECT body->>'shop' AS value FROM (
-         SELECT id, count(*) AS uses, max(day) FROM (${RECENT}) WHERE shop_key NOT NULL GROUP BY shop_key
-       ) JOIN records USING (id) ORDER BY uses DESC`,
-    ),
+  const [shops, payers, tags, categoryIds, accountIds] = await Promise.all([
+    shopsOf(store, 'expense'),
+    shopsOf(store, 'income'),
     byUse(
       store,
       `SELECT tag.value FROM (${RECENT}) e JOIN records USING (id), json_each(body, '$.tags') tag
@@ -34,7 +39,7 @@ export async function loadHabits(store) {
       [me.id],
     ),
   ]);
-  return { shops, tags, categoryIds, accountIds };
+  return { shops, payers, tags, categoryIds, accountIds };
 }
 
 function commonest(values) {

@@ -1,4 +1,4 @@
-import { isViewer } from '@household-budget/entities';
+import { isLoanEntry, isOneSided, isViewer } from '@household-budget/entities';
 import { useState } from 'react';
 import { accountsToRecordOn } from '../../features/accounts/choices.js';
 import { FirstAccount } from '../../features/accounts/FirstAccount.js';
@@ -8,6 +8,9 @@ import { handoffFor } from '../../features/entryForm/handoff.js';
 import { useHabits } from '../../features/entryForm/hooks.js';
 import { useDirectory, useRecord } from '../../shared/store/hooks.js';
 import { Found, Interlude, Loaded, Screen } from '../../shared/ui/index.js';
+
+/** A loan's step, an income's allocation, or a bridge that the reader sees one side of. */
+const isPartOfMore = (entry) => isLoanEntry(entry) || isOneSided(entry) || Boolean(entry.entryId);
 
 function ReadyForm({ saved, handoffKey }) {
   const directory = useDirectory();
@@ -37,7 +40,13 @@ export default function EntryFormScreen({ route }) {
   if (!id) return <ReadyForm handoffKey={handoff} />;
   return (
     <Found query={query} noun="entry">
-      {(saved) => <ReadyForm saved={saved} />}
+      {(saved) =>
+        isPartOfMore(saved) ? (
+          <Interlude icon="🔗" title="This entry is not edited here" message="Open it from its list." />
+        ) : (
+          <ReadyForm saved={saved} />
+        )
+      }
     </Found>
   );
 }

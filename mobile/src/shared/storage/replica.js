@@ -18,9 +18,11 @@ export async function openReplica({ connection, outbox, userId }) {
   const changed = observable(new Set());
   let notes;
 
+  const isMe = (member) => member.userId === userId && !member.leftAt;
+
   async function findMe(sql) {
     const members = await sourceOf(sql).ofType('member');
-    return members.map(({ record }) => record).find((member) => member.userId === userId && !member.leftAt);
+    return members.map(({ record }) => record).find(isMe);
   }
 
   /** Runs `work` in a transaction that leaves the database showing `saves`. It gives the types touched. */
@@ -78,6 +80,7 @@ export async function openReplica({ connection, outbox, userId }) {
 
   return {
     changed,
+    isMe,
     findMe,
     commit,
     discard,

@@ -6,6 +6,21 @@ import { sourceOf } from '../storage/records.js';
 const isLive = (row) => !row.deleted;
 const recordOf = (row) => row.record;
 
+/** Nearly every query asks for the same few lists, and each read is a trip to another thread. */
+function rememberedUntilChanged(read, changed) {
+  const lists = new Map();
+  changed.subscribe((types) => types.forEach((type) => lists.delete(type)));
+  return async (type) => {
+    if (!lists.has(type)) lists.set(type, read(type));
+    try {
+      return [...(await lists.get(type))];
+    } catch (error) {
+      lists.delete(type);
+      throw error;
+    }
+  };
+}
+
 export function createReads({ api, connection, outbox, replica }) {
   const liveRows = async (read) => (await connection.use((sql) => read(sourceOf(sql)))).filter(isLive);
   const select = (text, params) => connection.use((sql) => sql.all(text, params));
@@ -25,7 +40,9 @@ export function createReads({ api, connection, outbox, replica }) {
       return ledger;
     });
 
-  const me = () => connection.use(replica.findMe);
+  const readAll = async (type) => (await liveRows((source) => source.ofType(type))).map(recordOf);
+  const all = rememberedUntilChanged(readAll, replica.changed);
+  const me = async () => (await all('member')).find(replica.isMe);
 
   return {
     select,
@@ -35,7 +52,7 @@ export function createReads({ api, connection, outbox, replica }) {
     get: async (id) => (await getMany([id]))[0] ?? null,
 
     /** Every record of a type. Entries are too many for this: select them from the index tables. */
-    all: async (type) => (await liveRows((source) => source.ofType(type))).map(recordOf),
+    all,
 
     /** The records of `type` that link to any of `ids`, which cannot be accounts. */
     linkedTo: async (ids, type) =>
