@@ -5,7 +5,7 @@ import { carryOver } from './carryOver.js';
 import { lostEditOf } from './lostEdits.js';
 
 // A small first page puts the balances on screen while the history is still arriving.
-const FIRST_PAGE = 100;
+const FIRST_PAGE = 300;
 const CLOCK_TOLERANCE_MS = 1000;
 
 /** One round with the server: send what is waiting, then pull until nothing is left. */
@@ -65,12 +65,15 @@ export function createExchange(parts) {
   }
 
   return async function exchange() {
+    let hasForgotten = false;
     for (let more = true; more;) {
       try {
         more = await step();
       } catch (error) {
         const isOutdated = ['cursor_reset', 'no_household'].includes(error.code) && replica.notes().cursor;
-        if (!isOutdated) throw error;
+        // A second time is a fault, which backs off like any other rather than downloading without end.
+        if (!isOutdated || hasForgotten) throw error;
+        hasForgotten = true;
         await forget();
       }
     }
