@@ -14,7 +14,9 @@ import { assertRefused, createFamily, make, startTestServer } from '../../../../
 import { put, remove } from '../../shared/store/changes.js';
 import { loadDirectory } from '../../shared/store/directory.js';
 import { openPhone } from '../../shared/testing/phone.js';
+import { listBudgets } from '../budgets/api.js';
 import { sumEntries } from '../entries/api.js';
+import { loadReport } from '../reports/api.js';
 import { loadDealings, loadLoans, namesOn, overviewOf, planDeletion, secretAmong } from './api.js';
 import { offsetParts, payForOthers, putParts, startLoan } from './changes.js';
 import { loansDue } from './dueSource.js';
@@ -246,12 +248,25 @@ test('bad steps are refused alike by the phone and the server, naming the field'
   }
 });
 
+async function figuresOn(store) {
+  const reportsOf = (flow) =>
+    ['category', 'member', 'shop', 'account'].map((by) =>
+      loadReport(store, { flow, from: DAY, to: DAY }, by),
+    );
+  return {
+    budgets: await listBudgets(store, DAY),
+    reports: await Promise.all(['spent', 'earned'].flatMap(reportsOf)),
+    postings: await store.select('SELECT * FROM postings'),
+  };
+}
+
 test('any run of loan steps moves balances by the cash that moved, and is never income or spending', async (t) => {
   const { alex, sam, cash, sync } = await setUp(t);
   await alex.save('entry', make.expense(cash));
-  const { store } = alex;
-  // Every budget, report and giving figure is a sum over this table.
-  const postings = await store.select('SELECT * FROM postings');
+  await alex.save('entry', make.income(cash));
+  await alex.save('budget', make.budget('shared'));
+  const figures = await figuresOn(alex.store);
+  assert.ok(figures.budgets[0].spent > 0 && figures.reports.every(([total]) => total.minor > 0));
   const acts = ['start', 'advance', 'repay', 'forgive', 'spread', 'offset', 'edit', 'delete'];
   const step = fc.record({
     act: fc.constantFrom(...acts),
@@ -322,7 +337,7 @@ test('any run of loan steps moves balances by the cash that moved, and is never 
 
     await sync();
     for (const phone of [alex, sam]) {
-      assert.deepEqual(await phone.store.select('SELECT * FROM postings'), postings);
+      assert.deepEqual(await figuresOn(phone.store), figures);
       assert.deepEqual(
         [await phone.balanceOf(bank), await phone.balanceOf(yen)],
         [fromMinor(moved.USD, 'USD'), String(moved.JPY)],

@@ -117,6 +117,21 @@ test('every figure, under any filter, equals its entries and the rows that are e
   assert.equal(shops[0].rows.length, 3);
 });
 
+test('no decimals, and a third decimal, reach another phone’s balances and export', async (t) => {
+  const { store, member, open, spend } = await setUp(t);
+  const yen = await open({ currency: 'JPY', openingBalance: '8000' });
+  const dinars = await open({ currency: 'BHD', openingBalance: '10.000' });
+  await spend({ amount: '1200' }, yen);
+  await spend({ amount: '1.235' }, dinars);
+  await store.sync();
+
+  const { store: other } = await openPhone(member);
+  const balances = (await other.getMany([yen.id, dinars.id])).map(({ balance }) => balance);
+  assert.deepEqual(balances, ['6800', '8.765']);
+  const rows = await csvOf(reportDocument(other, { filter: MARCH, by: 'account' }));
+  assert.deepEqual(rows.map((row) => row.Amount).sort(), ['1.235', '1200']);
+});
+
 test('exports keep each currency’s decimals, and text as text', async (t) => {
   const { store, open, spend } = await setUp(t);
   await spend(
