@@ -33,8 +33,3 @@ export function losingCardPayment(bill, records, ledger) {
   const payment = records.find((record) => record.id === bill.entryId && isPaymentOf(bill.id, record));
   return payment ? [bill.id, payment.id].filter(ledger.row) : [];
 }
-
-/** A payment that was undone keeps its id, so whoever pays next writes over someone else's deleted entry. */
-export const paysAgain = ({ stored, next }, ledger) =>
-  Boolean(stored && next?.plannedPaymentId && ledger.row(next.id).deleted) &&
-  isPaymentOf(next.plannedPaymentId, next);

@@ -54,6 +54,7 @@ export const plannedPayment = declareRecord({
   },
   currencyOf: currencyOfAccount,
   firstWriteWins: losingBillPayment,
+  undoes: (bill, earlier) => bill.status === 'due' && ['paid', 'skipped'].includes(earlier.status),
 
   seenBy: onOpenAccount,
   mayCreate: (bill, writer, find) => mayManageAccount(find(bill.accountId), writer),

@@ -1,6 +1,5 @@
 import { isOpen, onOpenAccount } from '../access/audiences.js';
 import { isManager, mayAmendOnAccount, maySendTo } from '../access/roles.js';
-import { paysAgain } from '../bill/races.js';
 import { givingDetails } from '../giving/record.js';
 import { LIMITS } from '../limits.js';
 import { declareRecord, serverSet } from '../records/declare.js';
@@ -109,7 +108,6 @@ export const entry = declareRecord({
   mayCreate,
   mayChange: mayChangeEntry,
   mayDelete,
-  mayAlso: (step, writer, ledger) => paysAgain(step, ledger) && mayCreate(step.next, writer, ledger.find),
 
   check: checkEntry,
 });

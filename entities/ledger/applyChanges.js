@@ -7,6 +7,7 @@ import { linksOf } from '../records/links.js';
 import { authorize } from './authorize.js';
 import { deletedHomeOf, deleteRow, keepRow } from './cascades.js';
 import { isSameContent, stampedRow, timingOf } from './lastWrite.js';
+import { dropOtherAllocations, isVacated, watchRaces } from './races.js';
 import { readEnvelope, readRecord } from './readChange.js';
 
 /** An out-of-date phone must not publish a record by moving it back to where it once was. */
@@ -44,7 +45,7 @@ async function applyLosingWrite({ type, declaration }, row, next, { ledger }) {
 async function applyWrite(change, row, push) {
   const { type, declaration } = change;
   const { ledger, writer } = push;
-  const stored = row?.record;
+  const stored = row && !isVacated(row, writer, ledger.find) ? row.record : undefined;
   const refuseMasked = stored && declaration.mask?.(stored, writer, ledger.find);
   if (refuseMasked) throw forbidden(`You are not allowed to change this ${declaration.noun}.`);
 
@@ -58,7 +59,7 @@ async function applyWrite(change, row, push) {
   }
   const timing = timingOf(change, row, writer);
   const isRetry = timing === 'same' && !row.deleted && isSameContent(type, stored, next);
-  if (push.alreadyDone.delete(change.id)) return isRetry ? 'applied' : 'stale';
+  if (push.races.comesSecond(change, row)) return isRetry ? 'applied' : push.races.lose(change);
 
   await authorize(declaration, { stored, next }, writer, ledger);
   if (isRetry) return 'applied';
@@ -67,6 +68,7 @@ async function applyWrite(change, row, push) {
   if (stored && publishesUnknowingly(change, stored, next, ledger.find)) return 'stale';
 
   await declaration.checkAgainst?.(next, stored, ledger);
+  await dropOtherAllocations(change, push);
   await keepRow(ledger, stampedRow(change, next, row, push));
   return 'applied';
 }
@@ -76,6 +78,7 @@ function applyChange(change, push) {
   if (row && !isEntitled(row, push.writer, push.ledger))
     throw forbidden('You are not allowed to use this id.');
   if (row && row.type !== change.type) throw invalid('id', 'This id belongs to another type of record.');
+  if (push.races.undoesLoser(change)) return 'stale';
   return change.isDeletion ? applyDeletion(change, row, push) : applyWrite(change, row, push);
 }
 
@@ -102,11 +105,7 @@ export async function applyChanges(ledger, inputs, { writer, now }) {
     changes.flatMap(({ id, type, record }) => [id, ...linksOf(type, record).map((link) => link.id)]),
   );
 
-  const records = changes.map(({ record }) => record);
-  const alreadyDone = changes.flatMap(
-    ({ declaration, record }) => declaration.firstWriteWins?.(record, records, ledger) ?? [],
-  );
-  const push = { ledger, writer, now, alreadyDone: new Set(alreadyDone), staleIds: new Set() };
+  const push = { ledger, writer, now, races: watchRaces(changes, ledger), staleIds: new Set() };
 
   const results = [];
   for (const change of changes) {

@@ -110,7 +110,17 @@ export async function reopenBill(store, { id }) {
     put(TYPE, { ...bill, status: 'due' }),
     ...(isUntouched ? [remove(TYPE, next)] : []),
   ];
-  await store.save(changes, { label: `Mark ${bill.name} as not paid` });
+  await store.save(changes, { label: `Mark ${bill.name} as not paid`, mayLose: true });
+}
+
+/** For Undo just after paying or skipping, by when a sync may have shown that someone else paid first. */
+export async function undoOwnStep(store, bill) {
+  const [me, payments] = await Promise.all([store.me(), store.linkedTo([bill.id], 'entry')]);
+  const own = payments.filter(({ createdBy, updatedBy }) => [createdBy, updatedBy].includes(me.id));
+  if (own.length === payments.length) return reopenBill(store, bill);
+  if (own.length === 0) throw new Error(`Someone else has paid ${bill.name}, so it stays paid.`);
+  const changes = own.map((payment) => remove('entry', payment));
+  return store.save(changes, { label: `Undo paying ${bill.name}` });
 }
 
 /** A new due date or rhythm is the new anchor. Any other edit keeps the 31st the 31st. */

@@ -20,6 +20,7 @@ import {
   reopenBill,
   saveBill,
   skipBill,
+  undoOwnStep,
 } from './api.js';
 import { billsDue } from './dueSource.js';
 
@@ -84,9 +85,11 @@ test('payments from two accounts are both kept on the bill', async (t) => {
   await payAsPlanned(sam, bill, TODAY);
   const entry = { ...plannedEntryOf(bill, { currency: 'USD', date: TODAY }), accountId: cash.id };
   const { changes, mayLose } = await paymentOf(dana, bill, entry);
-  await dana.save(changes, { mayLose });
+  const photo = { entryId: changes[0].record.id, bytes: make.photo('slip'), mimeType: 'image/jpeg' };
+  await dana.save(changes, { mayLose, photo });
   await settle(sam, dana);
   assert.equal((await paymentsOf(sam, bill)).length, 2);
+  assert.deepEqual(Buffer.from(await sam.photoOf(await sam.get(photo.entryId))), photo.bytes);
   assert.deepEqual(await dueDates(sam), ['2027-02-28']);
 });
 
@@ -124,6 +127,56 @@ test('Undo takes back the entry and the next occurrence, and anyone can then pay
   await payAsPlanned(robin, bill, TODAY);
   await settle(robin, dana);
   assert.deepEqual([(await dana.get(bank.id)).balance, await dueDates(dana)], ['70.00', ['2027-02-28']]);
+  await reopenBill(robin, bill);
+  await settle(robin, dana);
+  assert.deepEqual(await paymentsOf(dana, bill), []);
+});
+
+test('paying and undoing offline leaves another phone’s payment alone', async (t) => {
+  const { sam, dana, phone, bank, member } = await setUp(t);
+  const pay = (store, bill) => payAsPlanned(store, bill, TODAY);
+  const sync = (store) => store.sync();
+  const runs = [
+    [pay, reopenBill],
+    [skipBill, reopenBill],
+    [pay, reopenBill, pay],
+    [pay, reopenBill, pay, reopenBill],
+    [pay, sync, (store, bill) => assert.rejects(undoOwnStep(store, bill), /Someone else has paid/)],
+  ];
+  for (const steps of runs) {
+    const bill = await phone.save('plannedPayment', make.plannedPayment(bank));
+    await settle(dana, sam);
+    await pay(sam, bill);
+    await sam.sync();
+    const paid = await loadBill(sam, bill.id);
+    member.server.advanceClock(60_000);
+    for (const step of steps) await step(dana, bill);
+    await settle(dana, sam);
+    assert.deepEqual(await loadBill(dana, bill.id), paid);
+  }
+});
+
+test('a phone whose first payment came second still pays the next occurrence', async (t) => {
+  const { sam, dana, bill } = await setUp(t);
+  await payAsPlanned(sam, bill, TODAY);
+  await payAsPlanned(dana, bill, TODAY);
+  await payAsPlanned(dana, (await listUnpaid(dana))[0], TODAY);
+  await settle(sam, dana);
+  assert.deepEqual(await dueDates(sam), ['2027-03-31']);
+});
+
+test('an offline payment that loses to another phone’s Undo is told, and can be applied again', async (t) => {
+  const { sam, dana, bill, member } = await setUp(t);
+  await payAsPlanned(sam, bill, TODAY);
+  member.server.advanceClock(60_000);
+  await dana.sync();
+  await payAsPlanned(dana, bill, TODAY);
+  await reopenBill(dana, bill);
+  await settle(dana);
+  await sam.sync();
+  await sam.retry(sam.outbox.get()[0]);
+  await settle(sam, dana);
+  assert.deepEqual([(await paymentsOf(dana, bill)).length, await dueDates(dana)], [1, ['2027-02-28']]);
 });
 
 test('an offline payment of a deleted bill lands, and does not start it again', async (t) => {

@@ -3,7 +3,7 @@ import { today } from '../../shared/format.js';
 import { useDirectory, useStore } from '../../shared/store/hooks.js';
 import { useToast } from '../../shared/ui/index.js';
 import { useOpenEntryForm } from '../entryForm/handoff.js';
-import { payAsPlanned, paymentOf, reopenBill, skipBill } from './api.js';
+import { payAsPlanned, paymentOf, reopenBill, skipBill, undoOwnStep } from './api.js';
 
 /** Paying and skipping, each with Undo. Null for a reader who may do neither. */
 export function useBillActions(bill) {
@@ -15,7 +15,8 @@ export function useBillActions(bill) {
   const { currency } = account;
   const needsRate = (find(bill.toAccountId) ?? account).currency !== currency;
   const reopen = () => reopenBill(store, bill);
-  const offerUndo = (done) => toast(`${done} ${bill.name}`, { action: { label: 'Undo', onPress: reopen } });
+  const undo = { label: 'Undo', onPress: () => undoOwnStep(store, bill) };
+  const offerUndo = (done) => toast(`${done} ${bill.name}`, { action: undo });
 
   const payWithChanges = () =>
     openForm({

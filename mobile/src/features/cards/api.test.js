@@ -8,12 +8,13 @@ import { sumEntries } from '../entries/api.js';
 import { cardPaymentOf, listUnpaidCardBills, loadCardBill } from './api.js';
 
 async function setUp(t) {
-  const { owner, admin } = await createFamily(await startTestServer(t));
+  const { owner, admin, member } = await createFamily(await startTestServer(t));
   const phone = await openPhone(owner);
   const bank = await phone.save('account', make.account('shared'));
   const card = await phone.save('account', make.account('shared', { type: 'card', openingBalance: '0' }));
   await phone.save('entry', make.expense(card, { amount: '80' }));
-  const bill = await phone.save('cardBill', make.cardBill(card));
+  await phone.store.sync();
+  const bill = await member.save('cardBill', make.cardBill(card));
   await phone.store.sync();
   const [alex, dana] = [phone.store, (await openPhone(admin)).store];
 
@@ -30,7 +31,7 @@ async function setUp(t) {
     assert.deepEqual([alex.outbox.get(), dana.outbox.get()], [[], []]);
   }
   const owed = async (store) => cardFiguresOf(await store.get(card.id)).owed;
-  return { phone, alex, dana, bank, bill, pay, settle, owed };
+  return { member, phone, alex, dana, bank, bill, pay, settle, owed };
 }
 
 test('two offline phones pay a card bill once, and the transfer is not spending', async (t) => {
@@ -67,4 +68,18 @@ test('a payment from an only-me account shows the bill as paid, and a second one
   await settle();
   const { bill: seen, payments } = await loadCardBill(dana, bill.id);
   assert.deepEqual([seen.isPaid, payments.length, payments[0].accountId], [true, 2, null]);
+});
+
+test('a member pays their card bill after someone else’s transfer for it was deleted', async (t) => {
+  const { member, alex, dana, bill, pay, settle, owed } = await setUp(t);
+  await pay(alex);
+  await alex.save([remove('entry', (await loadCardBill(alex, bill.id)).payments[0])], {});
+  await settle();
+  member.server.advanceClock(60_000);
+  const { store: sam } = await openPhone(member);
+  await pay(sam);
+  await sam.sync();
+  await settle();
+  const [payment] = (await loadCardBill(dana, bill.id)).payments;
+  assert.deepEqual([await owed(dana), payment.createdBy], [0n, member.member.id]);
 });

@@ -47,10 +47,12 @@ export async function withAllocations(store, entry, changes, wanted, format) {
   const context = withFind(await loadAllocations(store, entry.id));
   const { rows, dropped, problem } = allocate(entry, wanted, context);
   if (problem) throw invalid('allocation', describeProblem(problem, entry, context, format));
+  const allocationIds = rows.map(({ record }) => record.id);
+  const replacesOthers = ({ record }) => record.id === context.saved?.id && rows.length > 0;
   // A member may touch a shared budget's move only while its entry is an income, hence the order.
   return [
     ...dropped.map(({ type, record }) => remove(type, record)),
-    ...changes,
+    ...changes.map((change) => (replacesOthers(change) ? { ...change, allocationIds } : change)),
     ...rows.map(({ type, record }) => put(type, record)),
   ];
 }

@@ -128,6 +128,37 @@ test('two offline phones that apply the plan to one income make one set of alloc
   assert.deepEqual(await state(other), [200, 100, 1800, 200]);
 });
 
+test('two offline phones that apply different plans to one income keep only the later plan', async (t) => {
+  const { phone, admin, pay, plan, bank, food, state } = await setUp(t);
+  const lean = await phone.save('incomePlan', make.incomePlan(bank, { rules: [into(food, '30')] }));
+  const incomes = [await record(phone, pay, NO_ALLOCATIONS), await record(phone, pay, NO_ALLOCATIONS)];
+  await sync(phone);
+  for (const [index, income] of incomes.entries()) {
+    await record(phone, income, plan.id);
+    admin.server.advanceClock(60_000);
+    const other = await openPhone(admin);
+    await record(other, income, lean.id);
+    await (index === 0 ? sync(phone, other) : sync(other, phone));
+    assert.deepEqual(await state(other), [0, 30 * (index + 1), 2000, 0]);
+  }
+});
+
+test('a member applies a plan again that an admin had applied and switched off', async (t) => {
+  const { phone, member, pay, plan, state } = await setUp(t);
+  const own = await openPhone(member);
+  const income = await record(own, pay, NO_ALLOCATIONS);
+  await sync(own, phone);
+  await record(phone, income, plan.id);
+  await record(phone, income, NO_ALLOCATIONS);
+  await sync(phone);
+  member.server.advanceClock(60_000);
+  await sync(own);
+  await record(own, income, plan.id);
+  assert.deepEqual(await state(own), [100, 100, 900, 100]);
+  await record(own, income, NO_ALLOCATIONS);
+  assert.deepEqual(await state(own), [0, 0, 1000, 0]);
+});
+
 test('an edit by someone who cannot see every allocation loses none', async (t) => {
   const { phone, admin, open, pay, plan, bank, state } = await setUp(t);
   const secret = await open('Secret', 'private');

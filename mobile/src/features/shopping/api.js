@@ -1,4 +1,4 @@
-import { invalid } from '@household-budget/entities';
+import { invalid, purchaseIdOf } from '@household-budget/entities';
 import { put, remove } from '../../shared/store/changes.js';
 import { byName } from '../../shared/store/directory.js';
 
@@ -29,5 +29,6 @@ export async function finishChanges(store, expense, bought) {
   if (remaining.length === 0) {
     throw invalid(undefined, 'These items have left the list. Someone else may have recorded them already.');
   }
-  return { changes: [put('entry', expense), ...remaining.map((item) => remove('listItem', item))] };
+  const purchase = { ...put('entry', { ...expense, id: purchaseIdOf(expense, bought) }), onlyIfNew: true };
+  return { changes: [purchase, ...remaining.map((item) => remove('listItem', item))], mayLose: true };
 }

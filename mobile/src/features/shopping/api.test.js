@@ -42,6 +42,31 @@ test('two people tick at once, and finishing takes only what was ticked off the 
   await assert.rejects(finishChanges(sam, expense(), bought), /have left the list/);
 });
 
+test('two offline phones that finish one list make one expense, unless their purchases differ', async (t) => {
+  const { owner, member } = await createFamily(await startTestServer(t));
+  const cash = await owner.save('account', make.account('shared'));
+  const list = await owner.save('shoppingList', make.shoppingList('shared'));
+  const stores = [(await openPhone(owner)).store, (await openPhone(member)).store];
+  const syncAll = async () => {
+    for (const store of stores) await store.sync();
+  };
+
+  async function finishOnBoth(...amounts) {
+    const item = await owner.save('listItem', make.listItem(list));
+    await syncAll();
+    for (const [index, store] of stores.entries()) {
+      const expense = make.expense(cash, { amount: amounts[index] });
+      const { changes, mayLose } = await finishChanges(store, expense, [item]);
+      await store.save(changes, { label: 'Market', mayLose });
+    }
+    await syncAll();
+    assert.deepEqual(stores[1].outbox.get(), []);
+    return (await owner.view(cash)).balance;
+  }
+  assert.equal(await finishOnBoth('10', '10.00'), '90.00');
+  assert.equal(await finishOnBoth('10', '12'), '68.00');
+});
+
 test('items without prices leave the amount to be typed', () => {
   assert.equal(purchaseOf([{ name: 'Salt', price: null }], 'JPY').amount, null);
 });

@@ -53,7 +53,7 @@ export function createPusher({ api, outbox, replica, unsentPhoto }) {
     let index = 0;
     for (const save of saves) {
       const stale = save.changes.filter(() => results[index++].status === 'stale');
-      if (save.photo && stale.length === 0) await sendPhoto(save);
+      if (save.photo && !stale.some(({ record }) => record.id === save.photo.entryId)) await sendPhoto(save);
       accepted.set(save.id, stale);
     }
   }
