@@ -52,13 +52,15 @@ const PERIOD_NOUNS = { week: 'each week', month: 'each month', year: 'each year'
 
 const hintOf = (options, value) => options.find((option) => option.value === value).hint;
 
-const clearNarrowing = (_value, { setValues }) =>
-  setValues((values) => ({ ...values, categoryIds: [], exceptCategoryIds: [] }));
+const NO_NARROWING = { categoryIds: [], exceptCategoryIds: [] };
 
-function clearScope(scope, form) {
-  clearNarrowing(scope, form);
-  form.setValues((values) => ({ ...values, scopeId: null }));
-}
+/** A second tap on what is already chosen clears nothing. */
+const clearing = (name, blanks) => (value, form) => {
+  if (value !== form.values[name]) form.setValues((values) => ({ ...values, ...blanks }));
+};
+
+const clearNarrowing = clearing('scopeId', NO_NARROWING);
+const clearScope = clearing('scope', { ...NO_NARROWING, scopeId: null });
 
 export function BudgetFields({ saved, today }) {
   const directory = useDirectory();

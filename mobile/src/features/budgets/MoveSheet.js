@@ -21,7 +21,9 @@ import { moveBetween } from './writes.js';
 function MoveForm({ target, sources, day, onDone }) {
   const move = useStoreAction(moveBetween);
   const { currency } = target.budget;
-  const shortfall = target.left < 0 ? fromMinor(-target.left, currency) : null;
+  // Everyone sees the move, so the amount offered must not give away private spending.
+  const { left: leftForAll } = target.others ?? target;
+  const shortfall = leftForAll < 0 ? fromMinor(-leftForAll, currency) : null;
   const schema = object({
     sourceId: string().required('Choose the budget to take it from.'),
     amount: amountSchema(currency),
@@ -61,6 +63,11 @@ function MoveForm({ target, sources, day, onDone }) {
           <SelectField name="sourceId" label="From" options={options} />
           <AmountField currency={currency} selectTextOnFocus />
           <Notice icon="🎯">{outcomeOf(values)}</Notice>
+          {target.others && (
+            <Notice icon="🔒">
+              {`Everyone will see this move. Without the spending that only you see, they have ${describeLeft(leftForAll, currency)} before it.`}
+            </Notice>
+          )}
           <SubmitButton />
         </>
       )}

@@ -20,6 +20,7 @@ export function PeriodFields({ saved, today }) {
   const { values } = useForm();
   const isCustom = values.period === 'custom';
   const resetDates = (period, { setValues }) => {
+    if (period === values.period) return;
     const { start, end } = period === saved?.period ? saved : usualDates(period, today);
     setValues((current) => ({ ...current, start, end }));
   };

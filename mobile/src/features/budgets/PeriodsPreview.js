@@ -12,9 +12,9 @@ import { useLookBack } from './hooks.js';
 
 function LookBack({ today }) {
   const { values, setValues } = useForm();
-  const { scope, scopeId, categoryIds, exceptCategoryIds, period, start, end, currency } = values;
+  const { scope, scopeId, categoryIds, exceptCategoryIds, period, start, end, currency, visibility } = values;
   const query = useLookBack(
-    { scope, scopeId, categoryIds, exceptCategoryIds, period, start, end, currency },
+    { scope, scopeId, categoryIds, exceptCategoryIds, period, start, end, currency, visibility },
     today,
   );
   const setLimit = (minor) =>
@@ -22,7 +22,7 @@ function LookBack({ today }) {
   return (
     <Card icon="🕘" title="It would have spent">
       <Loaded query={query}>
-        {({ periods, average }) => (
+        {({ periods, onlyMine, average }) => (
           <>
             {periods.map((each) => (
               <Stack key={each.from} row wrap justify="space-between">
@@ -30,6 +30,11 @@ function LookBack({ today }) {
                 <Text variant="strong">{money(each.spent, currency)}</Text>
               </Stack>
             ))}
+            {onlyMine !== 0 && (
+              <Text variant="caption" tone="muted">
+                {`🔒 Includes ${money(onlyMine, currency)} that only you see, which the average leaves out.`}
+              </Text>
+            )}
             {average > 0 && (
               <Button
                 variant="link"

@@ -96,8 +96,9 @@ async function seenByOthers(store, context, standing) {
   const span = spanOf([...periodsBefore(standing), standing.period]);
   const without = await spendingFrom(store, context.unsharedIds, span);
   const moves = context.movesOf(standing.budget);
-  const { spent, left } = (await courseOf(store, standing, moves, { spent: standing.spent, without })).at(-1);
-  return spent === standing.spent && left === standing.left ? null : { spent, left };
+  const course = await courseOf(store, standing, moves, { spent: standing.spent, without });
+  const { spent, carried, left } = course.at(-1);
+  return spent === standing.spent && left === standing.left ? null : { spent, carried, left };
 }
 
 /** One budget's standing in the period nearest to `day`, with all that its screen shows. Null if it is gone. */
@@ -123,14 +124,21 @@ export async function loadBudget(store, id, day) {
   };
 }
 
-/** What a budget that is being drawn up would have spent in its last three finished periods. */
+/**
+ * What a budget that is being drawn up would have spent in its last three finished periods. The `average` is
+ * offered as a limit, so for a shared budget it leaves out `onlyMine`, which the others could work out from it.
+ */
 export async function lookBack(store, budget, today) {
   const current = periodIndexOn(budget, today);
   const periods = calendarPeriods(budget, current - 3, current - 1);
-  const coverage = coverageOf(budget, await childCategories(store));
-  const amounts = await spentByPeriod(store, { budget, coverage }, periods);
+  const { watch, unsharedIds } = await loadContext(store);
+  const whole = watch(budget, spanOf(periods));
+  const amounts = await spentByPeriod(store, whole, periods);
+  const unshared = budget.visibility === 'shared' ? await spendingFrom(store, unsharedIds, whole.period) : [];
+  const onlyMine = sumCountedIn(whole, unshared);
   return {
     periods: periods.map((period, position) => ({ ...period, spent: amounts[position] })),
-    average: Math.round(sum(amounts) / amounts.length),
+    onlyMine,
+    average: Math.round((sum(amounts) - onlyMine) / amounts.length),
   };
 }

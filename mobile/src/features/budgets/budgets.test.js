@@ -63,7 +63,7 @@ test('private spending moves a shared budget on one phone, until its account is 
     spent: 14_500,
     onlyMine: 4500,
     left: 43_500,
-    others: { spent: 10_000, left: 50_000 },
+    others: { spent: 10_000, carried: 30_000, left: 50_000 },
   });
   assertHas(await loadBudget(store, budget.id, DAY), {
     spent: 10_000,
@@ -145,6 +145,32 @@ test('a successor takes over what was carried and the plans that fund it', async
   assertHas(await phone.store.get(saved.id), { end: '2027-03-14' });
   assertHas(await standing({ id }), { available: 34_000, period: { index: 0, from: DAY, to: '2027-03-21' } });
   assert.equal((await phone.store.get(plan.id)).rules[0].targetId, id);
+});
+
+test('what is written or offered for a shared budget gives away no private spending', async (t) => {
+  const { phone, member, secret, spend, keep, standing } = await startHousehold(t);
+  const saved = await keep({ start: '2027-02-01', rollover: 'both' });
+  await spend({ food: '90' }, { date: '2027-02-10' });
+  await spend({ food: '33' }, { date: '2027-02-11', accountId: secret.id });
+  assertHas(await lookBack(phone.store, saved, DAY), { onlyMine: 3300, average: 3000 });
+  assertHas(await lookBack(phone.store, { ...saved, visibility: 'private' }, DAY), { average: 4100 });
+
+  const id = await beginSuccessor(phone.store, saved, { ...saved, period: 'week' }, DAY);
+  await phone.store.sync();
+  const amounts = [...(await member.pull('budgetMove')).values()].map(({ amount }) => amount);
+  assert.deepEqual(amounts.sort(), ['-210.00', '210.00']);
+  assertHas(await otherHalfOf(phone.store, (await standing({ id })).moves[0]), { budgetId: saved.id });
+});
+
+test('moves with neighbouring ids from another client are not taken for two halves', async (t) => {
+  const { phone, keep } = await startHousehold(t);
+  const moveTo = async (digit) =>
+    phone.save(
+      'budgetMove',
+      make.budgetMove(await keep(), { id: `00000000-0000-4000-8000-00000000000${digit}` }),
+    );
+  await moveTo(2);
+  assert.equal(await otherHalfOf(phone.store, await moveTo(3)), null);
 });
 
 test('bad input is refused by the phone beside its field, and by the server with 422', async (t) => {

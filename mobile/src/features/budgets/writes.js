@@ -2,7 +2,7 @@ import { budgetSuccession, fromMinor, nearestPeriod, withLimit } from '@househol
 import { newId, put, saveWithVisibility } from '../../shared/store/changes.js';
 import { loadBudget } from './api.js';
 
-const moveOf = (budget, minor, date, note, id = newId()) =>
+const moveOf = (budget, minor, date, note, id) =>
   put('budgetMove', { id, budgetId: budget.id, amount: fromMinor(minor, budget.currency), date, note });
 
 export const saveBudget = (store, budget, saved) => saveWithVisibility(store, 'budget', budget, saved);
@@ -18,8 +18,12 @@ const nameOf = ({ name, visibility }) => (visibility === 'shared' ? name : 'anot
 // The two halves of a move have ids that differ in their last bit, so each finds the other with no link.
 const twinIdOf = (id) => id.slice(0, -1) + (parseInt(id.at(-1), 16) ^ 1).toString(16);
 
-/** The other half of a move between two budgets, if the reader has it. */
-export const otherHalfOf = (store, move) => store.get(twinIdOf(move.id));
+/** The other half of a move between two budgets, if the reader has it. Another client's ids may just run on. */
+export async function otherHalfOf(store, move) {
+  const twin = await store.get(twinIdOf(move.id));
+  const isOpposite = twin?.amount === `-${move.amount}` || move.amount === `-${twin?.amount}`;
+  return isOpposite && twin.budgetId && twin.budgetId !== move.budgetId ? twin : null;
+}
 
 /** Moves `minor` between two budgets of one currency, in their periods nearest to `day`, as one Save. */
 export function moveBetween(store, source, target, minor, day) {
@@ -57,13 +61,16 @@ export async function beginSuccessor(store, saved, edited, today) {
   if (before.visibility !== saved.visibility) await saveBudget(store, before, saved);
   const succession = budgetSuccession(before, edited, today);
   const successor = { ...succession.successor, id: newId() };
-  const { carried, period } = await loadBudget(store, saved.id, today);
+  const { period, others, ...own } = await loadBudget(store, saved.id, today);
+  // Everyone gets the move, so it must not depend on spending that only the writer sees.
+  const { carried } = others ?? own;
+  const moveId = newId();
   const carry =
     carried === 0 || successor.rollover === 'none'
       ? []
       : [
-          moveOf(saved, -carried, period.from, 'Carried on to the new periods'),
-          moveOf(successor, carried, successor.start, 'Carried over from the old periods'),
+          moveOf(saved, -carried, period.from, 'Carried on to the new periods', moveId),
+          moveOf(successor, carried, successor.start, 'Carried over from the old periods', twinIdOf(moveId)),
         ];
   await store.save(
     [
