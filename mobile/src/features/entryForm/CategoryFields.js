@@ -1,4 +1,4 @@
-import { fromMinor, LIMITS, splitEvenly, toMinor } from '@household-budget/entities';
+import { apportion, fromMinor, LIMITS, toMinor } from '@household-budget/entities';
 import { money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import {
@@ -40,13 +40,16 @@ function Splits({ entry, options }) {
   const remainder = unsplitOf(entry);
   const asText = (minor) => amountText(fromMinor(minor, currency));
 
+  const typed = entry.splits.map(({ amount }) => toMinor(amount ?? '0', currency));
+  const mayScale = Boolean(entry.amount) && remainder !== 0 && typed.every((minor) => minor > 0);
+
   function drop(index) {
     const kept = splits.filter((_, other) => other !== index);
     if (kept.length > 1) setValue(kept);
     else setValues((values) => ({ ...values, splits: [], categoryId: kept[0].categoryId }));
   }
-  function shareEvenly() {
-    const parts = splitEvenly(toMinor(entry.amount, currency), splits.length);
+  function shareBy(weights) {
+    const parts = apportion(toMinor(entry.amount, currency), weights);
     setValue(splits.map((split, index) => ({ ...split, amount: asText(parts[index]) })));
   }
   function assignRest() {
@@ -81,7 +84,10 @@ function Splits({ entry, options }) {
         {splits.length < LIMITS.splits && (
           <Button variant="link" label="Add a part" onPress={() => setValue([...splits, blankSplit()])} />
         )}
-        {entry.amount && <Button variant="link" label="Split evenly" onPress={shareEvenly} />}
+        {entry.amount && (
+          <Button variant="link" label="Split evenly" onPress={() => shareBy(splits.map(() => 1))} />
+        )}
+        {mayScale && <Button variant="link" label="Scale to fit" onPress={() => shareBy(typed)} />}
         {remainder > 0 && <Button variant="link" label="Use the rest" onPress={assignRest} />}
       </Stack>
     </Field>

@@ -28,9 +28,12 @@ const KINDS = [
   { value: 'transfer', label: 'Transfer' },
 ];
 
-/** Categories are for one kind of entry. */
-const clearCategories = (_kind, { setValues }) =>
-  setValues((values) => ({ ...values, categoryId: null, splits: [] }));
+/** Categories are for one kind of entry. They are set aside, so that a stray tap loses no split. */
+function swapCategories(kind, { values: before, setValues }) {
+  const { categoryId, splits } = before;
+  const setAside = { ...before.setAside, [before.kind]: { categoryId, splits } };
+  setValues((values) => ({ ...values, categoryId: null, splits: [], ...setAside[kind], setAside }));
+}
 
 function onAccountChosen(accountId, { setValues }) {
   setValues((values) => ({
@@ -55,7 +58,7 @@ export function EntryFields({ entry, saved, habits, notice }) {
 
   return (
     <>
-      <SegmentedField name="kind" label="Kind" hideLabel options={KINDS} onChange={clearCategories} />
+      <SegmentedField name="kind" label="Kind" hideLabel options={KINDS} onChange={swapCategories} />
       <AmountField
         large
         currency={entry.currency}

@@ -88,7 +88,7 @@ export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
     >
       {({ values }) => (
         <>
-          {draftKey && <DraftKeeper draftKey={draftKey} />}
+          {draftKey && <DraftKeeper draftKey={draftKey} isResumed={start.isDraft} />}
           {start.isDraft && (
             <Notice icon="📝" action={{ label: 'Start over', onPress: () => startOver(saved ?? {}) }}>
               This is where you left off.

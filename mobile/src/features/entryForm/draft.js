@@ -26,11 +26,16 @@ export const forgetDraft = ({ vault }, key) => Promise.all([vault.remove(key), v
 const keep = (vault, key, value) => vault.set(key, value).catch(() => {});
 
 /** Keeps the form's values under `draftKey` until the person saves or leaves. */
-export function DraftKeeper({ draftKey }) {
+export function DraftKeeper({ draftKey, isResumed }) {
   const store = useStore();
   const navigation = useNavigation();
-  const { values, dirty } = useForm();
+  const { values, dirty, setValues } = useForm();
   const isLeaving = useRef(false);
+
+  // A resumed draft is unsaved typing too, so it counts as a change and leaving asks first.
+  useEffect(() => {
+    if (isResumed) setValues((current) => ({ ...current, resumedAt: Date.now() }));
+  }, [isResumed, setValues]);
 
   useEffect(() => {
     isLeaving.current = false;

@@ -48,6 +48,7 @@ export function valuesOf(entry, find) {
     })),
     memberId: entry.memberId,
     isRefund: Boolean(entry.isRefund),
+    refundOf: entry.refundOf ?? null,
     isGiving: Boolean(entry.isGiving),
     noCash: Boolean(entry.noCash),
     giving: Object.fromEntries(
@@ -58,9 +59,11 @@ export function valuesOf(entry, find) {
 }
 
 function readSplits({ id, splits, categoryId }, amount, currency) {
-  if (splits.length > 0)
-    return splits.map((split) => ({ ...split, amount: readAmount(split.amount, currency) }));
-  return categoryId ? [{ id, categoryId, amount }] : [];
+  if (splits.length === 0) return categoryId ? [{ id, categoryId, amount }] : [];
+  const parts = splits.map((split) => ({ ...split, amount: readAmount(split.amount, currency) }));
+  // Once the others make up the amount, a part that is empty or zero is simply not needed.
+  const isComplete = Number(amount) > 0 && unsplitOf({ amount, splits: parts, currency }) === 0;
+  return isComplete ? parts.filter((part) => minorOf(part.amount, currency) !== 0) : parts;
 }
 
 const readItems = (lineItems, currency) =>
@@ -87,7 +90,7 @@ export function entryOf(values, base, find) {
     lineItems: isTransfer ? [] : readItems(values.lineItems, currency),
     shop: isTransfer ? null : values.shop,
     tags: readTags(values.tags),
-    refundOf: isRefund ? base.refundOf : null,
+    refundOf: isRefund ? values.refundOf : null,
     isCorrection: !isTransfer && base.isCorrection,
     noCash: isGiving && values.noCash,
     giving: hasGivingDetails ? values.giving : null,
@@ -112,12 +115,17 @@ const itemRules = (currency) =>
 
 /** Checks only what is typed. The rules of an entry are the store's, which checks them on Save. */
 export const schemaOf = (find) =>
-  lazy(({ kind, accountId, toAccountId }) => {
+  lazy((values) => {
+    const { kind, accountId, toAccountId } = values;
     const [from, to] = [accountId, toAccountId].map((id) => find(id)?.currency);
     if (!from) return object({ accountId: string().test('gone', 'Choose an account.', () => false) });
     const common = { amount: amountSchema(from), date: string().required('Choose a date.') };
     if (kind !== 'transfer') {
-      const splits = array(object({ amount: amountSchema(from) }));
+      const hasSpare =
+        readSplits(values, readAmount(values.amount, from), from).length < values.splits.length;
+      const splits = array(
+        object({ amount: amountSchema(from, { optional: hasSpare, allowZero: hasSpare }) }),
+      );
       const lineItems = array(lazy((item) => (isBlankItem(item) ? object() : itemRules(from))));
       return object({ ...common, splits, lineItems });
     }

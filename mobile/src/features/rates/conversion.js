@@ -17,6 +17,7 @@ export const conversionValues = (entry, toCurrency) => ({
   rateSource: entry.rateSource ?? null,
   rateDate: entry.rateDate ?? null,
   ratePair: entry.rate ? `${entry.currency}/${toCurrency}` : null,
+  savedRateDay: entry.rate ? entry.date : null,
   workedOut: entry.rate ? null : 'toAmount',
 });
 
@@ -51,8 +52,16 @@ export const onTyped = {
 function withRate(values, reference) {
   if (values.workedOut === 'rate') return { ...values, rateSource: 'manual', rateDate: null };
   if (values.rateSource === 'manual') return values;
+  // A saved reference rate still holds for its day, also on a phone that cannot look it up now.
+  if (values.savedRateDay && values.savedRateDay === values.date) return values;
   const rateSource = reference ? 'reference' : null;
-  return { ...values, rate: amountText(reference?.rate), rateSource, rateDate: reference?.date ?? null };
+  return {
+    ...values,
+    rate: amountText(reference?.rate),
+    rateSource,
+    rateDate: reference?.date ?? null,
+    savedRateDay: null,
+  };
 }
 
 /** The values with the `reference` rate (unless one was typed) and the third field filled in. */
