@@ -14,8 +14,7 @@ async function metadataOf(provider) {
     const url = new URL(provider.issuer.replace(/\/$/, '') + DISCOVERY);
     const options = { timeout: TIMEOUT_SECONDS, execute: permitsOf(provider) };
     const found = await oidc.discovery(url, provider.clientId, undefined, undefined, options);
-    // Tokens must name the issuer that the operator set: Apple's document has named another.
-    discovered.set(provider, { ...found.serverMetadata(), issuer: provider.issuer });
+    discovered.set(provider, found.serverMetadata());
   }
   return discovered.get(provider);
 }
@@ -27,9 +26,11 @@ const appleSecret = async ({ issuer, clientId, apple }) =>
     .setExpirationTime('5m')
     .sign(await importPKCS8(apple.privateKey, 'ES256'));
 
-async function configOf(provider) {
+async function configOf(provider, issuer = provider.issuer) {
   const secret = provider.apple ? await appleSecret(provider) : provider.clientSecret;
-  const config = new oidc.Configuration(await metadataOf(provider), provider.clientId, secret);
+  // Tokens must name the issuer that the operator set: Apple's document has named another.
+  const metadata = { ...(await metadataOf(provider)), issuer };
+  const config = new oidc.Configuration(metadata, provider.clientId, secret);
   config.timeout = TIMEOUT_SECONDS;
   for (const apply of [oidc.enableNonRepudiationChecks, ...permitsOf(provider)]) apply(config);
   return config;
@@ -64,11 +65,34 @@ function appleName(user) {
   }
 }
 
+/**
+ * Google's tokens may name its issuer without the scheme. The library expects one spelling and a code works
+ * once, so the reply is kept, and put through every check again under the other spelling.
+ */
+async function redeemWithGoogle(provider, config, url, checks) {
+  let reply;
+  const fetchTokensOnce = async (address, options) =>
+    options.method === 'POST' ? (reply ??= await fetch(address, options)).clone() : fetch(address, options);
+  config[oidc.customFetch] = fetchTokensOnce;
+  try {
+    return await oidc.authorizationCodeGrant(config, url, checks);
+  } catch (error) {
+    const bareIssuer = new URL(provider.issuer).host;
+    if (error.cause?.cause?.claims?.iss !== bareIssuer) throw error;
+    const bare = await configOf(provider, bareIssuer);
+    bare[oidc.customFetch] = fetchTokensOnce;
+    url.searchParams.set('iss', bareIssuer);
+    return oidc.authorizationCodeGrant(bare, url, checks);
+  }
+}
+
 /** Who the provider's `answer` vouches for. Throws unless its token passes every check. */
 export async function identify(provider, callbackUrl, answer, checks) {
   const config = await configOf(provider);
   const url = new URL(`${callbackUrl}?${new URLSearchParams(answer)}`);
-  const tokens = await oidc.authorizationCodeGrant(config, url, checks);
+  const tokens = await (provider.id === 'google'
+    ? redeemWithGoogle(provider, config, url, checks)
+    : oidc.authorizationCodeGrant(config, url, checks));
   const { sub, ...claims } = tokens.claims();
   // Some providers keep the email out of the token.
   const profile = claims.email ? claims : await oidc.fetchUserInfo(config, tokens.access_token, sub);

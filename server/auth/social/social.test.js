@@ -22,7 +22,7 @@ async function setUp(t, more) {
   const callback = `${server.url}/auth/social/callback`;
   const start = (fields) =>
     send(server, 'POST', '/auth/social/start', {
-      ...{ provider: 'family', returnTo: PHONE, challenge: sha256(VERIFIER) },
+      ...{ provider: providers[0].id, returnTo: PHONE, challenge: sha256(VERIFIER) },
       ...fields,
     });
   const answer = async () => (await redirectOf(bodyOf(await start()).url)).searchParams;
@@ -98,6 +98,20 @@ test('a refusal, a token that fails a check, and a missing email each give no se
     body.id_token = body.id_token.replace(/[^.]+$/, body.access_token.split('.')[2]);
   });
   assert.equal(String(await visit()), 'error=failed');
+});
+
+test('Google may name its issuer without the scheme, and passes the same checks', async (t) => {
+  const { provider, visit, signIn } = await setUp(t, { id: 'google' });
+  const { id } = bodyOf(await signIn()).user;
+  const iss = new URL(provider.settings.issuer).host;
+  provider.claims = { ...ROBIN, iss };
+  assert.equal(bodyOf(await signIn()).user.id, id);
+  assert.equal(provider.tokenRequests.length, 2);
+
+  for (const flaw of [{ nonce: 'other' }, { aud: 'other' }, { iss: 'other.example' }]) {
+    provider.claims = { ...ROBIN, iss, ...flaw };
+    assert.equal(String(await visit()), 'error=failed');
+  }
 });
 
 test('a provider that is down is named', async (t) => {
