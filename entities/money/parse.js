@@ -73,8 +73,14 @@ function readSum(text, options) {
   return { numerator, denominator };
 }
 
-const asExpression = (text) =>
-  tidy(text)
+// "12€50" in French and "۱۲/۵" in Persian put another mark where the decimal point goes.
+function withDecimalPoint(text, locale) {
+  const pointed = text.replace(/^(\d+) ?€ ?(\d\d)$/, '$1.$2 €');
+  return /^fa\b/i.test(locale) ? pointed.replace(/^(\d+)\/(\d{1,2})$/, '$1.$2') : pointed;
+}
+
+const asExpression = (text, locale) =>
+  withDecimalPoint(tidy(text), locale)
     .replace(NO_CENTS, '$1')
     .replace(/^s\/\.?/i, 'PEN ')
     .replace(/^([^\d+-]+)-/, '-$1')
@@ -86,9 +92,9 @@ const asExpression = (text) =>
 export function parseAmount(text, { currency, locale, allowNegative = false }) {
   const typed = String(text ?? '');
   if (typed.length > MAX_LENGTH) return { error: 'That is too long to be an amount.' };
-  const expression = asExpression(typed);
+  const expression = asExpression(typed, locale);
   if (!expression) return { error: 'Enter an amount.' };
-  if (!/\d/.test(expression)) return { error: NOT_AN_AMOUNT };
+  if (!/\d/.test(expression) || /^\s*0x/i.test(typed)) return { error: NOT_AN_AMOUNT };
 
   const { numerator, denominator, error } = readSum(expression, { currency, locale });
   if (error) return { error };

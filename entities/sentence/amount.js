@@ -10,6 +10,8 @@ const USUAL_COUNT = 12;
 const SURE_COUNT = 4;
 const USUAL_MEANINGS = ['USD', 'GBP', 'JPY'];
 
+const MEALS = /^(breakfast|brunch|lunch|dinner|supper|meal|table)$/;
+
 const isWhole = ({ expression, sign }) => !sign && /^\d+$/.test(expression);
 
 function isMeasure(figure, sentence) {
@@ -28,6 +30,9 @@ function countsThings(figure, sentence, categories) {
 const endsShopName = (figure, sentence) =>
   isWhole(figure) && sentence[figure.start - 2]?.text === 'at' && isCapitalised(sentence[figure.start - 1]);
 
+const countsDiners = (figure, sentence) =>
+  sentence[figure.start - 1]?.text === 'for' && MEALS.test(sentence[figure.start - 2]?.text ?? '');
+
 /** Claims the figure that is the amount. With two that are equally likely, there is none. */
 export function readFigure(sentence, { categories, currencies }) {
   const figures = figuresOf(sentence, currencies).filter((figure) => !isMeasure(figure, sentence));
@@ -38,6 +43,7 @@ export function readFigure(sentence, { categories, currencies }) {
     (figure) => !isWhole(figure),
     (figure) => !figure.isSpelled,
     (figure) => !(isCounting(figure) && isCount(figure, USUAL_COUNT)),
+    (figure) => !(countsDiners(figure, sentence) && isCount(figure, SURE_COUNT)),
     (figure) => !endsShopName(figure, sentence),
     (figure) => !isCount(figure, USUAL_COUNT),
     (figure) => !isCounting(figure),

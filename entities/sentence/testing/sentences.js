@@ -17,6 +17,7 @@ withdrew 60 from savings | transfer 60.00 savings>cash -
 donated 25 to Food Bank | expense 25.00 - giving | shop=Food Bank | isGiving=true
 refund 15 groceries | expense 15.00 - groceries | isRefund=true
 2 coffees 7.40 | expense 7.40 - eating-out
+lunch for 2 at Marco 31 | expense 31.00 - eating-out | shop=Marco
 groceries | expense - - groceries
 hello there | expense - - -
   FUEL   45   CASH  | expense 45.00 cash fuel
