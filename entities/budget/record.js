@@ -34,8 +34,9 @@ export const budget = declareRecord({
   seenBy: isOpen,
   mayCreate: mayPlan,
 
-  check({ scope, scopeId, period, start, end }) {
-    if (scope !== 'household' && !scopeId)
+  check({ scope, scopeId, period, start, end, archived }) {
+    // A budget whose member or category stayed behind in another household is archived without it.
+    if (scope !== 'household' && !scopeId && !archived)
       throw invalid('scopeId', `Choose the ${scope} that this budget covers.`);
     if (period === 'custom' && !end) throw invalid('end', 'A custom period needs an end.');
     if (end && end < start) throw invalid('end', 'The end cannot be before the start.');

@@ -39,13 +39,17 @@ async function matchCategories(own, joined) {
   return new Map(matches);
 }
 
+/** Names that find no room among the tags go at the end of the notes. */
 function withCategoriesAsTags(entry, categories) {
   const tags = [...entry.tags];
   for (const { categoryId } of entry.splits) {
     const { name, match } = categories.get(categoryId) ?? {};
     if (name && !match && !tags.some((tag) => foldText(tag) === foldText(name))) tags.push(name);
   }
-  return { ...entry, tags: tags.slice(0, LIMITS.tags) };
+  const overflow = tags.splice(LIMITS.tags).join(', ');
+  if (!overflow) return { ...entry, tags };
+  const notes = entry.notes ? `${entry.notes}\n${overflow}` : overflow;
+  return { ...entry, tags, notes: [...notes].slice(0, LIMITS.noteLength).join('') };
 }
 
 function unpublished({ type, record }, categories) {

@@ -275,6 +275,11 @@ describe('joining from a household of one', () => {
       'entry',
       make.expense(account, { tags: ['trip'], ...splitInto(matched, hobby, church) }),
     );
+    const tags = Array.from({ length: 30 }, (_, index) => `tag ${index}`);
+    const full = await guest.save(
+      'entry',
+      make.expense(account, { tags, notes: 'Glove', ...splitInto(matched, hobby, church) }),
+    );
     const kept = await guest.save(
       'budget',
       make.budget('private', { scope: 'category', scopeId: matched.id }),
@@ -295,6 +300,8 @@ describe('joining from a household of one', () => {
     assert.deepEqual(got.get(entry.id).tags, ['trip', 'Falconry', 'Church']);
     assertHas(got.get(kept.id), { scopeId: cafe.id, archived: false });
     for (const { id } of lost) assertHas(got.get(id), { archived: true });
+    assertHas(got.get(full.id), { tags, notes: 'Glove\nFalconry, Church' });
+    await guest.save('budget', { ...got.get(lost[0].id), name: 'Renamed' });
     assert.equal(await categoryNamed(owner, 'Falconry'), undefined);
     await assertSound(guest);
   });
