@@ -6,7 +6,7 @@ import { givingDetails } from '../giving/record.js';
 import { currencyOfAccount, declareRecord } from '../records/declare.js';
 import * as f from '../records/fields.js';
 import { anchorOf, nextOccurrenceOf } from './occurrences.js';
-import { losingBillPayment, losingCardPayment } from './races.js';
+import { losingBillPayment, losingCardPayment, overruledByBill } from './races.js';
 
 const terms = {
   name: f.name('Name'),
@@ -55,6 +55,7 @@ export const plannedPayment = declareRecord({
   currencyOf: currencyOfAccount,
   firstWriteWins: losingBillPayment,
   undoes: (bill, earlier) => bill.status === 'due' && ['paid', 'skipped'].includes(earlier.status),
+  overrules: overruledByBill,
 
   seenBy: onOpenAccount,
   mayCreate: (bill, writer, find) => mayManageAccount(find(bill.accountId), writer),

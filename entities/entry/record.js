@@ -14,10 +14,18 @@ const split = f.shape('Split', {
   amount: f.amount('Split amount'),
 });
 
+const decimalQuantity = f.positiveDecimal('Quantity');
+
+// A quantity is a count more often than not, so it may come as a JSON number.
+const quantity = {
+  ...decimalQuantity,
+  read: (value, ...rest) => decimalQuantity.read(typeof value === 'number' ? String(value) : value, ...rest),
+};
+
 const lineItem = f.shape('Line item', {
   id: f.optional(f.name('Item id')),
   name: f.name('Item name'),
-  qty: f.optional(f.positiveDecimal('Quantity'), '1'),
+  qty: f.optional(quantity, '1'),
   price: f.amount('Price', { signed: true, allowZero: true }),
 });
 
@@ -51,10 +59,11 @@ function accountsOf(record, find) {
   return ids.map(find);
 }
 
-/** On an account that is not shared, a new entry is always its owner's. */
+/** On an account that is not shared, a new entry is always its owner's, and stays so when it is sent again. */
 function fillMember(record, stored, writer, find) {
   const account = find(record.accountId);
-  const isPersonal = !stored && account.visibility !== 'shared' && isOpen(account, writer);
+  const wasOwn = !stored || (stored.memberId === writer.id && stored.accountId === account.id);
+  const isPersonal = wasOwn && account.visibility !== 'shared' && isOpen(account, writer);
   return { memberId: isPersonal ? writer.id : (record.memberId ?? stored?.memberId ?? writer.id) };
 }
 

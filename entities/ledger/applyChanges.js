@@ -2,7 +2,7 @@ import { isNarrower } from '../access/audiences.js';
 import { isViewer } from '../access/roles.js';
 import { isEntitled } from '../access/view.js';
 import { forbidden, invalid, RuleError } from '../errors.js';
-import { isId } from '../records/fields.js';
+import { LIMITS } from '../limits.js';
 import { linksOf } from '../records/links.js';
 import { authorize } from './authorize.js';
 import { deletedHomeOf, deleteRow, keepRow } from './cascades.js';
@@ -28,6 +28,7 @@ async function applyDeletion(change, row, push) {
 
   const timing = timingOf(change, row, writer);
   if (timing !== 'later') return timing === 'same' && row.deleted ? 'applied' : 'stale';
+  if (declaration.goesWith.includes('entryId') && push.staleIds.has(row.record.entryId)) return 'stale';
   await declaration.checkDeletion?.(row.record, ledger);
   await deleteRow(ledger, stampedRow(change, row.record, row, push));
   return 'applied';
@@ -49,7 +50,9 @@ async function applyWrite(change, row, push) {
   const refuseMasked = stored && declaration.mask?.(stored, writer, ledger.find);
   if (refuseMasked) throw forbidden(`You are not allowed to change this ${declaration.noun}.`);
 
-  const next = readRecord(change, stored, writer, ledger);
+  const overruled = push.overruled.get(change.record);
+  if (overruled === null) return 'stale';
+  const next = Object.assign(readRecord(change, stored, writer, ledger), overruled);
   if (
     stored &&
     isNarrower(stored.visibility, next.visibility) &&
@@ -83,8 +86,27 @@ function applyChange(change, push) {
 }
 
 function blame(error, change) {
-  if (error instanceof RuleError && isId(change?.record?.id)) error.id = change.record.id;
+  const id = change?.record?.id;
+  if (error instanceof RuleError && typeof id === 'string' && id.length <= LIMITS.nameLength) error.id = id;
   return error;
+}
+
+/** What is known of a push as a whole, so that the order of its parts does not matter. */
+function survey(changes, writer, ledger) {
+  const records = changes.map(({ record }) => record);
+  const overruledBy = ({ declaration, record }) =>
+    declaration.overrules?.(record, records, ledger, writer) ?? [];
+  const isOutdated = (change) => {
+    const row = ledger.row(change.id);
+    return (
+      row?.type === 'entry' && isEntitled(row, writer, ledger) && timingOf(change, row, writer) === 'earlier'
+    );
+  };
+  return {
+    races: watchRaces(changes, ledger),
+    overruled: new Map(changes.flatMap(overruledBy)),
+    staleIds: new Set(changes.filter(isOutdated).map(({ id }) => id)),
+  };
 }
 
 /**
@@ -105,7 +127,7 @@ export async function applyChanges(ledger, inputs, { writer, now }) {
     changes.flatMap(({ id, type, record }) => [id, ...linksOf(type, record).map((link) => link.id)]),
   );
 
-  const push = { ledger, writer, now, races: watchRaces(changes, ledger), staleIds: new Set() };
+  const push = { ledger, writer, now, ...survey(changes, writer, ledger) };
 
   const results = [];
   for (const change of changes) {

@@ -30,6 +30,7 @@ export function stampedRow(change, record, row, { writer, now }) {
     type: change.type,
     record: { ...record, updatedBy: writer.id, updatedAt: new Date(time).toISOString() },
   };
+  if (row && change.declaration.overrules) stamped.edited = true;
   if (time < change.time) {
     stamped.futureWrites = [...(row?.futureWrites ?? []), fingerprintOf(change, writer)].slice(
       -REMEMBERED_WRITES,

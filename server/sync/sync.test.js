@@ -118,6 +118,14 @@ describe('pushing', () => {
     assertHas(await owner.view(account), { balance: '75.00' });
   });
 
+  test('a retry is applied although the server set another member and spelling', async () => {
+    const own = await member.save('account', make.account('private'));
+    const lineItems = [{ name: 'Eggs', qty: 2, price: '5' }];
+    const change = member.change('entry', make.expense(own, { memberId: owner.member.id, lineItems }));
+    assert.deepEqual(statusesOf(await member.push([change, change])), ['applied', 'applied']);
+    assert.equal((await member.view(change.record)).lineItems[0].qty, '2');
+  });
+
   test('is all or nothing, names the record at fault, and may refer back', async () => {
     const account = member.change('account', make.account('shared'));
     const good = member.change('entry', make.expense(account.record));
@@ -209,6 +217,21 @@ describe('deleting', () => {
     const move = owner.change('pocketMove', make.pocketMove(pocket, { entryId: income.id }));
     const reply = await owner.push([at('entry', { ...income, amount: '99' }, '2020-01-01T00:00:00Z'), move]);
     assert.deepEqual(statusesOf(reply), ['stale', 'stale']);
+  });
+
+  test('a stale income neither changes nor deletes its allocations, in any order', async () => {
+    const { pocket, income, allocations } = await allocatedIncome();
+    const [move, , transfer] = allocations;
+    const changes = [
+      owner.change('pocketMove', { ...move, amount: '1' }),
+      owner.change('entry', { ...transfer, deleted: true }),
+      at('entry', { ...income, amount: '99' }, '2020-01-01T00:00:00Z'),
+    ];
+    for (const list of [changes, changes.toReversed()]) {
+      assert.deepEqual(statusesOf(await owner.push(list)), ['stale', 'stale', 'stale']);
+    }
+    assertHas(await member.view(pocket), { allocated: '5.00' });
+    assert.ok(await member.view(transfer));
   });
 
   test('moves and items go with their pocket, budget or list, and late ones are stale', async () => {

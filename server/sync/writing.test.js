@@ -289,6 +289,42 @@ describe('paying a planned payment', () => {
     assert.equal((await paymentsOf(bill)).length, 2);
   });
 
+  for (const order of ['before', 'after']) {
+    test(`a member's offline payment ${order} an edit of the bill lands once, and keeps the edit`, async () => {
+      const bill = await admin.save('plannedPayment', make.plannedPayment(card));
+      server.advanceClock(1000);
+      const early = payment(member, bill, card);
+      server.advanceClock(1000);
+      await admin.save('plannedPayment', { ...bill, amount: '35' });
+      server.advanceClock(1000);
+      statusesOf(await member.push(order === 'before' ? early : payment(member, bill, card)));
+      server.advanceClock(1000);
+      assert.equal(statusesOf(await other.push(payment(other, bill, card)))[0], 'stale');
+
+      assert.equal((await paymentsOf(bill)).length, 1);
+      assertHas(await member.view(bill), { amount: '35.00', status: 'paid' });
+      assertHas(await member.view({ id: nextIdOf(bill) }), { amount: '35.00', dueDate: '2027-04-15' });
+    });
+  }
+
+  test('a payment lands without a next occurrence when the bill no longer repeats', async () => {
+    const bill = await admin.save('plannedPayment', make.plannedPayment(card));
+    await admin.save('plannedPayment', { ...bill, repeat: 'none' });
+    server.advanceClock(1000);
+    const reply = await member.push(payment(member, bill, card));
+    assert.deepEqual(statusesOf(reply), ['applied', 'applied', 'stale']);
+  });
+
+  test('a hidden account to send to refuses nobody, and passes to the next occurrence', async () => {
+    const secret = await admin.save('account', make.account('private'));
+    for (const payer of [member, owner]) {
+      const bill = await admin.save('plannedPayment', make.plannedPayment(card, { toAccountId: secret.id }));
+      const reply = await payer.push(payment(payer, await payer.view(bill), card));
+      assert.deepEqual(statusesOf(reply), Array(3).fill('applied'));
+      assertHas(await admin.view({ id: nextIdOf(bill) }), { toAccountId: secret.id });
+    }
+  });
+
   test('an offline payment of a bill that was deleted meanwhile still lands', async () => {
     const bill = await admin.save('plannedPayment', make.plannedPayment(card));
     const offline = payment(member, bill, card);
