@@ -1,4 +1,4 @@
-import { EmptyState, Loaded, Text } from '../../shared/ui/index.js';
+import { EmptyState, Gradually, Loaded, Text } from '../../shared/ui/index.js';
 import { useToday } from '../due/hooks.js';
 import { BudgetCard } from './BudgetCard.js';
 import { useBillsToCome, useBudgets } from './hooks.js';
@@ -8,8 +8,13 @@ const inScope = (standings, scope) => standings.filter(({ budget }) => !scope ||
 /** The budgets that are running or about to, in one `scope` or all. */
 export function BudgetList({ scope }) {
   const today = useToday();
-  const query = useBudgets(today, { phases: ['running', 'upcoming'] });
-  const billsFor = useBillsToCome(query.data ?? []);
+  // Home has the running ones loaded already.
+  const queries = [useBudgets(today), useBudgets(today, { phases: ['upcoming'] })];
+  const standings = inScope(
+    queries.flatMap(({ data = [] }) => data),
+    scope,
+  );
+  const billsFor = useBillsToCome(standings);
   const empty = scope ? (
     <EmptyState icon="🔍" title="No budgets of this kind" message="Choose All to see the others." />
   ) : (
@@ -20,14 +25,15 @@ export function BudgetList({ scope }) {
     />
   );
   return (
-    <Loaded query={query}>
-      {(standings) =>
-        inScope(standings, scope).length === 0
-          ? empty
-          : inScope(standings, scope).map((standing) => (
-              <BudgetCard key={standing.budget.id} {...{ standing, today }} bills={billsFor(standing)} />
-            ))
-      }
+    <Loaded query={queries}>
+      {() => (
+        <Gradually first={5}>
+          {standings.length === 0 && empty}
+          {standings.map((standing) => (
+            <BudgetCard key={standing.budget.id} {...{ standing, today }} bills={billsFor(standing)} />
+          ))}
+        </Gradually>
+      )}
     </Loaded>
   );
 }

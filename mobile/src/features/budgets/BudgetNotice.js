@@ -7,9 +7,9 @@ import { useBudgets } from './hooks.js';
 const SHOWN = 4;
 
 /** For the entry form: what will be left in the budgets that `entry` touches, tightest first. */
-export function BudgetNotice({ entry }) {
+export function BudgetNotice({ entry, saved }) {
   const today = useToday();
-  const { data = [] } = useBudgets(entry.date || today, { withoutEntryId: entry.id });
+  const { data = [] } = useBudgets(entry.date || today, { withoutEntryId: saved?.id });
   const touched = standingsAfter(data, entry).sort((a, b) => a.left - b.left);
   if (touched.length === 0) return null;
 

@@ -88,7 +88,7 @@ export function EntryFields({ entry, saved, habits, notice }) {
       <GivingFields entry={entry} />
       <AudienceNotice entry={entry} />
       {notice?.(entry)}
-      <BudgetNotice entry={entry} />
+      <BudgetNotice entry={entry} saved={saved} />
       {[entry.kind, saved?.kind].includes('income') && <AllocationPreview entry={entry} saved={saved} />}
       <ItemsWarning entry={entry} />
       <DetailFields entry={entry} saved={saved} knownTags={habits.tags} />

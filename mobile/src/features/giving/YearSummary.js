@@ -10,7 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { today } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
-import { Card, Chips, EmptyState, Loaded, Notice, Row } from '../../shared/ui/index.js';
+import { Card, Chips, EmptyState, Gradually, Loaded, Notice, Row } from '../../shared/ui/index.js';
 import { KindsAndGivers, MonthsCard, RecipientsCard } from './Breakdowns.js';
 import { useGifts, useRangeName, useReceiptThresholds } from './hooks.js';
 import { PledgeCard } from './PledgeCard.js';
@@ -68,11 +68,11 @@ export function YearSummary({ totals, pledges, range, onRange }) {
         <PledgeCard key={progress.pledge.id} progress={progress} />
       ))}
       {total && (
-        <>
+        <Gradually first={0}>
           <MonthsCard {...{ total, range }} />
           <RecipientsCard {...{ total, range, missing }} />
           <KindsAndGivers {...{ total, range }} />
-        </>
+        </Gradually>
       )}
       <Card>
         <Row

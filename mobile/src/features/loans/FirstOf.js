@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button } from '../../shared/ui/index.js';
+import { Button, Gradually } from '../../shared/ui/index.js';
 
 const MORE = 50;
 
@@ -9,7 +9,7 @@ export function FirstOf({ items, count: first = 30, children }) {
   const rest = items.length - count;
   return (
     <>
-      {items.slice(0, count).map((item) => children(item))}
+      <Gradually first={7}>{items.slice(0, count).map((item) => children(item))}</Gradually>
       {rest > 0 && (
         <Button
           variant="link"

@@ -6,7 +6,7 @@ import { useUnpaidCardBills } from '../../features/cards/hooks.js';
 import { DueRow } from '../../features/due/DueRow.js';
 import { useToday } from '../../features/due/hooks.js';
 import { useDirectory } from '../../shared/store/hooks.js';
-import { Button, Card, EmptyState, HeaderButton, Loaded, Screen } from '../../shared/ui/index.js';
+import { Button, Card, EmptyState, Gradually, HeaderButton, Loaded, Screen } from '../../shared/ui/index.js';
 
 const rowsOf = (bills) => bills.map((bill) => <BillRow key={bill.id} bill={bill} />);
 
@@ -22,7 +22,12 @@ function Unpaid({ bills, cardBills }) {
     },
   ].filter(({ children }) => children.length > 0);
 
-  if (groups.length > 0) return groups.map((group) => <Card key={group.title} {...group} />);
+  if (groups.length > 0)
+    return groups.map(({ children, ...group }) => (
+      <Card key={group.title} {...group}>
+        <Gradually first={8}>{children}</Gradually>
+      </Card>
+    ));
   return (
     <EmptyState
       icon="🧾"

@@ -11,7 +11,7 @@ import { entriesBehind } from '../../features/budgets/sums.js';
 import { useToday } from '../../features/due/hooks.js';
 import { LatestEntries } from '../../features/entries/LatestEntries.js';
 import { useDirectory } from '../../shared/store/hooks.js';
-import { Button, Found, HeaderButton, Screen, Stepper, Text } from '../../shared/ui/index.js';
+import { Button, Found, Gradually, HeaderButton, Screen, Stepper, Text } from '../../shared/ui/index.js';
 
 function BudgetPeriod({ navigation, standing, today, showDay }) {
   const { find } = useDirectory();
@@ -35,11 +35,13 @@ function BudgetPeriod({ navigation, standing, today, showDay }) {
       <Stepper label={describePeriod(period)} onPrevious={stepTo(previous)} onNext={stepTo(next)} />
       <BudgetSummary {...{ standing, bills, today, openEntries }} />
       {isAway && <Button variant="link" label="Back to now" onPress={() => showDay(null)} />}
-      <PaceCard {...{ standing, bills, today }} />
-      <PastPeriodsCard standing={standing} onChoose={({ from }) => showDay(from)} />
-      <BudgetMoves {...{ standing, mayManage }} />
-      <BudgetBreakdown {...{ standing, openEntries }} />
-      <LatestEntries filter={filter} empty="Nothing was spent in this period." />
+      <Gradually first={0}>
+        <PaceCard {...{ standing, bills, today }} />
+        <PastPeriodsCard standing={standing} onChoose={({ from }) => showDay(from)} />
+        <BudgetMoves {...{ standing, mayManage }} />
+        <BudgetBreakdown {...{ standing, openEntries }} />
+        <LatestEntries filter={filter} empty="Nothing was spent in this period." />
+      </Gradually>
       <Text variant="caption" tone="muted" align="center">
         {inWords(describeCoverage(budget, find), budget.archived && 'Archived')}
       </Text>

@@ -6,6 +6,7 @@ export { CodeCard } from './CodeCard.js';
 export { Disclosure } from './Disclosure.js';
 export { EmptyState } from './EmptyState.js';
 export { Found, Missing } from './Found.js';
+export { Gradually } from './Gradually.js';
 export { HeaderButton } from './HeaderButton.js';
 export { HeroCard } from './HeroCard.js';
 export { Icon } from './Icon.js';
