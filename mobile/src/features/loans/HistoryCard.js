@@ -7,7 +7,7 @@ import { FirstOf } from './FirstOf.js';
 /** Steps, newest first. Each opens its entry, where it can be edited or deleted. */
 export function HistoryCard({ history }) {
   const [directory, navigation] = [useDirectory(), useNavigation()];
-  const hasSeveralLoans = history.some(({ loan }) => loan !== history[0].loan);
+  const hasSeveralLoans = history.some(({ loan }) => loan.id !== history[0].loan.id);
   return (
     <Card icon="🕘" title="History">
       <FirstOf items={[...history].reverse()}>
