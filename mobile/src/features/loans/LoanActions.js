@@ -24,7 +24,7 @@ export function LoanActions({ loan, loans }) {
       icon: '🕊️',
       onPress: go('LoanStep', { step: 'forgive' }),
     },
-    offsettableWith(loan, loans, directory).includes(loan) && {
+    offsettableWith(loan, loans, directory).some(({ id }) => id === loan.id) && {
       label: 'Offset',
       hint: 'Cancel out what is owed both ways',
       icon: '🔁',
