@@ -12,7 +12,7 @@ const photoKey = (key) => `${key}/photo`;
 export const draftKeyOf = (entry) => (entry ? `draft/${entry.id}/${entry.updatedAt}` : 'draft/new');
 
 async function loadDraft({ vault, get }, key) {
-  const values = key && (await vault.get(key));
+  const values = await vault.get(key);
   // The app may have been stopped between saving a new entry and clearing its draft.
   if (!values || (key === draftKeyOf(null) && (await get(values.id)))) return null;
   return { ...values, photo: (await vault.get(photoKey(key)))?.photo };

@@ -39,11 +39,13 @@ export function YearTotal({ total, others, range, onRange }) {
         {privateMinor !== 0 && (
           <Text variant="caption">{`🔒 Includes ${money(privateMinor, currency)} that only you see`}</Text>
         )}
-        {others.map((other) => (
-          <Text key={other.currency} variant="heading">
-            {money(other.minor, other.currency, { style: 'code' })}
-          </Text>
-        ))}
+        {others
+          .filter((other) => other.minor !== 0)
+          .map((other) => (
+            <Text key={other.currency} variant="heading">
+              {money(other.minor, other.currency, { style: 'code' })}
+            </Text>
+          ))}
       </HeroCard>
       {(hasBefore || inKindMinor !== 0) && (
         <Figures>

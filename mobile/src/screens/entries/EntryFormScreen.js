@@ -15,9 +15,14 @@ const isPartOfMore = (entry) => isLoanEntry(entry) || isOneSided(entry) || Boole
 function ReadyForm({ saved, handoffKey }) {
   const directory = useDirectory();
   const [handoff] = useState(() => handoffFor(handoffKey));
-  // A draft could not bring back the other changes that `prepare` makes.
-  const [draftKey] = useState(() => (handoff?.prepare ? null : draftKeyOf(saved)));
-  const queries = [useHabits(), useDraft(handoff ? null : draftKey)];
+  const [key] = useState(() => draftKeyOf(saved));
+  const queries = [useHabits(), useDraft(key)];
+
+  function drafting(draft) {
+    if (!handoff) return { draft, draftKey: key };
+    // An interrupted entry keeps its place, and no draft could bring back what `prepare` does.
+    return { draftKey: draft || handoff.prepare ? null : key };
+  }
 
   if (accountsToRecordOn(directory, saved?.accountId).length === 0) {
     if (isViewer(directory.me)) return <Interlude icon="👁️" title="Viewers do not record entries" />;
@@ -29,7 +34,7 @@ function ReadyForm({ saved, handoffKey }) {
   }
   return (
     <Loaded query={queries}>
-      {(habits, draft) => <EntryForm {...{ saved, handoff, draft, draftKey, habits }} />}
+      {(habits, draft) => <EntryForm {...{ saved, handoff, habits }} {...drafting(draft)} />}
     </Loaded>
   );
 }
