@@ -47,7 +47,8 @@ export async function buildApp({ db, pool }, settings) {
 
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(cors, CORS_OPTIONS);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  // Most replies hold one change, which takes longer to compress than to send.
+  await app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
 
   if (hasDatabaseFile(settings)) app.register(dailyBackups);
   app.register(webApp);
