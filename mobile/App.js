@@ -5,7 +5,7 @@ import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { SessionProvider } from './src/shared/auth/SessionProvider.js';
 import { queryClient } from './src/shared/config/queryClient.js';
 import { ThemeProvider } from './src/shared/theme/index.js';
-import { UiProvider } from './src/shared/ui/index.js';
+import { ErrorBoundary, UiProvider } from './src/shared/ui/index.js';
 
 function ChosenTheme({ children }) {
   const [preference] = useThemePreference();
@@ -19,7 +19,9 @@ export default function App() {
         <UiProvider>
           <SessionProvider>
             <AppLock>
-              <RootNavigator />
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
             </AppLock>
           </SessionProvider>
         </UiProvider>

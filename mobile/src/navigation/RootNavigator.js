@@ -7,7 +7,7 @@ import { useSessionState } from '../shared/auth/SessionProvider.js';
 import { DirectoryContext } from '../shared/store/context.js';
 import { useLoadDirectory } from '../shared/store/hooks.js';
 import { StoreProvider } from '../shared/store/StoreProvider.js';
-import { Interlude } from '../shared/ui/index.js';
+import { BannerContext, Interlude } from '../shared/ui/index.js';
 import { Background } from './Background.js';
 import { guestRoutes, onboardingRoutes } from './routes/entrance.js';
 import { householdRoutes } from './routes/index.js';
@@ -15,12 +15,7 @@ import { StackOf } from './StackOf.js';
 
 const AT_HOME = { routes: [{ name: 'Home' }] };
 
-const withBanner = ({ children }) => (
-  <>
-    <HistoryBanner />
-    {children}
-  </>
-);
+const BANNER = <HistoryBanner />;
 
 function SignedIn() {
   const { recoveryCode } = useSessionState();
@@ -36,15 +31,16 @@ function SignedIn() {
     return phase === 'noHousehold' ? <StackOf routes={onboardingRoutes} /> : <FirstSyncScreen />;
   return (
     <DirectoryContext value={directory}>
-      <StackOf
-        key={directory.me.id}
-        routes={householdRoutes}
-        screenLayout={withBanner}
-        initialState={initialState}
-        onReady={() => setInitialState(AT_HOME)}
-      >
-        <Background />
-      </StackOf>
+      <BannerContext value={BANNER}>
+        <StackOf
+          key={directory.me.id}
+          routes={householdRoutes}
+          initialState={initialState}
+          onReady={() => setInitialState(AT_HOME)}
+        >
+          <Background />
+        </StackOf>
+      </BannerContext>
     </DirectoryContext>
   );
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { useMemo } from 'react';
 import { useTheme } from '../shared/theme/index.js';
+import { ErrorBoundary } from '../shared/ui/index.js';
 
 const Stack = createNativeStackNavigator();
 
@@ -10,6 +11,9 @@ const SCREEN_OPTIONS = { title: '', headerBackButtonDisplayMode: 'minimal', head
 
 // A page's title stays in the browser's history, so it names nothing of the household.
 const DOCUMENT_TITLE = { formatter: () => 'Household Budget' };
+
+// One for each screen, so that the way back from a broken one still works.
+const guarded = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
 
 function linkingOf(routes) {
   const screens = Object.fromEntries(
@@ -19,7 +23,7 @@ function linkingOf(routes) {
 }
 
 /** A native stack of `{ Name: { path, screen } }`, with the first route at its foot. */
-export function StackOf({ routes, screenLayout, children, ...container }) {
+export function StackOf({ routes, children, ...container }) {
   const { navigationTheme } = useTheme();
   const linking = useMemo(() => linkingOf(routes), [routes]);
   return (
@@ -29,7 +33,7 @@ export function StackOf({ routes, screenLayout, children, ...container }) {
       documentTitle={DOCUMENT_TITLE}
       {...container}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guarded}>
         {Object.entries(routes).map(([name, { screen }]) => (
           <Stack.Screen key={name} name={name} component={screen} />
         ))}

@@ -55,7 +55,7 @@ export function Chat({ setup, onEditSetup }) {
     </>
   );
   const headerRight = (
-    <Stack row gap="xs">
+    <Stack row wrap={false} gap="xs">
       {turns.length > 0 && <HeaderButton label="New chat" onPress={clear} />}
       <HeaderButton icon="settings" label="AI key" onPress={onEditSetup} />
     </Stack>

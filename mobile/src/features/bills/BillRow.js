@@ -1,7 +1,6 @@
-import { useWindowDimensions } from 'react-native';
 import { day } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
-import { Button } from '../../shared/ui/index.js';
+import { Button, useRoom } from '../../shared/ui/index.js';
 import { DueRow } from '../due/DueRow.js';
 import { dueItemOf } from './dueSource.js';
 import { REPEATS, STATUSES } from './labels.js';
@@ -19,7 +18,7 @@ function unlessDoubleTap(pay) {
 }
 
 export function BillRow({ bill }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, scale } = useRoom();
   const { find } = useDirectory();
   const actions = useBillActions(bill);
   if (!find(bill.accountId)) return null;
@@ -37,7 +36,7 @@ export function BillRow({ bill }) {
       onPress={() => unlessDoubleTap(actions.pay)}
     />
   );
-  const icon = pay && width / fontScale < ROOM_FOR_ICON ? null : item.icon;
+  const icon = pay && width / scale < ROOM_FOR_ICON ? null : item.icon;
   return (
     <DueRow item={item} icon={icon} detail={bill.repeat !== 'none' && REPEATS[bill.repeat]} trailing={pay} />
   );

@@ -23,6 +23,7 @@ function Weekdays() {
           tone="muted"
           align="center"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
           style={styles.weekday}
         >
           {format(new Date(addDays(A_MONDAY, index)))}

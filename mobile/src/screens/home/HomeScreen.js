@@ -17,7 +17,7 @@ export default function HomeScreen({ navigation }) {
   const mayRecord = !isViewer(me);
 
   const headerRight = (
-    <Stack row gap="xs">
+    <Stack row wrap={false} gap="xs">
       <SyncButton />
       <HeaderButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
     </Stack>

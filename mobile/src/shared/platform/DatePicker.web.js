@@ -1,5 +1,6 @@
 import { unstable_createElement as createElement } from 'react-native-web';
 import { typography, useTheme } from '../theme/index.js';
+import { enlarged } from './textSize';
 
 export function DatePicker({ label, value, min, max, onChange, style }) {
   const { colors } = useTheme();
@@ -13,7 +14,7 @@ export function DatePicker({ label, value, min, max, onChange, style }) {
     onChange: (event) => onChange(event.target.value || null),
     style: [
       style,
-      typography.body,
+      enlarged(typography.body),
       { color: colors.text, fontFamily: 'System', borderStyle: 'solid', boxSizing: 'border-box' },
     ],
   });

@@ -1,5 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { typography, useTheme } from '../theme/index.js';
+import { enlarged } from './textSize';
 
 export function Select({ label, labels, index, onChange, style }) {
   const { colors } = useTheme();
@@ -8,7 +9,7 @@ export function Select({ label, labels, index, onChange, style }) {
       aria-label={label}
       selectedValue={String(index)}
       onValueChange={(_value, position) => onChange(position)}
-      style={[style, typography.body, { color: colors.text, fontFamily: 'System' }]}
+      style={[style, enlarged(typography.body), { color: colors.text, fontFamily: 'System' }]}
     >
       {labels.map((text, position) => (
         <Picker.Item key={position} label={text} value={String(position)} />

@@ -16,6 +16,7 @@ export function Button({
   tone,
   busy,
   grow,
+  maxFontSizeMultiplier = 2,
   onPress,
   style,
   ...props
@@ -47,6 +48,7 @@ export function Button({
           variant="strong"
           tone={textTone}
           align="center"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={[styles.label, waiting && styles.hidden]}
         >
           {label}

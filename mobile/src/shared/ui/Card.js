@@ -4,19 +4,26 @@ import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useRoom } from './RoomProvider.js';
+
+// What is beside the title moves below it before the title gets less than this.
+const LEAST_FOR_TITLE = 112;
 
 /** Beside the title goes either an `action` ({ label, onPress }) or a `value`. */
 export function Card({ icon, title, action, value, valueTone, style, children, ...props }) {
   const { colors } = useTheme();
+  const { scale } = useRoom();
   const surface = { backgroundColor: colors.card, borderColor: colors.border, boxShadow: colors.shadow };
   return (
     <Touchable style={[styles.card, surface, style]} {...props}>
       {Boolean(title) && (
         <View style={styles.header}>
-          {icon && <Icon name={icon} />}
-          <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
-            {title}
-          </Text>
+          <View style={[styles.subject, { flexBasis: LEAST_FOR_TITLE * scale }]}>
+            {icon && <Icon name={icon} />}
+            <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+              {title}
+            </Text>
+          </View>
           {value != null && (
             <Text variant="strong" tone={valueTone} align="right" style={styles.value}>
               {value}
@@ -38,9 +45,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  subject: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   title: { flex: 1 },
-  value: { maxWidth: '55%', fontVariant: ['tabular-nums'] },
+  value: { maxWidth: '100%', marginStart: 'auto', fontVariant: ['tabular-nums'] },
   // Keeps a full-size target without making the header taller.
-  action: { marginVertical: -10 },
+  action: { marginVertical: -10, marginStart: 'auto' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radius, size, space, useTheme } from '../theme/index.js';
+import { size, space, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -13,7 +13,7 @@ export function Chip({ label, icon, selected, ...props }) {
   return (
     <Touchable aria-label={label} style={[styles.chip, surface, selected && styles.selected]} {...props}>
       {Boolean(icon) && <Icon name={icon} size={17} tone={tone} />}
-      <Text tone={tone} numberOfLines={1} style={styles.label}>
+      <Text tone={tone} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space.md + 1,
     borderWidth: 1,
-    borderRadius: radius.round,
+    borderRadius: size.target / 2,
   },
   // A heavier outline in the same width, so that choosing a chip moves none of the others.
   selected: { borderWidth: 2, paddingHorizontal: space.md },

@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { SheetTextInput } from '../platform/SheetTextInput';
+import { enlarged } from '../platform/textSize';
 import { radius, size, space, typography, useTheme } from '../theme/index.js';
 import { InSheetContext } from './Sheet.js';
 
@@ -22,7 +23,10 @@ export function Input({ label, invalid, style, ...props }) {
       aria-invalid={invalid}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.muted}
-      style={[box, styles.text, { color: colors.text }, props.multiline && styles.multiline, style]}
+      style={enlarged(
+        [box, styles.text, { color: colors.text }, props.multiline && styles.multiline, style],
+        props,
+      )}
       {...props}
     />
   );

@@ -3,13 +3,18 @@ import { radius, space, useTheme } from '../theme/index.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { useRoom } from './RoomProvider.js';
 
 export function Notice({ tone = 'primary', icon, action, children }) {
   const { colors } = useTheme();
+  const { isCramped } = useRoom();
   const surface = { backgroundColor: colors[tone].tint, borderLeftColor: colors[tone].bar };
   return (
-    <View role={tone === 'negative' ? 'alert' : undefined} style={[styles.notice, surface]}>
-      {icon && <Icon name={icon} size={17} />}
+    <View
+      role={tone === 'negative' ? 'alert' : undefined}
+      style={[styles.notice, isCramped && styles.stacked, surface]}
+    >
+      {icon && !isCramped && <Icon name={icon} size={17} />}
       <Text variant="caption" style={styles.message}>
         {children}
       </Text>
@@ -27,5 +32,6 @@ const styles = StyleSheet.create({
     borderLeftWidth: 3,
     borderRadius: radius.control,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
 });

@@ -3,6 +3,11 @@ import { radius, space, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useRoom } from './RoomProvider.js';
+
+const BADGE = 40;
+// Figures move to a line of their own before the words get less than this.
+const LEAST_FOR_WORDS = 84;
 
 /** A line of a list. `initial` takes a name and shows its first letter in place of an `icon`; `mark` is any node there. */
 export function Row({
@@ -22,42 +27,48 @@ export function Row({
   ...props
 }) {
   const { colors } = useTheme();
-  const badge = icon || (initial && [...initial.trim()][0]?.toUpperCase());
+  const { scale, isCramped } = useRoom();
+  const badge = !isCramped && (icon || (initial && [...initial.trim()][0]?.toUpperCase()));
+  const flexBasis = LEAST_FOR_WORDS * scale + (badge ? BADGE + space.md : 0);
   return (
     // `leading` and `trailing` sit outside the pressable part, so they can be controls of their own.
     <View style={styles.row}>
       {leading}
       <Touchable style={[styles.row, styles.main]} {...props}>
-        {mark}
-        {Boolean(badge) && (
-          <View style={[styles.badge, { backgroundColor: colors.primary.tint }]}>
-            <Icon name={badge} tone="primary" />
+        <View style={styles.lines}>
+          <View style={[styles.row, styles.subject, { flexBasis }]}>
+            {mark}
+            {Boolean(badge) && (
+              <View style={[styles.badge, { backgroundColor: colors.primary.tint }]}>
+                <Icon name={badge} tone="primary" />
+              </View>
+            )}
+            <View style={styles.words}>
+              <Text variant="strong" tone={titleTone} numberOfLines={isCramped ? 4 : 2}>
+                {title}
+              </Text>
+              {Boolean(subtitle) && (
+                <Text variant="caption" tone={subtitleTone ?? 'muted'} numberOfLines={isCramped ? 6 : 3}>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
           </View>
-        )}
-        <View style={styles.words}>
-          <Text variant="strong" tone={titleTone} numberOfLines={2}>
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Text variant="caption" tone={subtitleTone ?? 'muted'} numberOfLines={3}>
-              {subtitle}
-            </Text>
+          {(value != null || Boolean(detail)) && (
+            <View style={styles.figures}>
+              {value != null && (
+                <Text variant="strong" tone={valueTone} style={styles.figure}>
+                  {value}
+                </Text>
+              )}
+              {Boolean(detail) && (
+                <Text variant="caption" tone="muted" style={styles.figure}>
+                  {detail}
+                </Text>
+              )}
+            </View>
           )}
         </View>
-        {(value != null || Boolean(detail)) && (
-          <View style={styles.figures}>
-            {value != null && (
-              <Text variant="strong" tone={valueTone} style={styles.figure}>
-                {value}
-              </Text>
-            )}
-            {Boolean(detail) && (
-              <Text variant="caption" tone="muted" style={styles.figure}>
-                {detail}
-              </Text>
-            )}
-          </View>
-        )}
         {chevron && <Icon name="right" size={16} tone="muted" />}
       </Touchable>
       {trailing}
@@ -69,13 +80,15 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   main: { flex: 1, minHeight: 52, paddingVertical: space.xs },
   badge: {
-    width: 40,
-    height: 40,
+    width: BADGE,
+    height: BADGE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
   },
   words: { flex: 1 },
-  figures: { maxWidth: '50%' },
+  lines: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  subject: { flexGrow: 1, flexShrink: 1 },
+  figures: { maxWidth: '100%', marginStart: 'auto' },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

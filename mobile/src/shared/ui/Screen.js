@@ -1,10 +1,13 @@
 import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/elements';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useLayoutEffect } from 'react';
+import { createContext, useContext, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, useTheme } from '../theme/index.js';
 import { ToastBar } from './ToastBar.js';
+
+/** A node that every Screen below shows first. Above a Screen it would throw out the keyboard's offset. */
+export const BannerContext = createContext(null);
 
 function useHeader(title, headerRight) {
   const navigation = useContext(NavigationContext);
@@ -24,6 +27,7 @@ export function Screen({ title, headerRight, scroll = true, footer, style, child
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const hasHeader = useContext(HeaderShownContext);
+  const banner = useContext(BannerContext);
   useHeader(title, headerRight);
 
   const safeArea = {
@@ -35,19 +39,21 @@ export function Screen({ title, headerRight, scroll = true, footer, style, child
   return (
     <View role="main" style={[styles.fill, safeArea, { backgroundColor: colors.page }]}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.fill}>
-        <View style={styles.fill}>
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.column, styles.scrolling, style]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.column, styles.fixed, style]}>{children}</View>
-          )}
-          <ToastBar />
-        </View>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.scrolling, style]}
+          >
+            {banner}
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fixed, style]}>
+            {banner}
+            {children}
+          </View>
+        )}
+        <ToastBar />
         {Boolean(footer) && (
           <View style={[styles.footer, { borderTopColor: colors.border }]}>
             <View style={[styles.column, styles.actions]}>{footer}</View>

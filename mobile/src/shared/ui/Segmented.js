@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', padding: 2, borderRadius: radius.control + 2 },
   segment: {
     flexGrow: 1,
+    maxWidth: '100%',
     justifyContent: 'center',
     minHeight: size.target,
     paddingHorizontal: space.sm,

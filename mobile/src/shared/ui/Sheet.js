@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, useTheme } from '../theme/index.js';
 import { Button } from './Button.js';
 import { Text } from './Text.js';
+import { ToastBar } from './ToastBar.js';
 
 export const InSheetContext = createContext(false);
 
@@ -50,7 +51,14 @@ export function Sheet({ title, onClose, tall, draggable = true, children }) {
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
               <View style={styles.header}>
-                <Text variant="title" role="heading" aria-level={2} style={styles.fill}>
+                <Text
+                  variant="title"
+                  role="heading"
+                  aria-level={2}
+                  numberOfLines={4}
+                  maxFontSizeMultiplier={1.5}
+                  style={styles.fill}
+                >
                   {title}
                 </Text>
                 <Button variant="link" tone="muted" iconOnly icon="close" label="Close" onPress={onClose} />
@@ -59,6 +67,10 @@ export function Sheet({ title, onClose, tall, draggable = true, children }) {
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
+        {/* The sheet hides the screen's toast, and a failure must not go unseen. */}
+        <View style={[styles.failure, { top: insets.top }]}>
+          <ToastBar tone="negative" />
+        </View>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -66,6 +78,7 @@ export function Sheet({ title, onClose, tall, draggable = true, children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  failure: { position: 'absolute', start: 0, end: 0, pointerEvents: 'none' },
   surface: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, overflow: 'hidden' },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },
   header: { flexDirection: 'row', alignItems: 'center', marginEnd: -space.md },

@@ -1,6 +1,17 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
+import { enlarged } from '../platform/textSize';
 import { typography, useTheme } from '../theme/index.js';
+import { useRoom } from './RoomProvider.js';
+
+// A number in groups or with decimals, and the sign and currency that hold on to it.
+const FIGURE = /[^ ]{0,5}\d[.,’\u00a0\u202f]\d[\d.,’\u00a0\u202f]*[^ ]{0,4}/g;
+// The margins of the page and of a card, with a little to spare.
+const MARGINS = 72;
+const SMALLEST = typography.small.fontSize;
+
+/** About how wide a bold digit is, as a share of the font size. */
+export const DIGIT_WIDTH = 0.58;
 
 /** True inside a coloured surface, where all text is white whatever its tone. */
 export const OnFillContext = createContext(false);
@@ -12,14 +23,26 @@ export function useToneColor(tone) {
   return tone === 'muted' ? colors.muted : colors[tone ?? 'neutral'].text;
 }
 
+function PlainText({ style, ...props }) {
+  return <NativeText maxFontSizeMultiplier={2} style={enlarged(style, props)} {...props} />;
+}
+
+/** Half a figure reads as another, so text that holds one is never cut, and grows only while the figure fits a line. */
+function TextWithFigure({ length, style, ...props }) {
+  const { width, scale } = useRoom();
+  const fontSize = Math.max(SMALLEST, Math.floor((width - MARGINS) / (length * DIGIT_WIDTH)));
+  const fits = StyleSheet.flatten(style).fontSize * scale <= fontSize;
+  const fitted = { allowFontScaling: false, style: [style, { fontSize, lineHeight: fontSize * 1.3 }] };
+  return <PlainText {...props} {...(fits ? { style } : fitted)} numberOfLines={undefined} />;
+}
+
 export function Text({ variant = 'body', tone, align, style, ...props }) {
   const color = useToneColor(tone);
+  const styled = [styles[variant], { color, textAlign: align }, style];
+  const figures = typeof props.children === 'string' && props.children.match(FIGURE);
+  if (!figures) return <PlainText style={styled} {...props} />;
   return (
-    <NativeText
-      maxFontSizeMultiplier={2}
-      style={[styles[variant], { color, textAlign: align }, style]}
-      {...props}
-    />
+    <TextWithFigure length={Math.max(...figures.map(({ length }) => length))} style={styled} {...props} />
   );
 }
 

@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, space, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { useRoom } from './RoomProvider.js';
 
 /** Four tiles to a row, or two when the text is large. */
 export function TileGrid({ children }) {
@@ -11,8 +12,8 @@ export function TileGrid({ children }) {
 
 export function Tile({ icon, label, tone = 'primary', onPress }) {
   const { colors } = useTheme();
-  const { fontScale, width } = useWindowDimensions();
-  const layout = { flexBasis: fontScale > 1.2 ? '45%' : '22%', backgroundColor: colors[tone].fill };
+  const { scale, width } = useRoom();
+  const layout = { flexBasis: scale > 1.2 ? '45%' : '22%', backgroundColor: colors[tone].fill };
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.tile, layout]}>
       <Icon name={icon} size={26} tone="onFill" />

@@ -19,12 +19,12 @@ function useIsInFront() {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
-/** Each Screen draws this just above its own footer, so a toast never covers the main action. */
-export function ToastBar() {
+/** Each Screen makes room for this above its footer, so a toast covers nothing. With `tone`, others are left out. */
+export function ToastBar({ tone }) {
   const { colors } = useTheme();
   const toast = useContext(CurrentToastContext);
   const inFront = useIsInFront();
-  if (!toast || !inFront) return null;
+  if (!toast || !inFront || (tone && toast.tone !== tone)) return null;
 
   function act() {
     toast.dismiss();
@@ -34,25 +34,26 @@ export function ToastBar() {
   const surface = { backgroundColor: colors[toast.tone ?? 'neutral'].fill };
   return (
     <View style={styles.layer}>
-      <View role="status" style={[styles.bar, surface, !toast.action && styles.untouchable]}>
-        <Text tone="onFill" style={styles.message}>
+      <View role="status" style={[styles.bar, surface]}>
+        <Text tone="onFill" maxFontSizeMultiplier={1.5} style={styles.message}>
           {toast.message}
         </Text>
-        {toast.action && <Button variant="link" tone="onFill" label={toast.action.label} onPress={act} />}
+        {toast.action && (
+          <Button
+            variant="link"
+            tone="onFill"
+            maxFontSizeMultiplier={1.5}
+            label={toast.action.label}
+            onPress={act}
+          />
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: {
-    position: 'absolute',
-    start: space.lg,
-    end: space.lg,
-    bottom: space.md,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  layer: { alignItems: 'center', paddingHorizontal: space.lg, paddingVertical: space.sm },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -61,8 +62,6 @@ const styles = StyleSheet.create({
     maxWidth: size.page - 2 * space.lg,
     paddingHorizontal: space.lg,
     borderRadius: radius.card,
-    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
   },
-  untouchable: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: space.md },
 });

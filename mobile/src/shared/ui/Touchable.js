@@ -5,11 +5,20 @@ import { useAction } from './useAction.js';
 export function Touchable({ onPress, role = 'button', disabled, style, children, ...props }) {
   const [run] = useAction(onPress);
   if (!onPress) return <View style={style}>{children}</View>;
+
+  // On the web, Space presses only buttons by itself.
+  function chooseOnSpace(event) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) run();
+  }
+
   return (
     <Pressable
       role={role}
       disabled={disabled}
       onPress={run}
+      onKeyDown={role === 'button' ? undefined : chooseOnSpace}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     >

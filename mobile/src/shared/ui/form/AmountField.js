@@ -1,11 +1,12 @@
 import { toBigMinor } from '@household-budget/entities';
 import { useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { money } from '../../format.js';
 import { radius, size, space, useTheme } from '../../theme/index.js';
 import { Button } from '../Button.js';
 import { Input } from '../Input.js';
-import { Text } from '../Text.js';
+import { DIGIT_WIDTH, Text } from '../Text.js';
+import { useRoom } from '../RoomProvider.js';
 import { readAmount } from './amounts.js';
 import { Field } from './Field.js';
 import { useFormField } from './FormContext.js';
@@ -21,10 +22,9 @@ const OPERATOR_KEYS = [
   { icon: '×', label: 'Times', apply: (text) => text && `${text}×` },
 ];
 const CURRENCY_WIDTH = 52;
-// About how wide a bold digit is, as a share of the font size.
-const DIGIT_WIDTH = 0.6;
 
-const sizeToFit = (text, room) => Math.max(16, Math.min(40, room / (Math.max(1, text.length) * DIGIT_WIDTH)));
+const sizeToFit = (text, room, largest) =>
+  Math.max(16, Math.min(largest, room / (Math.max(1, text.length) * DIGIT_WIDTH)));
 
 /** Holds the text as typed, for `readAmount`. A phone's number pad has no + × or −, so they are keys here. */
 export function AmountField({
@@ -40,7 +40,7 @@ export function AmountField({
   ...props
 }) {
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, scale } = useRoom();
   const inputRef = useRef(null);
   const { value, setValue, error } = useFormField(name, inputRef, onChange);
   const text = value ?? '';
@@ -55,8 +55,11 @@ export function AmountField({
   // Half a row has no room for the operators.
   const keys = [...(allowNegative ? [SIGN_KEY] : []), ...(grow ? [] : OPERATOR_KEYS)];
   const paddingEnd = size.target * keys.length + space.lg;
-  const fontSize = sizeToFit(text, Math.min(width, size.page) - 2 * space.lg - CURRENCY_WIDTH - paddingEnd);
-  const largeStyle = [styles.large, { fontSize }];
+  const fontSize = sizeToFit(
+    text,
+    width - 2 * space.lg - CURRENCY_WIDTH - paddingEnd,
+    large ? 40 : 16 * scale,
+  );
 
   return (
     <Field label={!large && label} hint={note} {...{ error, action, grow }}>
@@ -70,8 +73,8 @@ export function AmountField({
           placeholder="0"
           value={text}
           onChangeText={setValue}
-          style={[styles.input, { paddingEnd }, large && largeStyle]}
-          {...(large && { allowFontScaling: false })}
+          style={[styles.input, { paddingEnd, fontSize }, large && styles.large]}
+          allowFontScaling={false}
           {...props}
         />
         <View style={styles.currency}>

@@ -2,11 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/index.js';
 import { Button } from '../Button.js';
 import { Text } from '../Text.js';
+import { useRoom } from '../RoomProvider.js';
 
-/** The label, hint and error around an input. With `grow`, fields in a row share its width. */
+/** The label, hint and error around an input. With `grow`, fields in a row share its width, or take a line each when cramped. */
 export function Field({ label, action, hint, error, align, grow, children }) {
+  const { isCramped } = useRoom();
   return (
-    <View style={[styles.field, grow && styles.grow]}>
+    <View style={[styles.field, grow && (isCramped ? styles.whole : styles.grow)]}>
       {Boolean(label) && (
         <View style={styles.header}>
           <Text variant="label" style={styles.grow}>
@@ -33,6 +35,7 @@ export function Field({ label, action, hint, error, align, grow, children }) {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   grow: { flex: 1 },
+  whole: { width: '100%', flexShrink: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   // Keeps a full-size target without making the label's line taller.
   action: { marginTop: -19, marginBottom: -6, paddingTop: 13, paddingBottom: 0 },
