@@ -50,6 +50,8 @@ export const screenshot = (page, name) =>
 /** Fails on anything on screen that breaks WCAG 2.1 at level AA. */
 export async function assertAccessible(page) {
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames to gather results from, and this mode opens no second page.
+    .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze();
   assert.deepEqual(

@@ -21,7 +21,11 @@ async function press(name, role = 'button') {
 }
 
 let server;
-beforeAll(async () => (server = await startServer()));
+beforeAll(async () => {
+  // The server answers when it will, so updates cannot all be inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  server = await startServer();
+});
 afterAll(async () => {
   queryClient.clear();
   await server.close();

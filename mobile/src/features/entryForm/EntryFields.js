@@ -6,6 +6,7 @@ import {
   DateField,
   SegmentedField,
   Stack,
+  Suggestions,
   TextField,
   useForm,
 } from '../../shared/ui/index.js';
@@ -46,7 +47,7 @@ function onAccountChosen(accountId, { setValues }) {
 /** `entry` is what the values say so far, and `saved` the entry being edited, if any. */
 export function EntryFields({ entry, saved, habits, notice }) {
   const directory = useDirectory();
-  const { initialValues } = useForm();
+  const { initialValues, setFieldValue } = useForm();
   const [isTransfer, isIncome] = [entry.kind === 'transfer', entry.kind === 'income'];
   const accounts = likeliestAccounts(directory, habits.accountIds, entry.accountId);
   const cameAsGift = initialValues.isGiving && entry.isGiving;
@@ -75,16 +76,16 @@ export function EntryFields({ entry, saved, habits, notice }) {
       />
       {isTransfer && <TransferFields entry={entry} />}
       <Stack row align="flex-start">
-        {asksShop && (
-          <TextField
-            grow
-            name="shop"
-            label={isIncome ? 'Payer' : 'Shop'}
-            suggestions={isIncome ? habits.payers : habits.shops}
-          />
-        )}
+        {asksShop && <TextField grow name="shop" label={isIncome ? 'Payer' : 'Shop'} />}
         <DateField grow name="date" label="Date" />
       </Stack>
+      {asksShop && (
+        <Suggestions
+          items={isIncome ? habits.payers : habits.shops}
+          text={entry.shop}
+          onChoose={(shop) => setFieldValue('shop', shop)}
+        />
+      )}
       <GivingFields entry={entry} />
       <AudienceNotice entry={entry} />
       {notice?.(entry)}

@@ -9,6 +9,14 @@ const BADGE = 40;
 // Figures move to a line of their own before the words get less than this.
 const LEAST_FOR_WORDS = 84;
 
+const DIGIT_WIDTH = 9;
+
+/** Enough for a few words, and for the longest figure among them, which must never break in two. */
+function roomFor(words) {
+  const figures = (typeof words === 'string' && words.match(/[\d.,]+/g)) || [];
+  return Math.max(LEAST_FOR_WORDS, ...figures.map(({ length }) => length * DIGIT_WIDTH));
+}
+
 /** A line of a list. `initial` takes a name and shows its first letter in place of an `icon`; `mark` is any node there. */
 export function Row({
   icon,
@@ -29,7 +37,7 @@ export function Row({
   const { colors } = useTheme();
   const { scale, isCramped } = useRoom();
   const badge = !isCramped && (icon || (initial && [...initial.trim()][0]?.toUpperCase()));
-  const flexBasis = LEAST_FOR_WORDS * scale + (badge ? BADGE + space.md : 0);
+  const flexBasis = roomFor(subtitle) * scale + (badge ? BADGE + space.md : 0);
   return (
     // `leading` and `trailing` sit outside the pressable part, so they can be controls of their own.
     <View style={styles.row}>

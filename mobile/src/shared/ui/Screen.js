@@ -41,6 +41,8 @@ export function Screen({ title, headerRight, scroll = true, footer, style, child
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.fill}>
         {scroll ? (
           <ScrollView
+            // A page with nothing to tap must still scroll by keyboard.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.scrolling, style]}
           >

@@ -1,21 +1,10 @@
-import { foldText } from '@household-budget/entities';
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { space } from '../../theme/index.js';
-import { Chip } from '../Chip.js';
 import { Input } from '../Input.js';
 import { Field } from './Field.js';
 import { useForm, useFormField } from './FormContext.js';
+import { Suggestions } from './Suggestions.js';
 
-const MOST_SUGGESTIONS = 6;
 const SECURE = { autoCapitalize: 'none', autoCorrect: false };
-
-function matching(suggestions, text) {
-  const typed = foldText(text);
-  return suggestions
-    .filter((item) => item !== text && foldText(item).includes(typed))
-    .slice(0, MOST_SUGGESTIONS);
-}
 
 /** Other props go to the TextInput. With `submitOnEnter`, the keyboard's Go key submits the form. */
 export function TextField({
@@ -35,7 +24,6 @@ export function TextField({
   const { value, setValue, error } = useFormField(name, inputRef, onChange);
   const [revealed, setRevealed] = useState(false);
   const text = String(value ?? '');
-  const offered = matching(suggestions, text);
   const reveal = { label: revealed ? 'Hide' : 'Show', onPress: () => setRevealed(!revealed) };
 
   return (
@@ -51,20 +39,7 @@ export function TextField({
         {...(submitOnEnter && { enterKeyHint: 'go', onSubmitEditing: () => submit() })}
         {...props}
       />
-      {offered.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.suggestions}
-        >
-          {offered.map((item) => (
-            <Chip key={item} label={item} onPress={() => setValue(item)} />
-          ))}
-        </ScrollView>
-      )}
+      <Suggestions items={suggestions} text={text} onChoose={setValue} />
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ suggestions: { gap: space.sm } });

@@ -14,3 +14,4 @@ export { SubmitButton } from './SubmitButton.js';
 export { SwitchField } from './SwitchField.js';
 export { TextField } from './TextField.js';
 export { useForm, useFormField } from './FormContext.js';
+export { Suggestions } from './Suggestions.js';
