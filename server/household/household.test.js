@@ -172,7 +172,7 @@ describe('invites', () => {
     assert.equal((await owner.pull('member')).size, 2);
   });
 
-  test('one expires after 48 hours (acceptance 8)', async (t) => {
+  test('one expires after 48 hours', async (t) => {
     const own = await startTestServer(t);
     const owner = await (await register(own)).createHousehold();
     const codes = [await owner.invite('member'), await owner.invite('member')];

@@ -62,7 +62,7 @@ describe('who gets a record', () => {
     await assertReaders([account, ...contents], [owner, admin, member, viewer]);
   });
 
-  test('others get only the card of a balance-only account (acceptance 2)', async () => {
+  test('others get only the card of a balance-only account', async () => {
     const { account, contents } = await fillAccount(member, 'balance');
     await assertReaders(contents, [member]);
     assert.deepEqual(await owner.view(account), {
@@ -73,7 +73,7 @@ describe('who gets a record', () => {
     });
   });
 
-  test('not even the owner gets an only-me account (acceptance 3)', async () => {
+  test('not even the owner gets an only-me account', async () => {
     const { account, contents } = await fillAccount(member, 'private');
     await assertReaders([account, ...contents], [member]);
   });
@@ -156,7 +156,7 @@ describe('links to what the reader does not get', () => {
 });
 
 describe('a transfer as a bridge', () => {
-  test('between open accounts it is whole, and leaves the total alone (acceptance 4)', async () => {
+  test('between open accounts it is whole, and leaves the total alone', async () => {
     const from = await member.save('account', make.account('shared', { openingBalance: '200' }));
     const to = await admin.save('account', make.account('shared', { openingBalance: '0' }));
     const transfer = await member.save('entry', make.transfer(from, to, { amount: '50' }));

@@ -103,7 +103,7 @@ describe('pulling', () => {
 });
 
 describe('pushing', () => {
-  test('a retry stores nothing twice and wakes nobody (acceptance 7)', async () => {
+  test('a retry stores nothing twice and wakes nobody', async () => {
     const account = await member.save('account', make.account('shared'));
     const socket = await owner.listen();
     const change = member.change('entry', make.expense(account, { amount: '25' }));

@@ -161,7 +161,7 @@ describe('who may create, change and delete', () => {
   });
 });
 
-describe('viewers (acceptance 12)', () => {
+describe('viewers', () => {
   test('record on their own only-me account, and cross no bridge', async () => {
     const own = await viewer.save('account', make.account('private', { type: 'card' }));
     const second = await viewer.save('account', make.account('private'));
