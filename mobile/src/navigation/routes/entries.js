@@ -1,14 +1,17 @@
+import { isDay } from '@household-budget/entities';
 import EntriesScreen from '../../screens/entries/EntriesScreen.js';
 import EntryFormScreen from '../../screens/entries/EntryFormScreen.js';
 import EntryScreen from '../../screens/entries/EntryScreen.js';
 
 const asList = (text) => text.split(',').filter(Boolean);
 
+const asDay = (text) => (isDay(text) ? text : undefined);
+
 export const entryRoutes = {
   Entries: {
     path: 'entries',
     screen: EntriesScreen,
-    parse: { accountIds: asList, categoryIds: asList, exceptCategoryIds: asList },
+    parse: { from: asDay, to: asDay, accountIds: asList, categoryIds: asList, exceptCategoryIds: asList },
   },
   NewEntry: { path: 'entries/new', screen: EntryFormScreen },
   Entry: { path: 'entries/:id', screen: EntryScreen },

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   subject: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
+  title: { minWidth: 0, flex: 1 },
   value: { maxWidth: '100%', marginStart: 'auto', fontVariant: ['tabular-nums'] },
   // Keeps a full-size target without making the header taller.
   action: { marginVertical: -10, marginStart: 'auto' },
