@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import Database from 'better-sqlite3';
 import { databaseFileIn } from '../db/sqlite.js';
 
@@ -8,6 +8,9 @@ import { databaseFileIn } from '../db/sqlite.js';
 const KEPT = { daily: 14, 'before-upgrade': 3, 'before-restore': 3, manual: Infinity };
 const FIRST_CHECK_MS = 60_000;
 const CHECK_EVERY_MS = 3_600_000;
+
+// Copying gives no detail with an I/O error, which is how SQLite reports a used-up quota.
+const NO_ROOM = /^(SQLITE_(FULL|IOERR)|ENOSPC|EDQUOT)/;
 
 const folderIn = (dataDir) => join(dataDir, 'backups');
 
@@ -17,9 +20,9 @@ export async function newBackupPath({ dataDir, clock }, kind) {
   return join(folderIn(dataDir), `${kind}-${new Date(clock()).toISOString().replaceAll(':', '')}.sqlite`);
 }
 
-async function namesOf(dataDir, kind) {
+async function namesOf(dataDir, kind, ending = /\.sqlite$/) {
   const names = existsSync(folderIn(dataDir)) ? await readdir(folderIn(dataDir)) : [];
-  return names.filter((name) => name.startsWith(`${kind}-`) && name.endsWith('.sqlite')).sort();
+  return names.filter((name) => name.startsWith(`${kind}-`) && ending.test(name)).sort();
 }
 
 export async function prune(dataDir, kind) {
@@ -39,9 +42,15 @@ export async function copyDatabase(from, to) {
     await source.backup(partial);
     new Database(partial).exec('pragma journal_mode = DELETE').close();
     await rename(partial, to);
+  } catch (cause) {
+    if (!NO_ROOM.test(cause.code)) throw cause;
+    throw new Error(
+      `Cannot copy the database to ${dirname(to)}: ${cause.message}. Check that the disk has room.`,
+      { cause },
+    );
   } finally {
     source.close();
-    await rm(partial, { force: true });
+    for (const suffix of ['', '-journal']) await rm(partial + suffix, { force: true });
   }
 }
 
@@ -56,14 +65,22 @@ export async function takeBackup(settings, kind) {
 export async function backUpIfDue(settings) {
   const today = `daily-${new Date(settings.clock()).toISOString().slice(0, 10)}`;
   const names = await namesOf(settings.dataDir, 'daily');
-  if (!names.some((name) => name.startsWith(today))) await takeBackup(settings, 'daily');
+  if (names.some((name) => name.startsWith(today))) return;
+  // A server that was killed during its backup left one as large as the database.
+  for (const name of await namesOf(settings.dataDir, 'daily', /\.partial/)) {
+    await rm(join(folderIn(settings.dataDir), name));
+  }
+  await takeBackup(settings, 'daily');
 }
 
 /** Keeps one backup for each day on which the server runs. */
 export async function dailyBackups(app) {
   let running;
   const check = () => {
-    running = backUpIfDue(app.settings).catch((err) => app.log.error({ err }, 'daily_backup_failed'));
+    // A copy's errors quote nobody's data, so unlike others they may be logged in words.
+    running = backUpIfDue(app.settings).catch(({ message }) =>
+      app.log.error({ reason: message }, 'daily_backup_failed'),
+    );
     timer = setTimeout(check, CHECK_EVERY_MS);
   };
   let timer = setTimeout(check, FIRST_CHECK_MS);

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { Kysely, Migrator } from 'kysely';
 import { COMMANDS } from '../commands.js';
 import { connect, databaseFileIn } from '../db/sqlite.js';
 import { runCommand, temporaryFolder } from '../testing/command.js';
+import { limitFiles, NEEDS_FILE_LIMITS } from '../testing/disk.js';
 import {
   assertHas,
   assertRefused,
@@ -20,7 +22,8 @@ import {
 } from '../testing/index.js';
 import { backUpIfDue, takeBackup } from './backups.js';
 
-const DAY_MS = 86_400_000;
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
 const newSettings = () => ({ dataDir: temporaryFolder(), clock: Date.now });
 const backupsIn = (dataDir) => readdir(join(dataDir, 'backups'));
 
@@ -118,6 +121,73 @@ test('one backup is kept a day, for two weeks', async (t) => {
   assert.match(names[0], /^daily-2027-01-03T00/);
   assert.match(names.at(-1), /^manual-/);
 });
+
+/** A server on the first hour of 2027 whose clock and timers move only by `pass(ms)`. `log` holds its lines. */
+async function startOnStoppedClock(t, dataDir) {
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const log = [];
+  const logStream = { write: (line) => log.push(JSON.parse(line)) };
+  const server = await startTestServer(t, { dataDir, logStream, clock: () => Date.UTC(2027, 0, 1) });
+  function pass(ms) {
+    server.advanceClock(ms);
+    t.mock.timers.tick(ms);
+  }
+  return { server, log, pass };
+}
+
+async function untilBackedUp(dataDir, day) {
+  const isDone = (name) => name.startsWith(`daily-${day}`) && name.endsWith('.sqlite');
+  while (!(await backupsIn(dataDir).catch(() => [])).some(isDone)) await setImmediate();
+}
+
+test(
+  'a running server backs itself up each day, and clears away a copy that was cut short',
+  { timeout: 30_000 },
+  async (t) => {
+    const { dataDir } = newSettings();
+    const { server, pass } = await startOnStoppedClock(t, dataDir);
+    pass(60_000);
+    await untilBackedUp(dataDir, '2027-01-01');
+    await writeFile(join(dataDir, 'backups', 'daily-2027-01-01T000200.000Z.sqlite.partial'), 'half');
+    pass(DAY_MS);
+    await server.close();
+    assert.deepEqual(await backupsIn(dataDir), [
+      'daily-2027-01-01T000100.000Z.sqlite',
+      'daily-2027-01-02T000100.000Z.sqlite',
+    ]);
+  },
+);
+
+test(
+  'a backup with no room says so, harms nothing, and is made within an hour of there being room',
+  { ...NEEDS_FILE_LIMITS, timeout: 30_000 },
+  async (t) => {
+    const settings = newSettings();
+    const { dataDir } = settings;
+    const { server, log, pass } = await startOnStoppedClock(t, dataDir);
+    const earlier = await takeBackup(settings, 'manual');
+    const makeRoom = limitFiles(process.pid, 50_000);
+    t.after(makeRoom);
+    await assert.rejects(COMMANDS.backup(settings), /disk has room/);
+    pass(60_000);
+    while (log.length === 0) await setImmediate();
+    assert.match(log[0].reason, /disk has room/);
+    assert.deepEqual(await backupsIn(dataDir), [basename(earlier)]);
+
+    makeRoom();
+    pass(HOUR_MS);
+    await server.close();
+    const [daily] = await backupsIn(dataDir);
+    assert.match(daily, /^daily-2027-01-01T01/);
+
+    limitFiles(process.pid, 50_000);
+    const before = await readFile(databaseFileIn(dataDir));
+    await assert.rejects(COMMANDS.restore(settings, join(dataDir, 'backups', daily)), /disk has room/);
+    assert.ok(before.equals(await readFile(databaseFileIn(dataDir))));
+    makeRoom();
+    await COMMANDS.restore(settings, join(dataDir, 'backups', daily));
+  },
+);
 
 test("an earlier release's database is backed up before it is upgraded", async (t) => {
   const settings = newSettings();

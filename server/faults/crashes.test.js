@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { statSync } from 'node:fs';
 import { test } from 'node:test';
 import { findPostgres, startPostgres } from '../../scripts/steps/postgres.js';
+import { databaseFileIn } from '../db/sqlite.js';
 import { spawnServer, temporaryFolder } from '../testing/command.js';
+import { limitFiles, NEEDS_FILE_LIMITS } from '../testing/disk.js';
 import {
   assertHas,
   assertRefused,
@@ -57,6 +60,37 @@ test('kill -9 among writes loses no acknowledged Save and halves none', async (t
   person.server = await startTestServer(t, { dataDir });
   await assertNothingLost(person, account, saves);
 });
+
+test(
+  'a disk that fills among writes says so, loses nothing, and needs no restart',
+  NEEDS_FILE_LIMITS,
+  async (t) => {
+    const dataDir = temporaryFolder();
+    const server = await spawnServer(t, { DATA_DIR: dataDir }, { errors: 'ignore' });
+    const [person, account] = await openAccount(server);
+    const entry = await person.save('entry', make.expense(account, { noCash: true, isGiving: true }));
+    const photos = [make.photo('first'), make.photo('x'.repeat(1_000_000))];
+    const path = `/attachments/${entry.id}`;
+    bodyOf(await person.request('PUT', path, photos[0]));
+
+    let makeRoom;
+    // Not on a page's edge, so that the last write is torn.
+    const fill = () =>
+      (makeRoom = limitFiles(server.pid, statSync(`${databaseFileIn(dataDir)}-wal`).size + 300_001));
+    const saves = await writeThrough(fill, person, account);
+    for (const { reply } of saves) if (reply.status !== 200) assertRefused(reply, 503, 'storage_full');
+    assertRefused(await person.request('PUT', path, photos[1]), 503, 'storage_full');
+    assert.deepEqual(bodyOf(await person.request('GET', path)), photos[0]);
+
+    makeRoom();
+    bodyOf(await person.request('PUT', path, photos[1]));
+    await server.close('SIGKILL');
+    person.server = await startTestServer(t, { dataDir });
+    assert.deepEqual(bodyOf(await person.request('GET', path)), photos[1]);
+    await person.delete('entry', entry);
+    await assertNothingLost(person, account, saves);
+  },
+);
 
 const skip = NEEDS_POSTGRES.skip || (!findPostgres() && "needs PostgreSQL's programs");
 

@@ -7,7 +7,9 @@ export const conflict = (code, message) => new RuleError(409, code, message);
 export const notJson = () =>
   new RuleError(400, 'not_json', 'The request must be JSON, sent as application/json.');
 
-const DISK_FULL = /^(SQLITE_FULL|ENOSPC|53100)$/;
+// SQLite reports a used-up quota or file size limit as a failed write.
+const DISK_FULL = /^(SQLITE_(FULL|IOERR_(WRITE|SHMSIZE))|ENOSPC|EDQUOT|EFBIG|53100)$/;
+
 // Network errors, SQLite's I/O errors, and PostgreSQL's classes for connections, resources and shutdown.
 const DATABASE_AWAY = /^(E[A-Z_]+|SQLITE_(BUSY|IOERR|CANTOPEN).*|(08|53|57)...)$/;
 const CONNECTION_LOST = /connection (terminated|error)|timeout exceeded when trying to connect/i;

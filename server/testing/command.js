@@ -33,8 +33,8 @@ export async function runCommand(args, env = {}) {
 }
 
 /** The real server in a process of its own, on loopback, until the test `t` ends or `close(signal)`. */
-export async function spawnServer(t, env = {}) {
-  const child = launch([], env, ['ignore', 'pipe', 'inherit']);
+export async function spawnServer(t, env = {}, { errors = 'inherit' } = {}) {
+  const child = launch([], env, ['ignore', 'pipe', errors]);
   const ended = once(child, 'exit');
   const close = (signal) => {
     child.kill(signal);
