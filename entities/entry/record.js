@@ -2,7 +2,7 @@ import { isOpen, onOpenAccount } from '../access/audiences.js';
 import { isManager, mayAmendOnAccount, maySendTo } from '../access/roles.js';
 import { givingDetails } from '../giving/record.js';
 import { LIMITS } from '../limits.js';
-import { declareRecord, serverSet } from '../records/declare.js';
+import { declareRecord } from '../records/declare.js';
 import * as f from '../records/fields.js';
 import { isOneSided, maskEntry, seesEntry } from './bridges.js';
 import { checkEntry, otherCurrencyOf } from './check.js';
@@ -102,9 +102,9 @@ export const entry = declareRecord({
     giving: givingDetails,
   },
   derived: {
-    attachmentPath: serverSet(),
+    attachmentPath: f.optional(f.name('Photo')),
     otherMemberId: f.optional(f.link('Member', 'member')),
-    deleted: serverSet(false),
+    deleted: f.flag('Deleted'),
   },
   fill: fillMember,
   addsTo,

@@ -3,7 +3,7 @@ import { mayAmendOnAccount } from '../access/roles.js';
 import { REPEAT_STEPS } from '../dates/repeats.js';
 import { invalid } from '../errors.js';
 import { toBigMinor } from '../money/amounts.js';
-import { declareRecord, serverSet, total } from '../records/declare.js';
+import { declareRecord, total } from '../records/declare.js';
 import * as f from '../records/fields.js';
 
 const instalment = f.shape('Instalment', {
@@ -24,7 +24,11 @@ export const loan = declareRecord({
     instalment: f.optional(instalment),
     notes: f.note('Notes'),
   },
-  derived: { principal: total, repaid: total, status: serverSet('open') },
+  derived: {
+    principal: total,
+    repaid: total,
+    status: f.optional(f.choice('Status', ['open', 'settled']), 'open'),
+  },
   fromTotals: ({ principal, repaid, currency }) => ({
     status: toBigMinor(repaid, currency) >= toBigMinor(principal, currency) ? 'settled' : 'open',
   }),

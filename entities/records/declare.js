@@ -35,9 +35,6 @@ export function declareRecord(declaration) {
 }
 
 /** A derived field: the sum of what other records declare in `addsTo`. */
-export const total = { isTotal: true };
-
-/** A derived field that starts as `unset`, and that clients cannot write. */
-export const serverSet = (unset = null) => ({ unset });
+export const total = { isTotal: true, about: { is: 'decimal' } };
 
 export const currencyOfAccount = (record, find) => find(record.accountId)?.currency;

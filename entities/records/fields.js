@@ -3,7 +3,7 @@
 // `read(value, siblings, context)` turns what a client sent into the stored form, or throws.
 // `siblings` holds the fields read so far, so links and the currency are declared before amounts.
 // `mapLinks(value, replace)` visits the ids in a value, and must cope with unchecked input.
-// `about` describes the values that a kind takes, for tests that make up records of every type.
+// `about` describes the values that a kind takes, for the API's description and for tests that make up records.
 import { isDay, partsOf } from '../dates/days.js';
 import { invalid } from '../errors.js';
 import { LIMITS } from '../limits.js';
@@ -75,7 +75,7 @@ export const choice = (label, choices) =>
   });
 
 export const wholeNumber = (label, min, max) =>
-  field(label, { is: 'choice', choices: [min, max] }, (value, refuse) => {
+  field(label, { is: 'wholeNumber', min, max }, (value, refuse) => {
     if (!Number.isInteger(value) || value < min || value > max) {
       throw refuse(`must be a whole number from ${min} to ${max}`);
     }

@@ -8,6 +8,7 @@ export const WRITABLE_TYPES = DECLARATIONS.filter(({ readOnly }) => !readOnly).m
 const INVENTORS = {
   text: (_, { chance }) => `Text ${chance.below(1000)}`,
   choice: ({ choices }, { chance }) => chance.pick(choices),
+  wholeNumber: ({ min, max }, { chance }) => chance.pick([min, max]),
   day: (_, { chance }) => chance.pick(['2027-01-31', '2027-03-15', '2028-02-29']),
   currency: (_, { chance }) => chance.pick(['USD', 'USD', 'USD', 'JPY']),
   // So few that splits often add up.

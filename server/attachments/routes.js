@@ -35,7 +35,12 @@ export async function attachmentRoutes(app) {
     });
 
   const upload = {
-    schema: { summary: "Set an entry's photo", consumes: IMAGE_TYPES },
+    schema: {
+      summary: "Set an entry's photo",
+      replies: { 204: 'Done' },
+      refusals: [403, 404, 409],
+      consumes: IMAGE_TYPES,
+    },
     bodyLimit: LIMITS.bytesPerPhoto,
   };
   app.put(PATH, upload, async (request, reply) => {
@@ -45,19 +50,27 @@ export async function attachmentRoutes(app) {
     return reply.status(204).send();
   });
 
-  app.delete(PATH, { schema: { summary: "Remove an entry's photo" } }, async (request, reply) => {
-    await setPhoto(request, null);
-    return reply.status(204).send();
-  });
+  app.delete(
+    PATH,
+    { schema: { summary: "Remove an entry's photo", replies: { 204: 'Done' }, refusals: [403, 404, 409] } },
+    async (request, reply) => {
+      await setPhoto(request, null);
+      return reply.status(204).send();
+    },
+  );
 
-  app.get(PATH, { schema: { summary: "An entry's photo" } }, async ({ caller, params }, reply) => {
-    checkHasHousehold(caller);
-    const { contentType, bytes } = await inSnapshot(app.db, async (trx) => {
-      const store = new RecordStore(trx, caller.householdId);
-      const view = await viewOfEntry(new Ledger(store), params.entryId, { id: caller.memberId });
-      if (!view.attachmentPath) throw notFound('That entry has no photo.');
-      return readPhoto(trx, store.keyOf(view.id));
-    });
-    return reply.type(contentType).send(bytes);
-  });
+  app.get(
+    PATH,
+    { schema: { summary: "An entry's photo", replies: { 200: 'Photo' }, refusals: [404, 409] } },
+    async ({ caller, params }, reply) => {
+      checkHasHousehold(caller);
+      const { contentType, bytes } = await inSnapshot(app.db, async (trx) => {
+        const store = new RecordStore(trx, caller.householdId);
+        const view = await viewOfEntry(new Ledger(store), params.entryId, { id: caller.memberId });
+        if (!view.attachmentPath) throw notFound('That entry has no photo.');
+        return readPhoto(trx, store.keyOf(view.id));
+      });
+      return reply.type(contentType).send(bytes);
+    },
+  );
 }

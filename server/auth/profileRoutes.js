@@ -13,9 +13,16 @@ const currentPassword = { password: fields.secret('Your current password') };
 
 const CHANGE_PASSWORD = {
   summary: 'Change password, and sign other devices out',
+  replies: { 200: 'RecoveryCode' },
+  refusals: [403, 429],
   body: object({ newPassword: fields.newPassword }, currentPassword),
 };
-const ERASE = { summary: "Erase the sign-in and the person's own data", body: object({}, currentPassword) };
+const ERASE = {
+  summary: "Erase the sign-in and the person's own data",
+  replies: { 204: 'Done' },
+  refusals: [403, 409, 429],
+  body: object({}, currentPassword),
+};
 
 // Not a 401, which tells the app that its session has expired.
 const wrongPassword = () => new RuleError(403, 'wrong_password', 'That password is not right.', 'password');
@@ -40,10 +47,14 @@ export async function profileRoutes(app) {
     return user;
   }
 
-  app.get('/me', { schema: { summary: 'Who is signed in, and in which household' } }, async (request) => ({
-    user: publicUser(await userOf(request)),
-    ...(await readMembership(db, request.caller)),
-  }));
+  app.get(
+    '/me',
+    { schema: { summary: 'Who is signed in, and in which household', replies: { 200: 'Me' } } },
+    async (request) => ({
+      user: publicUser(await userOf(request)),
+      ...(await readMembership(db, request.caller)),
+    }),
+  );
 
   app.post('/me/password', { schema: CHANGE_PASSWORD }, async (request) => {
     const user = await userWhoGavePassword(request);

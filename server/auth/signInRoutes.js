@@ -17,16 +17,27 @@ const withRefreshToken = object({ refreshToken: fields.secret('The refresh token
 
 const REGISTER = {
   summary: 'Sign up',
+  replies: { 201: 'SignedUp' },
+  refusals: [409],
   body: object({ email: fields.email, password: fields.newPassword, displayName: text('Your name') }),
 };
 const LOGIN = {
   summary: 'Sign in',
+  replies: { 200: 'SignedIn' },
+  refusals: [401, 429],
   body: object({ email: fields.email, password: fields.secret('The password') }),
 };
-const REFRESH = { summary: 'Get new tokens', body: withRefreshToken };
-const LOGOUT = { summary: 'Sign this device out', body: withRefreshToken };
+const REFRESH = {
+  summary: 'Get new tokens',
+  replies: { 200: 'Tokens' },
+  refusals: [401],
+  body: withRefreshToken,
+};
+const LOGOUT = { summary: 'Sign this device out', replies: { 204: 'Done' }, body: withRefreshToken };
 const RECOVER = {
   summary: 'Set a new password with the recovery code',
+  replies: { 200: 'SignedUp' },
+  refusals: [401, 429],
   body: object({
     email: fields.email,
     recoveryCode: fields.secret('The recovery code'),

@@ -5,8 +5,18 @@ import { inHousehold, inTransaction } from '../sync/turns.js';
 import { createInvite, findInvite, unknownInvite } from './invites.js';
 import { joinHousehold } from './moves.js';
 
-const INVITE = { summary: 'Make a single-use invite code', body: object({ role: oneOf('The role', ROLES) }) };
-const REDEEM = { summary: 'Join a household with a code', body: object({ code: secret('The code') }) };
+const INVITE = {
+  summary: 'Make a single-use invite code',
+  replies: { 201: 'Invite' },
+  refusals: [403, 409],
+  body: object({ role: oneOf('The role', ROLES) }),
+};
+const REDEEM = {
+  summary: 'Join a household with a code',
+  replies: { 200: 'Membership' },
+  refusals: [404, 409, 410, 429],
+  body: object({ code: secret('The code') }),
+};
 
 export async function inviteRoutes(app) {
   app.post('/invites', { schema: INVITE }, async ({ caller, body }, reply) => {

@@ -19,12 +19,36 @@ import { createHousehold, deleteHousehold, removeMember } from './moves.js';
 const named = { name: text('The name'), baseCurrency: text('The currency') };
 const dated = { givingYearStart: text('The start of the giving year') };
 
-const CREATE = { summary: 'Create a household', body: object(named, dated) };
-const EDIT = { summary: "Change the household's settings", body: object({}, { ...named, ...dated }) };
-const DELETE = { summary: 'Delete the household; each member gets one of their own' };
-const TRANSFER = { summary: 'Make another member the owner', body: object({ memberId: text('The member') }) };
-const SET_ROLE = { summary: "Change a member's role", body: object({ role: oneOf('The role', ROLES) }) };
-const REMOVE = { summary: 'Remove a member, or leave' };
+const CREATE = {
+  summary: 'Create a household',
+  replies: { 201: 'Membership' },
+  refusals: [409],
+  body: object(named, dated),
+};
+const EDIT = {
+  summary: "Change the household's settings",
+  replies: { 200: 'Household' },
+  refusals: [403, 409],
+  body: object({}, { ...named, ...dated }),
+};
+const DELETE = {
+  summary: 'Delete the household; each member gets one of their own',
+  replies: { 204: 'Done' },
+  refusals: [403, 409],
+};
+const TRANSFER = {
+  summary: 'Make another member the owner',
+  replies: { 200: 'Membership' },
+  refusals: [403, 404, 409],
+  body: object({ memberId: text('The member') }),
+};
+const SET_ROLE = {
+  summary: "Change a member's role",
+  replies: { 200: 'Member' },
+  refusals: [403, 404, 409],
+  body: object({ role: oneOf('The role', ROLES) }),
+};
+const REMOVE = { summary: 'Remove a member, or leave', replies: { 204: 'Done' }, refusals: [403, 404, 409] };
 
 /** The household's settings that a body gives, in their stored form. */
 function settingsIn(body) {

@@ -1,27 +1,14 @@
 import { VERSION } from '../settings.js';
+import { asBytes, asJson, errorReplyName, replyComponents } from './replies.js';
 
 const PATH_PARAMETER = /:(\w+)/g;
-
-const asJson = (schema) => ({ 'application/json': { schema } });
-const text = { type: 'string' };
-
-const ERROR = {
-  type: 'object',
-  properties: {
-    error: {
-      type: 'object',
-      required: ['code', 'message'],
-      properties: { code: text, message: text, id: text, field: text },
-    },
-  },
-};
 
 function parametersOf({ url, schema: { querystring } }) {
   const inPath = [...url.matchAll(PATH_PARAMETER)].map(([, name]) => ({
     name,
     in: 'path',
     required: true,
-    schema: text,
+    schema: { type: 'string' },
   }));
   const inQuery = Object.entries(querystring?.properties ?? {}).map(([name, schema]) => ({
     name,
@@ -32,19 +19,28 @@ function parametersOf({ url, schema: { querystring } }) {
   return [...inPath, ...inQuery];
 }
 
+/** The route's own replies and refusals, and the errors that any route of its sort can give. */
+function responsesOf({ method, needsSignIn, schema }) {
+  const { replies, refusals = [], body, querystring, consumes } = schema;
+  const errors = [400, 500, 503, ...refusals];
+  if (needsSignIn) errors.push(401);
+  if (method !== 'GET') errors.push(413);
+  if (body || querystring || consumes) errors.push(422);
+  const names = [...errors.map((status) => [status, errorReplyName(status)]), ...Object.entries(replies)];
+  return Object.fromEntries(
+    names.map(([status, name]) => [status, { $ref: `#/components/responses/${name}` }]),
+  );
+}
+
 function operationOf(route) {
   const { summary, body, consumes } = route.schema;
-  const bytes = { schema: { type: 'string', format: 'binary' } };
-  const content = body ? asJson(body) : consumes && Object.fromEntries(consumes.map((type) => [type, bytes]));
+  const content = body ? asJson(body) : consumes && asBytes(consumes);
   return {
     summary,
     security: route.needsSignIn ? [{ accessToken: [] }] : [],
     parameters: parametersOf(route),
     ...(content && { requestBody: { required: true, content } }),
-    responses: {
-      '2XX': { description: 'Done' },
-      default: { description: 'Refused or failed', content: asJson({ $ref: '#/components/schemas/Error' }) },
-    },
+    responses: responsesOf(route),
   };
 }
 
@@ -60,7 +56,7 @@ export function describeApi(routes) {
     info: { title: 'Family Household Budget', version: VERSION },
     paths,
     components: {
-      schemas: { Error: ERROR },
+      ...replyComponents(),
       securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
     },
   };
@@ -73,7 +69,6 @@ export function listRoutes(api, routes) {
     for (const one of [method].flat())
       if (one !== 'HEAD') routes.push({ method: one, url, schema, needsSignIn });
   });
-  api.get('/openapi.json', { schema: { summary: 'This description of the API' } }, async () =>
-    describeApi(routes),
-  );
+  const schema = { summary: 'This description of the API', replies: { 200: 'Description' } };
+  api.get('/openapi.json', { schema }, async () => describeApi(routes));
 }

@@ -46,7 +46,12 @@ export async function rateRoutes(app) {
   });
   app.addHook('onClose', rates.close);
 
-  const schema = { summary: "A central bank's reference rate for a day", querystring: QUERY };
+  const schema = {
+    summary: "A central bank's reference rate for a day",
+    replies: { 200: 'Rate' },
+    refusals: [404],
+    querystring: QUERY,
+  };
   app.get('/rates', { schema }, async ({ query }) => {
     const [base, quote] = ['base', 'quote'].map((field) => currencyOf(field, query[field]));
     const rate = await rates.find({ base, quote, date: dayOf(query.date), source: sourceOf(query.source) });

@@ -9,6 +9,8 @@ const CURSOR = { title: 'The cursor', description: 'one that an earlier pull gav
 
 const PULL = {
   summary: 'What has changed for the reader since a cursor',
+  replies: { 200: 'Page' },
+  refusals: [409],
   querystring: object(
     {},
     {
@@ -25,6 +27,8 @@ const PULL = {
 
 const PUSH = {
   summary: 'Apply a list of changes, all or nothing',
+  replies: { 200: 'Results' },
+  refusals: [403, 409],
   body: object(
     { changes: { type: 'array', title: 'The changes', description: 'a list' } },
     {

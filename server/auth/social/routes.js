@@ -14,6 +14,8 @@ const CODE_MS = 2 * 60_000;
 
 const START = {
   summary: "Get a provider's sign-in page",
+  replies: { 200: 'ProviderPage' },
+  refusals: [429, 502],
   body: object({
     provider: text('The provider'),
     returnTo: text('The return address', 2048),
@@ -27,6 +29,8 @@ const START = {
 };
 const FINISH = {
   summary: 'Trade the single-use code for tokens',
+  replies: { 200: 'SignedIn' },
+  refusals: [401, 409],
   body: object({ code: fields.secret('The code'), verifier: fields.secret('The verifier') }),
 };
 
@@ -39,9 +43,13 @@ export async function socialRoutes(app) {
   const callbackUrl = () => settings.publicUrl + CALLBACK;
   const providerOf = (id) => settings.providers.find((provider) => provider.id === id);
 
-  app.get('/auth/social/providers', { schema: { summary: 'Who people can sign in with' } }, async () => ({
-    providers: settings.providers.map(({ id, name }) => ({ id, name })),
-  }));
+  app.get(
+    '/auth/social/providers',
+    { schema: { summary: 'Who people can sign in with', replies: { 200: 'Providers' } } },
+    async () => ({
+      providers: settings.providers.map(({ id, name }) => ({ id, name })),
+    }),
+  );
 
   app.post('/auth/social/start', { schema: START }, async ({ body, ip, log }) => {
     const { returnTo, challenge } = body;
@@ -93,7 +101,10 @@ export async function socialRoutes(app) {
       method: ['GET', 'POST'],
       url: CALLBACK,
       exposeHeadRoute: false,
-      schema: { summary: 'Where a provider sends the browser back to' },
+      schema: {
+        summary: 'Where a provider sends the browser back to',
+        replies: { 303: 'BackToApp', 410: 'TooLate' },
+      },
       async handler({ body, query, log }, reply) {
         const answer = body ?? query;
         const visit = typeof answer.state === 'string' && (await takeTicket(app, `state ${answer.state}`));
