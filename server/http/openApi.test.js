@@ -74,6 +74,7 @@ async function callTheRest(server, { owner, admin, member, viewer }, entry) {
     [owner, 'PUT', `/attachments/${entry.id}`, make.photo()],
     [owner, 'GET', `/attachments/${entry.id}`],
     [owner, 'DELETE', `/attachments/${entry.id}`],
+    [owner, 'GET', `/attachments/${entry.id}`],
     [viewer, 'PATCH', '/household', { name: 'Flat' }],
     [owner, 'PATCH', '/household', { name: 'Flat' }],
     [owner, 'PATCH', `/household/members/${viewer.member.id}`, { role: 'member' }],
