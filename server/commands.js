@@ -25,10 +25,13 @@ export const COMMANDS = {
   async restore(settings, file) {
     checkIsSqlite(settings, 'Use pg_restore, then change the epoch as docs/hosting.md shows.');
     if (!file) throw new Error('Name the backup: household-budget restore FILE');
-    const replaced = await restore(settings, file);
+    const { replaced, readmitted } = await restore(settings, file);
     return [
       `Restored ${file}. Start the server, and phones will download everything again.`,
       'Members, roles and who sees each account are as they were then, so have everyone check them.',
+      ...readmitted.map(
+        (email) => `${email} is back in a household that they had left or were removed from.`,
+      ),
       ...(replaced ? [`The database that it replaced is kept as ${replaced}`] : []),
     ].join('\n');
   },

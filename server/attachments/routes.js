@@ -32,12 +32,13 @@ export async function attachmentRoutes(app) {
       // `updatedAt` stays, or an edit made offline before the upload would lose to it.
       ledger.put({ ...row, record: { ...row.record, attachmentPath: photo && pathOf(id, photo.bytes) } });
       await books.save();
+      return ledger.find(id).attachmentPath;
     });
 
   const upload = {
     schema: {
       summary: "Set an entry's photo",
-      replies: { 204: 'Done' },
+      replies: { 204: 'Stored' },
       refusals: [403, 404, 409],
       consumes: IMAGE_TYPES,
     },
@@ -46,8 +47,8 @@ export async function attachmentRoutes(app) {
   app.put(PATH, upload, async (request, reply) => {
     const contentType = request.body && imageTypeOf(request.body);
     if (!contentType) throw invalid('photo', 'The photo must be a JPEG, PNG or WebP image.');
-    await setPhoto(request, { contentType, bytes: request.body });
-    return reply.status(204).send();
+    const path = await setPhoto(request, { contentType, bytes: request.body });
+    return reply.status(204).header('location', path).send();
   });
 
   app.delete(

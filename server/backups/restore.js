@@ -12,13 +12,13 @@ const unusable = (file) => new Error(`${file} is damaged, or is not a backup. No
 
 /** Who can sign in today, or nobody if the database in use is missing or too damaged to say. */
 function readSignIns(dataDir) {
-  const none = { users: [], sessions: [] };
+  const none = { users: [], sessions: [], memberships: null };
   if (!existsSync(databaseFileIn(dataDir))) return none;
   let database;
   try {
     database = openAlone(dataDir);
     const all = (table) => database.prepare(`select * from ${table}`).all();
-    return { users: all('users'), sessions: all('sessions') };
+    return { users: all('users'), sessions: all('sessions'), memberships: all('memberships') };
   } catch (error) {
     if (isDamage(error)) return none;
     throw error;
@@ -39,6 +39,18 @@ function bringSignInsUpToDate(database, { users, sessions }) {
   for (const session of sessions) addSession.run(session);
 }
 
+/** The emails of those whom the backup puts back into a household that they have left or were removed from. */
+function readmittedIn(database, { memberships }) {
+  if (!memberships) return [];
+  const current = new Set(memberships.map(({ memberId }) => memberId));
+  const inCompany = database.prepare(`select memberId, email from memberships join users on users.id = userId
+    where householdId in (select householdId from memberships group by householdId having count(*) > 1)`);
+  return inCompany
+    .all()
+    .filter(({ memberId }) => !current.has(memberId))
+    .map(({ email }) => email);
+}
+
 async function prepareCopy(file, copy, signIns) {
   const known = await migrationNames();
   await copyDatabase(file, copy);
@@ -56,6 +68,7 @@ async function prepareCopy(file, copy, signIns) {
         .prepare("update settings set value = ? where name = 'epoch'")
         .run(randomBytes(8).toString('hex'));
     })();
+    return readmittedIn(database, signIns);
   } finally {
     database.close();
   }
@@ -69,7 +82,7 @@ async function setAside(settings, live) {
   return path;
 }
 
-/** Makes a backup the data folder's database. Gives where the one that it replaced, if any, now is. */
+/** Makes a backup the data folder's database. Gives where the `replaced` one, if any, now is, and who is `readmitted`. */
 export async function restore(settings, file) {
   const { dataDir } = settings;
   if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
@@ -78,13 +91,13 @@ export async function restore(settings, file) {
   const copy = `${live}.restoring`;
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   try {
-    await prepareCopy(file, copy, signIns);
+    const readmitted = await prepareCopy(file, copy, signIns);
     const replaced = existsSync(live) ? await setAside(settings, live) : null;
     // The log of a lost database must not be replayed onto this one.
     for (const suffix of ['-wal', '-shm']) await rm(live + suffix, { force: true });
     await rename(copy, live);
     await prune(dataDir, 'before-restore');
-    return replaced;
+    return { replaced, readmitted };
   } catch (error) {
     throw isDamage(error) ? unusable(file) : error;
   } finally {

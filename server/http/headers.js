@@ -20,7 +20,7 @@ export const SECURITY_HEADERS = {
 export const CORS_OPTIONS = {
   origin: '*',
   methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-  exposedHeaders: ['retry-after'],
+  exposedHeaders: ['retry-after', 'location'],
   maxAge: 7200,
   strictPreflight: false,
 };

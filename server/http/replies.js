@@ -71,6 +71,10 @@ const REPLIES = {
   Results: json('One result for each change, in order', {
     results: listOf(shapeOf({ id: ID, status: choiceOf(['applied', 'stale']) })),
   }),
+  Stored: {
+    description: "Stored. `location` is the entry's new `attachmentPath`",
+    headers: { location: { schema: TEXT } },
+  },
   Photo: { description: 'The bytes as they were sent', content: asBytes(IMAGE_TYPES) },
   Rate: json('Units of `quote` for one of `base`, and the day of its publication', {
     base: CURRENCY,

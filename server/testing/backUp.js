@@ -1,27 +1,19 @@
-const TABLES = ['records', 'links', 'feed'];
+import { join } from 'node:path';
+import { COMMANDS } from '../commands.js';
+import { temporaryFolder } from './command.js';
+import { startTestServer } from './server.js';
 
-/** Gives a function that puts the household's records back as they are now, under a new epoch. */
-export async function backUp({ db }) {
-  const read = (table) => db.selectFrom(table).selectAll().execute();
-  const [memberships, records, links, feed] = await Promise.all(['memberships', ...TABLES].map(read));
+/**
+ * Runs `backup` on a test server that has a `dataDir`. Gives a function that stops it, runs `restore`,
+ * and starts it again at the same address.
+ */
+export async function backUp(t, server) {
+  const file = join(temporaryFolder(), 'backup.sqlite');
+  const settings = { ...server.settings, port: Number(new URL(server.url).port) };
+  await COMMANDS.backup(settings, file);
   return async () => {
-    for (const table of ['feed', 'links']) await db.deleteFrom(table).execute();
-    await db
-      .deleteFrom('records')
-      .where(
-        'key',
-        'not in',
-        records.map(({ key }) => key),
-      )
-      .execute();
-    for (const { key, data } of records)
-      await db.updateTable('records').set({ data }).where('key', '=', key).execute();
-    for (const [table, rows] of Object.entries({ links, feed })) {
-      if (rows.length > 0) await db.insertInto(table).values(rows).execute();
-    }
-    for (const { memberId, seq } of memberships) {
-      await db.updateTable('memberships').set({ seq }).where('memberId', '=', memberId).execute();
-    }
-    await db.updateTable('settings').set({ value: 'restored' }).where('name', '=', 'epoch').execute();
+    await server.close();
+    await COMMANDS.restore(settings, file);
+    Object.assign(server, await startTestServer(t, settings));
   };
 }

@@ -16,7 +16,7 @@ export function RestoredCard() {
 
   return (
     <Card icon="🛟" title="The server was restored from a backup">
-      <Text>{`It lacks ${count} of your records or edits. This device still has them, without their photos.`}</Text>
+      <Text>{`It lacks ${count} of your records, edits or deletions. This device still has them.`}</Text>
       <Stack row wrap gap="sm">
         <Button
           grow

@@ -9,6 +9,10 @@ export async function readPhoto(sql, key) {
 export const keepUnsentPhoto = (sql, saveId, entryId, bytes) =>
   sql.run('REPLACE INTO photos VALUES (?, ?, 1, ?)', [saveId, entryId, bytes]);
 
+/** Keeps a Save's photo as if it had been fetched from `path`, which the pull that follows will name. */
+export const cacheSentPhoto = (sql, saveId, path) =>
+  sql.run('REPLACE INTO photos SELECT ?, entry_id, 0, bytes FROM photos WHERE key = ?', [path, saveId]);
+
 export const forgetPhoto = (sql, key) => sql.run('DELETE FROM photos WHERE key = ?', [key]);
 
 /** Drops fetched photos that were replaced, that the reader no longer sees, or that are the oldest. */

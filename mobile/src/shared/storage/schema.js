@@ -11,6 +11,8 @@ const TABLES = `
   CREATE TABLE IF NOT EXISTS confirmed (id TEXT PRIMARY KEY, type TEXT, body TEXT);
   -- The reader's own records from before the server refused their cursor, which a backup may lack.
   CREATE TABLE IF NOT EXISTS former (id TEXT PRIMARY KEY, type TEXT, body TEXT);
+  -- What this phone has deleted, in case a backup brings it back.
+  CREATE TABLE IF NOT EXISTS deletions (id TEXT PRIMARY KEY, deleted_at TEXT) WITHOUT ROWID;
   -- The key is the entry's attachmentPath, or the id of the Save that is still to send the photo.
   CREATE TABLE IF NOT EXISTS photos (key TEXT PRIMARY KEY, entry_id TEXT, is_unsent INTEGER, bytes BLOB);`;
 
@@ -53,7 +55,9 @@ export async function prepare(sql, userId) {
     if (notes.indexSchema !== indexSchema) await rebuildIndexes(sql);
     if (notes.userId !== userId) {
       await forgetHousehold(sql);
-      await sql.exec('DELETE FROM former; DELETE FROM notes');
+      await sql.exec(
+        `DELETE FROM former; DELETE FROM deletions; DELETE FROM notes; DELETE FROM photos WHERE key LIKE '/%'`,
+      );
     }
     await writeNotes(sql, { indexSchema, userId });
   });

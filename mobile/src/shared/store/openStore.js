@@ -2,7 +2,6 @@ import { observable } from '../observable.js';
 import { connect } from '../storage/connection.js';
 import { deviceKey } from '../storage/keys.js';
 import { openOutbox } from '../storage/outbox.js';
-import { readPhoto } from '../storage/photos.js';
 import { confirmedRecord } from '../storage/records.js';
 import { openReplica } from '../storage/replica.js';
 import { createVault } from '../storage/vault.js';
@@ -35,7 +34,6 @@ export async function openStore(device, session) {
     ...parts,
     restoration,
     confirmedRecord: (id) => connection.use((sql) => confirmedRecord(sql, id)),
-    unsentPhoto: (saveId) => connection.use((sql) => readPhoto(sql, saveId)),
   });
 
   return {

@@ -1,11 +1,21 @@
 import { LIMITS } from '@household-budget/entities';
+import axios from 'axios';
 import { expecting } from '../api/ApiError.js';
 import { endpoints } from '../api/endpoints.js';
+import { noteDeletions } from '../storage/former.js';
+import { cacheSentPhoto, readPhoto } from '../storage/photos.js';
 
 // A character takes at most three bytes.
 const MAX_PUSH_CHARACTERS = Math.floor(LIMITS.bytesPerPush / 4);
 
-const UPLOAD_TIMEOUT_MS = 120_000;
+const UPLOAD = {
+  timeout: 120_000,
+  // Gives the path under which the server now has the photo.
+  transformResponse: [
+    ...axios.defaults.transformResponse,
+    (body, headers) => body || headers.get('location'),
+  ],
+};
 
 const LOST_PHOTO = {
   kind: 'refused',
@@ -33,23 +43,26 @@ function firstBatch(saves) {
  * Sends waiting Saves. An accepted one stays in the outbox until a pull has brought its result, so
  * `accepted` maps the id of each to the changes in it that came back stale.
  */
-export function createPusher({ api, outbox, replica, unsentPhoto }) {
+export function createPusher({ api, connection, outbox, replica }) {
   const accepted = new Map();
   const unsent = () => outbox.waiting().filter(({ id }) => !accepted.has(id));
 
   async function sendPhoto(save) {
     const url = endpoints.attachment(save.photo.entryId);
     if (!save.photo.mimeType) return api.delete(url);
-    const bytes = await unsentPhoto(save.id);
+    const bytes = await connection.use((sql) => readPhoto(sql, save.id));
     if (!bytes) return replica.setAside({ ...save, changes: [], photo: null }, LOST_PHOTO);
     const headers = { 'Content-Type': save.photo.mimeType };
-    return api.put(url, new Uint8Array(bytes).buffer, { headers, timeout: UPLOAD_TIMEOUT_MS });
+    const path = await api.put(url, new Uint8Array(bytes).buffer, { ...UPLOAD, headers });
+    return path && connection.use((sql) => cacheSentPhoto(sql, save.id, path));
   }
 
   async function send(saves) {
     const changes = saves.flatMap((save) => save.changes);
     const body = { householdId: saves[0].householdId, since: replica.notes().cursor, changes };
     const { results } = expecting('results', await api.post(endpoints.sync, body));
+    const deletions = changes.filter(({ record }, at) => record.deleted && results[at].status === 'applied');
+    if (deletions.length > 0) await connection.use((sql) => noteDeletions(sql, deletions));
     let index = 0;
     for (const save of saves) {
       const stale = save.changes.filter(() => results[index++].status === 'stale');

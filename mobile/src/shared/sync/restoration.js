@@ -1,72 +1,46 @@
 // What a phone does once its server has been restored from a backup.
-import { DECLARATIONS, isNarrower, isOneSided, linksOf } from '@household-budget/entities';
 import { v4 as newId } from 'uuid';
 import { endpoints } from '../api/endpoints.js';
 import { observable } from '../observable.js';
-import { dropFormer, dropFormerOnServer, readFormer } from '../storage/former.js';
-import { confirmedRecord } from '../storage/records.js';
+import { dropFormer, dropFormerOnServer, readFormer, readRevived } from '../storage/former.js';
+import { keepUnsentPhoto, readPhoto } from '../storage/photos.js';
+import { readLacking } from './lacking.js';
+import { holdingBack, readNarrowings } from './narrowings.js';
 import { isRefusal } from './push.js';
-
-const TYPES = DECLARATIONS.map(({ type }) => type);
-
-/** After the types that it needs, and after those of its own type that it links to. */
-const rankOf = ({ type, record }) =>
-  2 * TYPES.indexOf(type) + linksOf(type, record).some((link) => link.type === type);
 
 const nameOf = ({ name, shop, counterparty, amount, currency = '' }) =>
   name ?? shop ?? counterparty ?? `${amount} ${currency}`.trim();
 
-/** Lists of changes that hide again what the person had hidden, and the backup shows. */
-async function narrowingsIn(sql, formerRows) {
-  const formerById = new Map(formerRows.map((row) => [row.record.id, row]));
-  const narrowings = [];
-  for (const { type, record } of formerRows.filter((row) => row.record.visibility || row.record.accountId)) {
-    const held = await confirmedRecord(sql, record.id);
-    if (!held) continue;
-    if (isNarrower(record.visibility, held.visibility)) {
-      // At the backup's own time only the narrowing is taken, and the rest is offered with all else.
-      const narrowed = held.type === 'joint' ? record : { ...held, visibility: record.visibility };
-      narrowings.push([{ type, record: narrowed }]);
-    } else if (record.accountId !== held.accountId && record.updatedAt > held.updatedAt) {
-      const account = formerById.get(record.accountId);
-      const isHidden = account && account.record.visibility !== 'shared';
-      if (isHidden) narrowings.push([account, { type, record }]);
-    }
-  }
-  return narrowings;
+/** The Save with its entry's photo, or with the removal of the one that the backup has. */
+async function withPhoto(sql, save, entryId, { path }) {
+  if (!path) return { ...save, photo: { entryId } };
+  const bytes = await readPhoto(sql, path);
+  if (!bytes) return save;
+  await keepUnsentPhoto(sql, save.id, entryId, bytes);
+  // The server tells an image's type by its bytes.
+  return { ...save, photo: { entryId, mimeType: 'application/octet-stream' } };
 }
 
-const STILL_SHOWN = {
-  kind: 'refused',
-  message:
-    'Since the server was restored, others would see this. Hide its account or list before you try again.',
-};
-
-/** Gives a function that holds back a Save which rests on something that the server refused to hide again. */
-async function holdingBack(sql) {
-  const narrowings = await narrowingsIn(sql, await readFormer(sql));
-  const shownIds = new Set(narrowings.map((changes) => changes.at(-1).record.id));
-  const isShown = ({ type, record }) => [record, ...linksOf(type, record)].some(({ id }) => shownIds.has(id));
-  return (save) => (save.changes.some(isShown) ? { ...save, problem: STILL_SHOWN } : save);
-}
-
-/** `lacking` counts this person's records that the backup lacks, until they send or dismiss them. */
+/** `lacking` counts this person's changes that the backup lacks, until they send or dismiss them. */
 export async function createRestoration({ api, connection, outbox, replica, now }) {
   const lacking = observable(0);
 
-  const lackingRows = async (sql) =>
-    (await readFormer(sql)).filter(({ type, record }) => type !== 'entry' || !isOneSided(record));
-  const count = async (sql) => lacking.set((await lackingRows(sql)).length);
+  /** Whether a restore has been seen, and all that it showed is hidden again or held back. */
+  const isSettled = () => replica.notes().hasNarrowed && !replica.notes().formerMemberId;
 
-  const saveOf = (changes, verb) => {
-    const { record } = changes.at(-1);
+  /** Done after every pull, since what others send back changes what is lacking. */
+  async function recount(sql) {
+    await dropFormerOnServer(sql);
+    lacking.set((await readLacking(sql, await replica.findMe(sql))).length);
+  }
+
+  function saveOf({ householdId }, changes, verb, record) {
     const savedAt = new Date(now()).toISOString();
-    const label = `${verb} ${nameOf(record)}`;
-    return { id: newId(), householdId: record.householdId, label, savedAt, changes, mayLose: true };
-  };
+    return { id: newId(), householdId, label: `${verb} ${nameOf(record)}`, savedAt, changes, mayLose: true };
+  }
 
-  async function narrow(changes) {
-    const save = saveOf(changes, 'Hide');
+  async function narrow(me, changes) {
+    const save = saveOf(me, changes, 'Hide', changes.at(-1).record);
     try {
       await api.post(endpoints.sync, { householdId: save.householdId, changes });
     } catch (error) {
@@ -76,49 +50,60 @@ export async function createRestoration({ api, connection, outbox, replica, now 
     }
   }
 
-  const finish = (settle) =>
-    connection.use(async (sql) => {
-      await settle(sql);
-      await replica.note(sql, { formerMemberId: null });
-      await count(sql);
-    });
-
-  async function compare(sql) {
-    await dropFormerOnServer(sql);
-    const held = outbox.waiting().map(await holdingBack(sql));
-    for (const save of held.filter(({ problem }) => problem)) await outbox.update(save);
+  async function holdBackQueue(sql) {
+    const holdBack = await holdingBack(sql);
+    for (const save of outbox.waiting()) {
+      const held = await holdBack(save);
+      if (held.problem) await outbox.update(held);
+    }
     await replica.refresh(sql);
   }
 
-  if (!replica.notes().formerMemberId) await connection.use(count);
+  async function dropAll(sql) {
+    await dropFormer(sql, [...(await readFormer(sql)), ...(await readRevived(sql))]);
+    lacking.set(0);
+  }
+
+  async function queueLacking(sql) {
+    // An offer that is still on screen must not be taken up while another download is under way.
+    if (!isSettled()) return;
+    const me = await replica.findMe(sql);
+    const parts = await readLacking(sql, me);
+    const holdBack = await holdingBack(sql);
+    for (const { verb, record, change, photo, problem } of parts) {
+      const save = { ...saveOf(me, [change], verb, record), problem };
+      await outbox.add(await holdBack(photo ? await withPhoto(sql, save, record.id, photo) : save));
+    }
+    await replica.refresh(sql);
+    await dropFormer(sql, parts);
+    lacking.set(0);
+  }
+
+  if (isSettled()) await connection.use(recount);
 
   return {
     lacking,
-    dismiss: () => finish(dropFormer),
+    dismiss: () => connection.use(dropAll),
+    queueLacking: () => connection.use(queueLacking),
 
     /** Call after each whole pull. Gives whether another must follow. */
     async reconcile() {
       const { formerMemberId, hasNarrowed } = replica.notes();
+      if (isSettled()) await connection.use(recount);
       if (!formerMemberId) return false;
+      const me = await connection.use(replica.findMe);
       // Someone who is another member now has moved, and nothing was restored.
-      const hasMoved = (await connection.use(replica.findMe))?.id !== formerMemberId;
-      if (hasMoved || hasNarrowed) await finish(hasMoved ? dropFormer : compare);
-      else {
-        const narrowings = await connection.use(async (sql) => narrowingsIn(sql, await readFormer(sql)));
-        for (const changes of narrowings) await narrow(changes);
+      const hasMoved = me?.id !== formerMemberId;
+      if (hasMoved || hasNarrowed) {
+        await connection.use(async (sql) => {
+          await (hasMoved ? dropAll : holdBackQueue)(sql);
+          await replica.note(sql, { formerMemberId: null });
+        });
+      } else {
+        for (const changes of await connection.use(readNarrowings)) await narrow(me, changes);
         await connection.use((sql) => replica.note(sql, { hasNarrowed: true }));
       }
       return true;
     },
-
-    /** Queues each record as it was written, so that anything written since wins. */
-    queueLacking: () =>
-      finish(async (sql) => {
-        const rows = (await lackingRows(sql)).sort((a, b) => rankOf(a) - rankOf(b));
-        const holdBack = await holdingBack(sql);
-        for (const row of rows) await outbox.add(holdBack(saveOf([row], 'Send back')));
-        await replica.refresh(sql);
-        await dropFormer(sql);
-      }),
   };
 }

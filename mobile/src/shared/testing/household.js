@@ -2,8 +2,8 @@ import { addMember, make, register, startTestServer } from '../../../../server/t
 import { openPhone } from './phone.js';
 
 /** Alex, the owner, and Sam, each with a phone. They share `cash`, and `secret` is Sam's only-me account. */
-export async function openCouple(t, { device } = {}) {
-  const server = await startTestServer(t);
+export async function openCouple(t, { device, ...settings } = {}) {
+  const server = await startTestServer(t, settings);
   const alex = await (await register(server, 'Alex')).createHousehold();
   const sam = await addMember(alex, 'member', 'Sam');
   const cash = await sam.save('account', make.account('shared'));
