@@ -12,7 +12,9 @@ import { put, remove } from '../../shared/store/changes.js';
 const TYPE = 'plannedPayment';
 
 // A payment outranks the status, which an edit made offline may have set back to "due".
-const HAS_PAYMENT = 'EXISTS (SELECT 1 FROM links JOIN entries USING (id) WHERE target_id = records.id)';
+const HAS_PAYMENT = `EXISTS (
+  SELECT 1 FROM links JOIN records paid USING (id) WHERE target_id = records.id AND paid.type = 'entry' AND NOT paid.deleted
+)`;
 const IS_UNPAID = `(body->>'status' = 'due' AND NOT ${HAS_PAYMENT})`;
 
 async function selectBills(store, rest, params) {

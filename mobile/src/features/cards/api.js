@@ -3,7 +3,7 @@ import { put } from '../../shared/store/changes.js';
 import { likeliestAccounts } from '../accounts/choices.js';
 
 // The link outlives a deleted transfer until the next sync, so the transfer itself is looked for.
-const IS_PAID = `EXISTS (SELECT 1 FROM entries WHERE entries.id = body->>'entryId')`;
+const IS_PAID = `EXISTS (SELECT 1 FROM records paid WHERE paid.id = records.body->>'entryId' AND NOT paid.deleted)`;
 
 async function selectBills(store, rest, params) {
   const rows = await store.select(

@@ -21,11 +21,9 @@ export async function listEntries(store, filter, { after, limit = PAGE_SIZE } = 
   const runs = sidesOf(filter.accountIds).map((side) =>
     allOf([side, older, whereEntries(filter, categories)]),
   );
-  // Reading the table in its own order is several times quicker than hopping through it by date.
-  const table = filter.text?.trim() && !filter.accountIds?.length ? 'entries e NOT INDEXED' : 'entries e';
   const rows = await store.select(
     `SELECT page.*, body FROM (
-       ${runs.map(([sql]) => `SELECT e.day, e.updated_at, e.id FROM ${table} WHERE ${sql}`).join(' UNION ALL ')}
+       ${runs.map(([sql]) => `SELECT e.day, e.updated_at, e.id FROM entries e WHERE ${sql}`).join(' UNION ALL ')}
        ORDER BY 1 DESC, 2 DESC, 3 DESC LIMIT ?
      ) page JOIN records USING (id) ORDER BY 1 DESC, 2 DESC, 3 DESC`,
     [...runs.flatMap(([, ...params]) => params), limit],

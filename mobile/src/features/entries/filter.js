@@ -12,6 +12,7 @@ import {
   withChildren,
 } from '@household-budget/entities';
 import { JSON_LIST } from '../../shared/storage/connection.js';
+import { ALL_FLOWS, AMONG_ENTRIES, ENTRY_KEY, keyIn } from '../../shared/storage/indexes.js';
 
 export const NO_CATEGORY = 'none';
 
@@ -45,17 +46,21 @@ const entryConditions = ({ text = '', locale, kind, tag, shop, withoutShop, ids 
   tag && ['EXISTS (SELECT 1 FROM json_each(e.tag_keys) WHERE value = ?)', foldText(tag)],
   shop && ['e.shop_key = ?', foldText(shop)],
   withoutShop && ['e.shop_key IS NULL'],
-  ids && [`e.id IN ${JSON_LIST}`, JSON.stringify(ids)],
+  ids && [AMONG_ENTRIES, JSON.stringify(ids)],
 ];
 
 function postingConditions({ flow, categoryIds = [], exceptCategoryIds = [], givingOnly }, categories) {
   const excepted = among(CATEGORY, withChildren(exceptCategoryIds, categories));
   return [
     flow && ['p.flow = ?', flow],
-    among(CATEGORY, withChildren(categoryIds, categories)),
+    // The plain column has an index.
+    among(
+      categoryIds.includes(NO_CATEGORY) ? CATEGORY : 'p.category_id',
+      withChildren(categoryIds, categories),
+    ),
     excepted && [`NOT ${excepted[0]}`, excepted[1]],
     givingOnly && [
-      `p.flow != 'earned' AND (p.is_giving OR p.category_id IN ${JSON_LIST})`,
+      `p.flow != 'earned' AND (p.is_giving = 1 OR p.category_id IN ${JSON_LIST})`,
       JSON.stringify(givingCategoryIds(categories)),
     ],
   ];
@@ -73,16 +78,25 @@ export const whereEntries = (filter, categories) =>
     ...sharedConditions('e', filter),
     ...entryConditions(filter),
     wrapped(
-      (sql) => `EXISTS (SELECT 1 FROM postings p INDEXED BY postings_by_entry WHERE p.id = e.id AND ${sql})`,
+      // The plus keeps these conditions off the indexes: an entry's own postings are the fewest to read.
+      (sql) => `EXISTS (SELECT 1 FROM postings p WHERE ${keyIn('p')} = ${keyIn('e')} AND +(${sql}))`,
       postingConditions(filter, categories),
     ),
   ]);
 
 /** `[sql, ...params]` that picks from `postings p`: only the matching parts of a split. */
-export const wherePostings = (filter, categories) =>
-  allOf([
+export function wherePostings(filter, categories) {
+  const onEntry = entryConditions(filter);
+  return allOf([
+    // Postings are kept by flow, so naming the flows lets SQLite go straight to the days or entries.
+    !filter.flow && [`p.flow IN ${ALL_FLOWS}`],
     ...sharedConditions('p', filter),
     among('p.account_id', filter.accountIds),
     ...postingConditions(filter, categories),
-    wrapped((sql) => `p.id IN (SELECT id FROM entries e WHERE ${sql})`, entryConditions(filter)),
+    onEntry.some(Array.isArray) &&
+      wrapped(
+        (sql) => `${keyIn('p')} IN (SELECT ${ENTRY_KEY} FROM entries e WHERE ${sql})`,
+        [...sharedConditions('e', filter), ...onEntry],
+      ),
   ]);
+}

@@ -1,4 +1,5 @@
 import { foldText } from '@household-budget/entities';
+import { ENTRY_KEY } from '../../shared/storage/indexes.js';
 
 // Habits come from the latest entries only: they stay current, and cost the same after ten years.
 const RECENT = 'SELECT * FROM entries ORDER BY day DESC LIMIT 1000';
@@ -29,7 +30,7 @@ export async function loadHabits(store) {
     ),
     byUse(
       store,
-      `SELECT category_id AS value FROM (${RECENT}) e JOIN postings INDEXED BY postings_by_entry USING (id)
+      `SELECT category_id AS value FROM (${RECENT}) e CROSS JOIN postings p USING (${ENTRY_KEY})
        GROUP BY category_id ORDER BY count(*) DESC`,
     ),
     byUse(
@@ -54,7 +55,7 @@ export async function usualAt(store, shop, kind) {
   const rows = await store.select(
     `SELECT e.account_id, e.member_id, p.category_id
      FROM (SELECT * FROM entries WHERE shop_key = ? AND kind = ? ORDER BY day DESC LIMIT 20) e
-     JOIN postings p INDEXED BY postings_by_entry USING (id) ORDER BY e.day DESC, e.updated_at DESC`,
+     CROSS JOIN postings p USING (${ENTRY_KEY}) ORDER BY e.day DESC, e.updated_at DESC`,
     [foldText(shop), kind],
   );
   return {

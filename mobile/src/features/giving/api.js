@@ -20,11 +20,10 @@ import { wherePostings } from '../entries/filter.js';
 /** The entries that hold any giving, newest first. `filter` may have from, to, currency and memberId. */
 export async function selectGiftEntries(store, filter, categories) {
   const [where, ...params] = wherePostings({ ...filter, givingOnly: true }, categories);
-  // Naming the flows lets SQLite read only the days that were asked for.
   const rows = await store.select(
     `SELECT body FROM records JOIN (
-       SELECT DISTINCT id, day FROM postings p WHERE p.flow IN ('spent', 'inKind') AND ${where}
-     ) USING (id) ORDER BY day DESC, body->>'updatedAt' DESC`,
+       SELECT DISTINCT day, updated_at, id FROM postings p WHERE ${where}
+     ) USING (id) ORDER BY day DESC, updated_at DESC`,
     params,
   );
   return rows.map(({ body }) => JSON.parse(body));

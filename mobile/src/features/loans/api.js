@@ -17,17 +17,17 @@ const ascending = (orderOf) => (a, b) => (orderOf(a) < orderOf(b) ? -1 : 1);
 /** Adds the `date` and `memberId` of each loan's first entry, and its standing. Oldest first. */
 async function withStandings(store, loans, today) {
   const advances = await store.select(
-    `SELECT target_id, day, member_id FROM links JOIN entries USING (id)
-     WHERE target_id IN ${JSON_LIST} AND kind != 'repayment' ORDER BY day DESC, id DESC`,
+    `SELECT loan_id, day, member_id FROM entries INDEXED BY loan_advances
+     WHERE loan_id IN ${JSON_LIST} AND loan_id NOT NULL AND kind != 'repayment' ORDER BY day DESC, id DESC`,
     [JSON.stringify(loans.map(({ id }) => id))],
   );
   const creatorOf = new Map(loans.map(({ id, createdBy }) => [id, createdBy]));
   const firstOf = new Map();
   for (const advance of advances) {
-    const rival = firstOf.get(advance.target_id);
+    const rival = firstOf.get(advance.loan_id);
     // Entries have no time of day. Of two on one day, the loan came with its creator's.
-    const keepsRival = rival?.day === advance.day && rival.member_id === creatorOf.get(advance.target_id);
-    if (!keepsRival) firstOf.set(advance.target_id, advance);
+    const keepsRival = rival?.day === advance.day && rival.member_id === creatorOf.get(advance.loan_id);
+    if (!keepsRival) firstOf.set(advance.loan_id, advance);
   }
   return loans
     .map((loan) => {

@@ -1,5 +1,6 @@
 // Every figure is a sum of postings, and carries the filter that lists its entries.
 import { ESSENTIAL_TYPES, givingCategoryIds, sum, totalsByCurrency } from '@household-budget/entities';
+import { currenciesOf } from '../../shared/storage/dayTotals.js';
 import { directoryOf } from '../../shared/store/directory.js';
 import { NO_CATEGORY, wherePostings } from '../entries/filter.js';
 import { DIMENSIONS } from './dimensions.js';
@@ -18,7 +19,6 @@ async function selectSums(store, filter, categories, { key, label = 'NULL', join
 /** The same sums by category, from the daily totals: a few short runs of rows, and nothing to sort. */
 function selectCategoryTotals(store, { flow, from, to }, { accounts, categories }) {
   const categoryIds = [NO_CATEGORY, ...categories.map(({ id }) => id)];
-  const currencies = [...new Set(accounts.map(({ currency }) => currency))];
   return store.select(
     `WITH sums AS MATERIALIZED (
        SELECT currency.value AS currency, category.value AS key, (
@@ -26,7 +26,7 @@ function selectCategoryTotals(store, { flow, from, to }, { accounts, categories 
          WHERE flow = ? AND category_id = category.value AND day BETWEEN ? AND ? AND t.currency = currency.value
        ) AS minor FROM json_each(?) category, json_each(?) currency
      ) SELECT * FROM sums WHERE minor NOT NULL`,
-    [flow, from, to, JSON.stringify(categoryIds), JSON.stringify(currencies)],
+    [flow, from, to, JSON.stringify(categoryIds), JSON.stringify(currenciesOf(accounts))],
   );
 }
 
@@ -40,7 +40,7 @@ async function givingAmong(sums, store, filter, by, categories) {
   const isGiving = ({ key }) => givingIds.includes(key);
   const flagged = await selectSums(store, filter, categories, {
     ...DIMENSIONS.category,
-    only: 'p.is_giving',
+    only: 'p.is_giving = 1',
   });
   return [...sums.filter(isGiving), ...flagged.filter((each) => !isGiving(each))];
 }

@@ -1,5 +1,6 @@
 // What a report can be broken down by. `key` is the SQL to group on, and `describe` names a group
 // and says how to narrow the report's filter to it.
+import { ENTRY_KEY } from '../../shared/storage/indexes.js';
 import { accountIcon, accountLabel } from '../accounts/labels.js';
 import { categoryIcon, categoryLabel } from '../categories/labels.js';
 import { NO_CATEGORY } from '../entries/filter.js';
@@ -37,7 +38,7 @@ export const DIMENSIONS = {
   shop: {
     name: 'Shop',
     key: 'named.shop_key',
-    join: 'JOIN entries named USING (id)',
+    join: `CROSS JOIN entries named USING (${ENTRY_KEY})`,
     label: `(SELECT body->>'shop' FROM records WHERE id = entry_id)`,
     describe: ({ key, label }) =>
       key

@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { PHONE_SETTINGS } from '../storage/settings.js';
 
 const NAME = 'household.db';
 
@@ -10,7 +11,7 @@ export const database = {
     return opened;
   },
   remove: () => deleteDatabaseAsync(NAME),
-  settings: 'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL',
+  settings: PHONE_SETTINGS,
 };
 
 /** A phone runs one copy of the app, so the database is always free. */

@@ -1,4 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { BROWSER_SETTINGS } from '../storage/settings.js';
 
 const NAME = 'household.db';
 // A reloaded page lets go of its lock a moment after the new one asks for it.
@@ -7,9 +8,7 @@ const RELOAD_GRACE_MS = 1500;
 export const database = {
   open: () => openDatabaseAsync(NAME),
   remove: () => deleteDatabaseAsync(NAME),
-  // Nothing here is encrypted, so what the reader may no longer see is overwritten.
-  settings:
-    'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE; PRAGMA secure_delete = ON; PRAGMA cache_size = -32000',
+  settings: BROWSER_SETTINGS,
 };
 
 /** Only one tab can hold the database. Resolves when it is this one, and calls `onWait` if that takes time. */

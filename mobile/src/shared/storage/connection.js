@@ -1,4 +1,4 @@
-import pLimit from 'p-limit';
+import { takeTurns } from './turns.js';
 
 // SQLite's own words. SQLCipher says the last of a file whose key is gone.
 const DAMAGE = /disk image is malformed|malformed database schema|file is not a database/i;
@@ -6,12 +6,13 @@ const DAMAGE = /disk image is malformed|malformed database schema|file is not a 
 const isDamage = (error) => Boolean(error) && (DAMAGE.test(error.message) || isDamage(error.cause));
 
 /**
- * Runs all work on an expo-sqlite database one piece at a time. Its transactions share the one
- * connection, so any query that overlapped one would become part of it. A damaged database is
- * replaced by an empty one, on which `onEmptied(sql)` runs first. No other error removes anything.
+ * `use` runs work on an expo-sqlite database one piece at a time. Its transactions share the one
+ * connection, so any query that overlapped one would become part of it. `read` is for work that only
+ * reads, which may overlap other such work. A damaged database is replaced by an empty one, on which
+ * `onEmptied(sql)` runs first. No other error removes anything.
  */
 export async function connect({ open, remove, settings }, key, onEmptied) {
-  const inTurn = pLimit(1);
+  const { alone, together } = takeTurns();
   let database = await open(key);
   let closing;
   let isClosed = false;
@@ -33,10 +34,14 @@ export async function connect({ open, remove, settings }, key, onEmptied) {
     },
   };
 
-  async function run(work) {
+  function attempt(work) {
     if (isClosed) throw new Error('You are signed out. Sign in again.');
+    return work(sql);
+  }
+
+  async function run(work) {
     try {
-      return await work(sql);
+      return await attempt(work);
     } catch (error) {
       if (!isDamage(error)) throw error;
       await database.closeAsync();
@@ -53,8 +58,12 @@ export async function connect({ open, remove, settings }, key, onEmptied) {
     return database.closeAsync();
   }
 
+  const use = (work) => alone(() => run(work));
+  const read = (work) =>
+    together(() => attempt(work)).catch((error) => (isDamage(error) ? use(work) : Promise.reject(error)));
+
   await run(() => sql.exec(settings));
-  return { use: (work) => inTurn(run, work), close: () => (closing ??= inTurn(close)) };
+  return { use, read, close: () => (closing ??= alone(close)) };
 }
 
 /** SQL for a list passed as one JSON parameter, which has no limit on its length. */

@@ -28,7 +28,7 @@ export const DAY_TOTALS = `
     category_id TEXT, -- 'none' for uncategorised money
     currency TEXT, day TEXT, member_id TEXT, minor INTEGER,
     parts INTEGER, -- how many postings
-    PRIMARY KEY (${KEY})
+    PRIMARY KEY (flow, category_id, currency, day DESC, member_id)
   ) WITHOUT ROWID;
   CREATE TRIGGER posting_added AFTER INSERT ON postings BEGIN ${keysOf('new').map(add).join('')} END;
   CREATE TRIGGER posting_removed AFTER DELETE ON postings BEGIN ${keysOf('old').map(takeAway).join('')} END;`;

@@ -20,24 +20,31 @@ export async function indexRows(sql, rows) {
   }
 }
 
+/** A record's other columns travel as its JSON key, so that SQLite copies its body without parsing it again. */
+function insertRecords(sql, rows) {
+  const pairs = rows.map(({ type, record, deleted = false, deletedWith }) => [
+    JSON.stringify([record.id, type, deleted, deletedWith]),
+    record,
+  ]);
+  return sql.run('INSERT INTO records SELECT key->>0, key->>1, key->>2, key->>3, value FROM json_each(?)', [
+    JSON.stringify(Object.fromEntries(pairs)),
+  ]);
+}
+
+async function removeRows(sql, ids) {
+  const held = await sql.all(`SELECT id FROM records WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+  if (held.length === 0) return;
+  const heldIds = [JSON.stringify(held.map(({ id }) => id))];
+  for (const { table, ofRecords } of INDEXES)
+    await sql.run(`DELETE FROM ${table} WHERE ${ofRecords}`, heldIds);
+  await sql.run(`DELETE FROM records WHERE id IN ${JSON_LIST}`, heldIds);
+}
+
 /** Replaces the rows with these `ids` by `rows`. An id with no row is removed. */
 export async function replaceRows(sql, ids, rows) {
   if (ids.length === 0) return;
-  const removed = await sql.run(`DELETE FROM records WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
-  for (const { table } of removed.changes > 0 ? INDEXES : []) {
-    await sql.run(`DELETE FROM ${table} WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
-  }
-  await insertAll(
-    sql,
-    'records',
-    rows.map(({ type, record, deleted = false, deletedWith }) => [
-      record.id,
-      type,
-      deleted,
-      deletedWith,
-      record,
-    ]),
-  );
+  await removeRows(sql, ids);
+  await insertRecords(sql, rows);
   await indexRows(sql, rows);
 }
 

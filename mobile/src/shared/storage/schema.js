@@ -28,9 +28,9 @@ export const writeNotes = (sql, notes) =>
 
 async function rebuildIndexes(sql) {
   for (const { table, schema } of INDEXES) await sql.exec(`DROP TABLE IF EXISTS ${table}; ${schema}`);
-  const batchAfter = (id) =>
-    sql.all('SELECT * FROM records WHERE id > ? ORDER BY id LIMIT ?', [id, REINDEX_BATCH]);
-  for (let batch = await batchAfter(''); batch.length > 0; batch = await batchAfter(batch.at(-1).id)) {
+  const batchAfter = (rowid) =>
+    sql.all('SELECT rowid, * FROM records WHERE rowid > ? ORDER BY rowid LIMIT ?', [rowid, REINDEX_BATCH]);
+  for (let batch = await batchAfter(0); batch.length > 0; batch = await batchAfter(batch.at(-1).rowid)) {
     await indexRows(sql, batch.map(asRow));
   }
 }

@@ -22,8 +22,8 @@ function rememberedUntilChanged(read, changed) {
 }
 
 export function createReads({ api, connection, outbox, replica }) {
-  const liveRows = async (read) => (await connection.use((sql) => read(sourceOf(sql)))).filter(isLive);
-  const select = (text, params) => connection.use((sql) => sql.all(text, params));
+  const liveRows = async (read) => (await connection.read((sql) => read(sourceOf(sql)))).filter(isLive);
+  const select = (text, params) => connection.read((sql) => sql.all(text, params));
 
   /** In the order asked for, leaving out those that this reader does not have. */
   async function getMany(ids) {
@@ -34,7 +34,7 @@ export function createReads({ api, connection, outbox, replica }) {
 
   /** A Ledger that holds these records and their links, for the rules that need `find`. */
   const ledgerOf = (ids) =>
-    connection.use(async (sql) => {
+    connection.read(async (sql) => {
       const ledger = new Ledger(sourceOf(sql));
       await ledger.load(ids);
       return ledger;
@@ -70,7 +70,7 @@ export function createReads({ api, connection, outbox, replica }) {
       const unsent = outbox.waiting().filter(({ photo }) => photo?.entryId === entry.id);
       const key = unsent.at(-1)?.id ?? entry.attachmentPath;
       if (!key) return null;
-      const kept = await connection.use((sql) => readPhoto(sql, key));
+      const kept = await connection.read((sql) => readPhoto(sql, key));
       if (kept || unsent.length > 0) return kept;
       const bytes = new Uint8Array(
         await api.get(endpoints.attachment(entry.id), { responseType: 'arraybuffer' }),

@@ -12,8 +12,7 @@ const CLOCK_TOLERANCE_MS = 1000;
 export function createExchange(parts) {
   const { api, outbox, replica, pusher, restoration, confirmedRecord, now, onProgress } = parts;
 
-  async function fetchPage() {
-    const { cursor: since } = replica.notes();
+  async function fetchPage(since) {
     const params = since ? { since, limit: LIMITS.changesPerPull / 2 } : { limit: FIRST_PAGE };
     const page = expecting('cursor', await api.get(endpoints.sync, { params }));
     return { ...page, since, clockOffset: Date.parse(page.serverTime) - now() };
@@ -40,12 +39,22 @@ export function createExchange(parts) {
     return settled;
   }
 
-  async function pullPage() {
-    const page = await fetchPage();
+  async function storePage(page) {
     const settled = page.more ? [] : await settle(page);
     if (settled.length > 0 || isNews(page)) await replica.receive(page, settled);
     if (!page.more) pusher.accepted.clear();
     onProgress(page);
+  }
+
+  /** Fetches each page while it stores the one before, until a Save needs sending. Gives whether more is left. */
+  async function pull() {
+    let page = await fetchPage(replica.notes().cursor);
+    while (page.more && pusher.unsent().length === 0) {
+      const [next, stored] = await Promise.allSettled([fetchPage(page.cursor), storePage(page)]);
+      if (stored.reason ?? next.reason) throw stored.reason ?? next.reason;
+      page = next.value;
+    }
+    await storePage(page);
     return page.more;
   }
 
@@ -60,7 +69,7 @@ export function createExchange(parts) {
     // Nothing is sent until the phone knows that what it takes for hidden is hidden on the server.
     const maySend = replica.notes().cursor && !replica.notes().formerMemberId;
     if (maySend) await pusher.push();
-    if ((await pullPage()) || (await restoration.reconcile()) || (await carryOver(parts))) return true;
+    if ((await pull()) || (await restoration.reconcile()) || (await carryOver(parts))) return true;
     return !maySend && pusher.unsent().length > 0;
   }
 

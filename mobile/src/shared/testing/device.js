@@ -1,15 +1,19 @@
 // What a phone gives the store, made of parts that run under Node.
 import { rmSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 import Database from 'better-sqlite3';
+import { PHONE_SETTINGS } from '../storage/settings.js';
 
 /** The part of expo-sqlite's async interface that the app uses. */
 function asExpoDatabase(sqlite, close) {
   const statements = new Map();
   const prepared = (text) => statements.get(text) ?? statements.set(text, sqlite.prepare(text)).get(text);
+  // On a phone each statement runs on another thread, and the app and its network go on meanwhile.
+  const later = (work) => setImmediate().then(work);
   return {
-    execAsync: async (text) => void sqlite.exec(text),
-    runAsync: async (text, params) => prepared(text).run(params),
-    getAllAsync: async (text, params) => prepared(text).all(params),
+    execAsync: (text) => later(() => void sqlite.exec(text)),
+    runAsync: (text, params) => later(() => prepared(text).run(params)),
+    getAllAsync: (text, params) => later(() => prepared(text).all(params)),
     closeAsync: async () => void close(),
   };
 }
@@ -34,7 +38,7 @@ function databaseAt(file) {
   let inMemory = null;
   let keyInUse = null;
   return {
-    settings: 'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL',
+    settings: PHONE_SETTINGS,
     async open(key) {
       // As with SQLCipher, another key opens the file, and then no statement can read it.
       if ((keyInUse ??= key) !== key) return UNREADABLE;
