@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { attachmentRoutes } from './attachments/routes.js';
 import { createGuessLimit } from './auth/guesses.js';
@@ -13,7 +12,7 @@ import { inviteRoutes } from './household/inviteRoutes.js';
 import { householdRoutes } from './household/routes.js';
 import { acceptOnlyJson } from './http/bodies.js';
 import { describeError, replyWithError } from './http/errors.js';
-import { CORS_OPTIONS, SECURITY_HEADERS } from './http/headers.js';
+import { CORS_OPTIONS, setSecurityHeaders } from './http/headers.js';
 import { listRoutes } from './http/openApi.js';
 import { VALIDATION_OPTIONS } from './http/schemas.js';
 import { statusRoutes } from './http/statusRoutes.js';
@@ -25,8 +24,8 @@ import { openSockets } from './sync/sockets.js';
 
 const REQUEST_TIMEOUT_MS = 300_000;
 
-/** Routes reach `db`, `settings`, `clock`, `sessions`, `limitGuesses` and `sockets` on the app. */
-export async function buildApp({ db, pool }, settings) {
+/** Routes reach `db`, `transact`, `settings`, `clock`, `sessions`, `limitGuesses` and `sockets` on the app. */
+export async function buildApp({ db, transact, pool }, settings) {
   const app = Fastify({
     ...VALIDATION_OPTIONS,
     logger: { level: 'warn', stream: settings.logStream, serializers: { err: describeError } },
@@ -38,6 +37,7 @@ export async function buildApp({ db, pool }, settings) {
   acceptOnlyJson(app);
 
   app.decorate('db', db);
+  app.decorate('transact', transact);
   app.decorate('settings', settings);
   app.decorate('apiRoutes', []);
   app.decorate('clock', settings.clock);
@@ -45,7 +45,7 @@ export async function buildApp({ db, pool }, settings) {
   app.decorate('limitGuesses', createGuessLimit(app));
   app.decorate('sockets', await openSockets(app, pool));
 
-  await app.register(helmet, SECURITY_HEADERS);
+  app.addHook('onRequest', setSecurityHeaders);
   await app.register(cors, CORS_OPTIONS);
   // Most replies hold one change, which takes longer to compress than to send.
   await app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });

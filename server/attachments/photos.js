@@ -24,7 +24,7 @@ export const savePhoto = (db, recordKey, { contentType, bytes }) =>
   upsert(db, 'photos', { recordKey, contentType, bytes }, ['recordKey'], ['contentType', 'bytes']).execute();
 
 export const deletePhotos = (db, recordKeys) =>
-  inChunks(recordKeys, (keys) => db.deleteFrom('photos').where('recordKey', 'in', keys));
+  inChunks(recordKeys, (keys) => db.deleteFrom('photos').where('recordKey', 'in', keys).execute());
 
 /** Copies the photos of `rows`, which were saved in the store `to`, from their originals in `from`. */
 export async function copyPhotos(trx, rows, { from, to, formerIdOf = (id) => id }) {

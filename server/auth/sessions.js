@@ -3,12 +3,15 @@
 import { randomUUID, subtle } from 'node:crypto';
 import { jwtVerify } from 'jose/jwt/verify';
 import { SignJWT } from 'jose/jwt/sign';
+import { LruMap } from 'toad-cache';
 import { RuleError } from '#entities';
-import { compiledOnce, selectSetting } from '../db/queries.js';
+import { compiledOnce } from '../db/compiledOnce.js';
+import { selectSetting } from '../db/queries.js';
 import { lockUser } from './users.js';
 
 const ACCESS_SECONDS = 3600;
 const IDLE_SESSION_MS = 180 * 86_400_000;
+const TOKENS_KEPT = 10_000;
 
 export const notSignedIn = () => new RuleError(401, 'not_signed_in', 'Please sign in again.');
 
@@ -16,7 +19,8 @@ const readCaller = compiledOnce((db, sessionId) =>
   db
     .selectFrom('sessions')
     .leftJoin('memberships', 'memberships.userId', 'sessions.userId')
-    .select(['sessions.id as sessionId', 'sessions.userId', 'householdId', 'memberId'])
+    .select(['sessions.id as sessionId', 'sessions.userId', 'householdId', 'memberId', 'seq'])
+    .select(selectSetting(db, 'epoch').as('epoch'))
     .where('sessions.id', '=', sessionId),
 );
 
@@ -36,6 +40,15 @@ export async function createSessions({ db, clock }) {
       ({ payload }) => payload,
       () => null,
     );
+
+  // Checking a signature takes longer than all the rest of a pull that finds nothing new.
+  const verified = new LruMap(TOKENS_KEPT);
+  async function accessClaimsOf(token) {
+    const claims = verified.get(token) ?? (await claimsOf(token, 'access'));
+    if (!claims || claims.exp * 1000 <= clock()) throw notSignedIn();
+    verified.set(token, claims);
+    return claims;
+  }
 
   async function tokensOf({ id, generation }) {
     const iat = Math.floor(clock() / 1000);
@@ -88,10 +101,9 @@ export async function createSessions({ db, clock }) {
       return [claims.sid];
     },
 
-    /** Gives `{ sessionId, userId, householdId, memberId }`. The last two are null outside a household. */
+    /** Gives `{ sessionId, userId, epoch }`, and `{ householdId, memberId, seq }`, which are null outside a household. */
     async callerOf(accessToken) {
-      const claims = await claimsOf(accessToken, 'access');
-      const [caller] = claims ? await readCaller(db, claims.sid) : [];
+      const [caller] = await readCaller(db, (await accessClaimsOf(accessToken)).sid);
       if (!caller) throw notSignedIn();
       return caller;
     },

@@ -3,7 +3,10 @@ import { takeBackup } from '../backups/backups.js';
 import { hasDatabaseFile } from '../settings.js';
 import { migrate } from './migrate.js';
 
-/** Opens the database that the settings name and brings its tables up to date. `pool` is PostgreSQL's only. */
+/**
+ * Opens the database that the settings name and brings its tables up to date. `transact(task)` runs
+ * `task(trx)` all or nothing. `pool` is PostgreSQL's only.
+ */
 export async function openDatabase(settings) {
   const engine = await (settings.databaseUrl ? import('./postgres.js') : import('./sqlite.js'));
   let db;
@@ -15,7 +18,7 @@ export async function openDatabase(settings) {
       engine.TRAITS,
       () => hasDatabaseFile(settings) && takeBackup(settings, 'before-upgrade'),
     );
-    return { db, pool };
+    return { db, pool, transact: engine.transactionsOn(db) };
   } catch (cause) {
     await db?.destroy();
     const place = settings.databaseUrl ? 'on PostgreSQL' : `in ${settings.dataDir}`;

@@ -13,6 +13,8 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 // The pool then opens another. Without a listener it would also end the process.
 const ignore = () => {};
 
+export const transactionsOn = (db) => (task) => db.transaction().execute(task);
+
 export function connect({ databaseUrl }) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,

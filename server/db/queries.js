@@ -5,7 +5,7 @@ const CHUNK = 500;
 export async function inChunks(items, query) {
   const results = [];
   for (let start = 0; start < items.length; start += CHUNK) {
-    results.push(await query(items.slice(start, start + CHUNK)).execute());
+    results.push(await query(items.slice(start, start + CHUNK)));
   }
   return results.flat();
 }
@@ -24,22 +24,3 @@ export const inSnapshot = (db, read) => db.transaction().setIsolationLevel('repe
 
 /** One of the values that all servers on a database share: `signingKey` or `epoch`. */
 export const selectSetting = (db, name) => db.selectFrom('settings').select('value').where('name', '=', name);
-
-/**
- * Turns `build(db, ...values)` into `(db, ...values) => rows` that writes its SQL only once, since for a
- * small query Kysely takes longer to do so than the database takes to answer. The query's shape must not
- * depend on the values.
- */
-export function compiledOnce(build) {
-  const slots = Array.from({ length: build.length - 1 }, (_, index) => `\0${index}`);
-  const byEngine = new WeakMap();
-  return async (db, ...values) => {
-    const { adapter } = db.getExecutor();
-    if (!byEngine.has(adapter)) byEngine.set(adapter, build(db, ...slots).compile());
-    const query = byEngine.get(adapter);
-    const parameters = query.parameters.map((value) =>
-      slots.includes(value) ? values[slots.indexOf(value)] : value,
-    );
-    return (await db.executeQuery({ ...query, parameters })).rows;
-  };
-}

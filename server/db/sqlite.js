@@ -2,6 +2,9 @@ import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { SqliteDialect, sql } from 'kysely';
+import { LruMap } from 'toad-cache';
+
+export { groupCommits as transactionsOn } from './groupCommit.js';
 
 export const TRAITS = { name: 'sqlite', serial: 'integer', bytes: 'blob', keyedTable: sql`without rowid` };
 
@@ -19,30 +22,29 @@ function privateFileIn(dataDir) {
 
 /** Kysely prepares a statement each time it runs one, which costs more than most of our queries do. */
 function reusingStatements(database) {
-  const statements = new Map();
+  const statements = new LruMap(STATEMENTS_KEPT);
   return {
     close: () => database.close(),
+    // How Kysely tells that SQLite has rolled back by itself, as it does on a full disk.
+    get inTransaction() {
+      return database.inTransaction;
+    },
     prepare(text) {
-      // On a full disk SQLite rolls back by itself. A second rollback would fail and hide the cause.
-      if (text === 'rollback' && !database.inTransaction) return database.prepare('select 1');
-      const statement = statements.get(text) ?? database.prepare(text);
-      statements.delete(text);
-      statements.set(text, statement);
-      if (statements.size > STATEMENTS_KEPT) statements.delete(statements.keys().next().value);
-      return statement;
+      if (!statements.get(text)) statements.set(text, database.prepare(text));
+      return statements.get(text);
     },
   };
 }
 
 export function connect({ dataDir, inMemory }) {
   const database = new Database(inMemory ? ':memory:' : privateFileIn(dataDir));
-  // Several entries to a page, where 4 KB would waste a third of each.
-  database.pragma('page_size = 16384');
+  // Larger pages slow a Save, which writes a dozen of them. Smaller ones slow a big push.
+  database.pragma('page_size = 8192');
   database.pragma('journal_mode = WAL');
   // In WAL mode only FULL puts a commit on disk before it is acknowledged.
   database.pragma('synchronous = FULL');
   // Index pages that many commits rewrite are then copied out of the log once, not after each.
-  database.pragma('wal_autocheckpoint = 4000');
+  database.pragma('wal_autocheckpoint = 8000');
   database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
   // What a person erases must not linger in the file's free pages.

@@ -210,7 +210,8 @@ describe('invites', () => {
   test('a household holds 50 members', async () => {
     const owner = await (await register(server)).createHousehold();
     // Straight into the database, since hashing 49 passwords is slow.
-    const quietApp = { db: server.db, clock: server.now, sockets: { dropUsers() {}, announce() {} } };
+    const transact = (task) => server.db.transaction().execute(task);
+    const quietApp = { transact, clock: server.now, sockets: { dropUsers() {}, announce() {} } };
     for (let count = 1; count < 50; count++) {
       const user = await createUser(
         server.db,

@@ -1,4 +1,6 @@
-export const SECURITY_HEADERS = {
+import helmet from 'helmet';
+
+const secure = helmet({
   contentSecurityPolicy: {
     directives: {
       // SQLite and text reading run as WebAssembly in workers.
@@ -14,7 +16,10 @@ export const SECURITY_HEADERS = {
   },
   // A family's other subdomains are not ours to force onto HTTPS.
   strictTransportSecurity: { includeSubDomains: false },
-};
+});
+
+// Fastify's own plugin would build Helmet anew for each request.
+export const setSecurityHeaders = (request, reply, done) => secure(request.raw, reply.raw, done);
 
 // Any origin may call: requests carry a bearer token and never a cookie.
 export const CORS_OPTIONS = {

@@ -8,7 +8,8 @@ export const createRateStore = (db) => ({
       db
         .insertInto('rateTables')
         .values(chunk.map(({ day, rates }) => ({ series, day, rates: JSON.stringify(rates) })))
-        .onConflict((conflict) => conflict.doNothing()),
+        .onConflict((conflict) => conflict.doNothing())
+        .execute(),
     ),
 
   /** Newest first. */

@@ -1,5 +1,5 @@
 import { changedViews, DECLARATIONS, Ledger, sees, viewOf } from '#entities';
-import { compiledOnce } from '../db/queries.js';
+import { compiledOnce } from '../db/compiledOnce.js';
 import { appendToFeeds } from './feed.js';
 import { RecordStore } from './RecordStore.js';
 

@@ -1,7 +1,24 @@
 import { hideableLinksOf } from '#entities';
+import { compiledOnce } from '../db/compiledOnce.js';
 import { inChunks, upsert } from '../db/queries.js';
 
 const SCAN_BATCH = 2000;
+
+const selectRows = (db) => db.selectFrom('records').select(['key', 'data']);
+
+const readByIds = compiledOnce((db, householdId, ids) =>
+  selectRows(db).where('householdId', '=', householdId).where('id', 'in', ids),
+);
+
+const readByKeys = compiledOnce((db, keys) => selectRows(db).where('key', 'in', keys));
+
+const writeRows = compiledOnce((db, rows) =>
+  upsert(db, 'records', rows, ['householdId', 'id'], ['type', 'data']).returning(['id', 'key']),
+);
+
+const addLinks = compiledOnce((db, links) => db.insertInto('links').values(links));
+
+const dropLinks = compiledOnce((db, keys) => db.deleteFrom('links').where('recordKey', 'in', keys));
 
 const targetsOf = (row) =>
   row ? [...new Set(hideableLinksOf(row.type, row.record).map(({ id }) => id))] : [];
@@ -28,11 +45,10 @@ export class RecordStore {
     return row;
   };
 
-  #select = () =>
-    this.#db.selectFrom('records').select(['key', 'data']).where('householdId', '=', this.#householdId);
+  #select = () => selectRows(this.#db).where('householdId', '=', this.#householdId);
 
   async byIds(ids) {
-    return (await inChunks(ids, (chunk) => this.#select().where('id', 'in', chunk))).map(this.parse);
+    return (await inChunks(ids, (chunk) => readByIds(this.#db, this.#householdId, chunk))).map(this.parse);
   }
 
   /** Hiding an account or leaving asks for its whole history several times over, so rows are read once. */
@@ -42,12 +58,13 @@ export class RecordStore {
         .selectFrom('links')
         .select('recordKey')
         .where('householdId', '=', this.#householdId)
-        .where('targetId', 'in', chunk),
+        .where('targetId', 'in', chunk)
+        .execute(),
     );
     const keys = [...new Set(links.map(({ recordKey }) => recordKey))].sort((a, b) => a - b);
     const unread = await inChunks(
       keys.filter((key) => !this.#linkingRows.has(key)),
-      (chunk) => this.#db.selectFrom('records').select(['key', 'data']).where('key', 'in', chunk),
+      (chunk) => readByKeys(this.#db, chunk),
     );
     for (const found of unread) this.#linkingRows.set(found.key, this.parse(found));
     return keys.map((key) => this.#linkingRows.get(key));
@@ -78,10 +95,7 @@ export class RecordStore {
         type: row.type,
         data: JSON.stringify(row),
       }));
-      return upsert(this.#db, 'records', values, ['householdId', 'id'], ['type', 'data']).returning([
-        'id',
-        'key',
-      ]);
+      return writeRows(this.#db, values);
     });
     for (const { id, key } of saved) this.#keys.set(id, key);
     this.#linkingRows.clear();
@@ -95,8 +109,8 @@ export class RecordStore {
       if (before.length > 0) relinkedKeys.push(recordKey);
       for (const targetId of after) links.push({ recordKey, targetId, householdId });
     }
-    await inChunks(relinkedKeys, (keys) => this.#db.deleteFrom('links').where('recordKey', 'in', keys));
-    await inChunks(links, (chunk) => this.#db.insertInto('links').values(chunk));
+    await inChunks(relinkedKeys, (keys) => dropLinks(this.#db, keys));
+    await inChunks(links, (chunk) => addLinks(this.#db, chunk));
   }
 
   /** Removes rows that have no links, unless the feed of one of `memberIds` has a removal to report. */
@@ -111,7 +125,8 @@ export class RecordStore {
       this.#db
         .deleteFrom('records')
         .where('key', 'in', keys)
-        .where((eb) => eb.not(eb.exists(inFeeds(eb)))),
+        .where((eb) => eb.not(eb.exists(inFeeds(eb))))
+        .execute(),
     );
   }
 

@@ -2,7 +2,8 @@
 // view of the record changes, its line takes that member's next sequence number.
 import { sql } from 'kysely';
 import { ESSENTIAL_TYPES, sees } from '#entities';
-import { compiledOnce, inChunks, upsert } from '../db/queries.js';
+import { compiledOnce } from '../db/compiledOnce.js';
+import { inChunks, upsert } from '../db/queries.js';
 
 /** A pull from the start reads the first two sections in turn, and needs no removals. */
 export const SECTIONS = { essential: 0, history: 1, removed: 2 };
@@ -12,21 +13,29 @@ function sectionOf(row, member, ledger) {
   return ESSENTIAL_TYPES.includes(row.type) ? SECTIONS.essential : SECTIONS.history;
 }
 
-/** Takes the next numbers of each member's sequence, and gives the `{ memberId, seq }` of the last one. */
-function advance(trx, idsByMember) {
-  const counts = [...idsByMember].map(([memberId, ids]) => sql`when ${memberId} then ${sql.lit(ids.length)}`);
-  return trx
+/** Takes the next `count` numbers of each member's sequence, and gives the `{ memberId, seq }` of the last one. */
+const advance = compiledOnce((db, needs) => {
+  const counts = needs.map(({ memberId, count }) => sql`when ${memberId} then cast(${count} as integer)`);
+  return db
     .updateTable('memberships')
     .set({ seq: sql`seq + case "memberId" ${sql.join(counts, sql` `)} end` })
-    .where('memberId', 'in', [...idsByMember.keys()])
-    .returning(['memberId', 'seq'])
-    .execute();
-}
+    .where(
+      'memberId',
+      'in',
+      needs.map(({ memberId }) => memberId),
+    )
+    .returning(['memberId', 'seq']);
+});
+
+const writeLines = compiledOnce((db, lines) =>
+  upsert(db, 'feed', lines, ['memberId', 'recordKey'], ['section', 'seq']),
+);
 
 /** Moves records to the end of feeds, given a Map from member id to record ids. The household must be locked. */
 export async function appendToFeeds(trx, idsByMember, { ledger, store }) {
   if (idsByMember.size === 0) return;
-  const lines = (await advance(trx, idsByMember)).flatMap(({ memberId, seq: last }) =>
+  const needs = [...idsByMember].map(([memberId, ids]) => ({ memberId, count: ids.length }));
+  const lines = (await advance(trx, needs)).flatMap(({ memberId, seq: last }) =>
     idsByMember.get(memberId).map((id, index, ids) => ({
       memberId,
       recordKey: store.keyOf(id),
@@ -34,7 +43,7 @@ export async function appendToFeeds(trx, idsByMember, { ledger, store }) {
       seq: last - ids.length + index + 1,
     })),
   );
-  await inChunks(lines, (chunk) => upsert(trx, 'feed', chunk, ['memberId', 'recordKey'], ['section', 'seq']));
+  await inChunks(lines, (chunk) => writeLines(trx, chunk));
 }
 
 const selectLines = (db, memberId, limit) =>

@@ -1,12 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 import { Ledger, viewOf } from '#entities';
-import { compiledOnce, inSnapshot, selectSetting } from '../db/queries.js';
+import { compiledOnce } from '../db/compiledOnce.js';
+import { inSnapshot, selectSetting } from '../db/queries.js';
 import { cursorReset, readCursor, writeCursor } from './cursor.js';
 import { readNewer, readOlder, SECTIONS } from './feed.js';
 import { RecordStore } from './RecordStore.js';
 
 // Between this many records, other requests get their turn.
-const SLICE = 500;
+const SLICE = 100;
 
 const readFeed = compiledOnce((db, memberId) =>
   db
@@ -57,12 +58,6 @@ async function readPage(db, { householdId, memberId }, since, limit) {
   };
 }
 
-/** Most pulls find nothing new, which one read can tell with no transaction. */
-async function emptyPage(db, { memberId }, since) {
-  const [feed] = since ? await readFeed(db, memberId) : [];
-  return feed && writeCursor(feed, feed) === since ? { rows: [], cursor: since, more: false } : null;
-}
-
 function changeOf(row, reader, ledger) {
   const record = viewOf(row, reader, ledger);
   return { type: row.type, id: row.record.id, ...(record ? { record } : { removed: true }) };
@@ -70,9 +65,11 @@ function changeOf(row, reader, ledger) {
 
 /** One page of the caller's feed, as the JSON text of the reply. */
 export async function pull({ db, clock }, caller, since, limit) {
+  // Most pulls find nothing new, which the check of their sign-in has told already.
   const { rows, ledger, cursor, more } =
-    (await emptyPage(db, caller, since)) ??
-    (await inSnapshot(db, (trx) => readPage(trx, caller, since, limit)));
+    since === writeCursor(caller, caller)
+      ? { rows: [], cursor: since, more: false }
+      : await inSnapshot(db, (trx) => readPage(trx, caller, since, limit));
   const reader = { id: caller.memberId };
   const changes = [];
   for (const row of rows) {

@@ -52,9 +52,19 @@ export async function openSockets(app, pool) {
   app.addHook('preClose', async () => void io.engine.close());
   app.addHook('onClose', async () => io.of('/').adapter.close());
 
+  /** People with the same news get one event between them, since on PostgreSQL each is a query. */
+  function announce(news) {
+    const audiences = new Map();
+    for (const { userId, ids } of news) {
+      const key = String(ids);
+      audiences.set(key, { ids, rooms: [...(audiences.get(key)?.rooms ?? []), userRoom(userId)] });
+    }
+    for (const { ids, rooms } of audiences.values()) io.to(rooms).emit('household:changed', { ids });
+  }
+
   const drop = (room) => io.in(room).disconnectSockets();
   return {
-    announce: (userId, ids) => io.to(userRoom(userId)).emit('household:changed', { ids }),
+    announce,
     dropSessions: (sessionIds) => sessionIds.map(sessionRoom).forEach(drop),
     dropUsers: (userIds) => userIds.map(userRoom).forEach(drop),
   };

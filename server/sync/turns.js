@@ -11,10 +11,10 @@ export function checkHasHousehold(caller) {
  * Runs `task(work)` in a transaction, where `work` is `{ trx, now, announce(userId, ids), disconnect(userId) }`.
  * Sockets hear of it only once it is committed.
  */
-export async function inTransaction({ db, clock, sockets }, task) {
+export async function inTransaction({ transact, clock, sockets }, task) {
   const news = [];
   const disconnected = [];
-  const result = await db.transaction().execute((trx) =>
+  const result = await transact(async (trx) =>
     task({
       trx,
       now: clock(),
@@ -23,7 +23,7 @@ export async function inTransaction({ db, clock, sockets }, task) {
     }),
   );
   sockets.dropUsers(disconnected);
-  for (const { userId, ids } of news) if (!disconnected.includes(userId)) sockets.announce(userId, ids);
+  sockets.announce(news.filter(({ userId }) => !disconnected.includes(userId)));
   return result;
 }
 
