@@ -13,4 +13,4 @@ export class RuleError extends Error {
 
 export const invalid = (field, message, code = 'invalid') => new RuleError(422, code, message, field);
 
-export const forbidden = (message) => new RuleError(403, 'forbidden', message);
+export const forbidden = (message, field) => new RuleError(403, 'forbidden', message, field);

@@ -1,7 +1,6 @@
 import { isOpen, through } from '../access/audiences.js';
 import { mayPlan } from '../access/roles.js';
-import { seesEntry } from '../entry/bridges.js';
-import { mayChangeEntry } from '../entry/record.js';
+import { isOwnAllocation } from '../entry/record.js';
 import { invalid } from '../errors.js';
 import { declareRecord } from '../records/declare.js';
 import * as f from '../records/fields.js';
@@ -42,12 +41,6 @@ export const budget = declareRecord({
     if (end && end < start) throw invalid('end', 'The end cannot be before the start.');
   },
 });
-
-/** Anyone may fund a budget that they see out of an income that is theirs to change. */
-function isOwnAllocation(move, writer, find) {
-  const income = find(move.entryId);
-  return income?.kind === 'income' && seesEntry(income, writer, find) && mayChangeEntry(income, writer, find);
-}
 
 export const budgetMove = declareRecord({
   type: 'budgetMove',

@@ -32,11 +32,19 @@ const lineItem = f.shape('Line item', {
 const mayCreate = (record, writer, find) =>
   onOpenAccount(record, writer, find) && (!record.toAccountId || maySendTo(find(record.toAccountId), writer));
 
-export const mayChangeEntry = (record, writer, find) =>
-  !maskEntry(record, writer, find) && mayAmendOnAccount(record, writer, find);
+/** Allocations are edited with their income, so whoever may change it may change them, whoever made them. */
+export function isOwnAllocation({ entryId }, writer, find) {
+  const income = find(entryId);
+  return income?.kind === 'income' && mayAmendOnAccount(income, writer, find);
+}
+
+const mayChange = (record, writer, find) =>
+  !maskEntry(record, writer, find) &&
+  (mayAmendOnAccount(record, writer, find) ||
+    (record.kind === 'transfer' && isOwnAllocation(record, writer, find)));
 
 function mayDelete(record, writer, find) {
-  if (!maskEntry(record, writer, find)) return mayAmendOnAccount(record, writer, find);
+  if (!maskEntry(record, writer, find)) return mayChange(record, writer, find);
   const otherSideLeft = isOneSided(record) && find(record.otherMemberId ?? record.memberId)?.leftAt;
   return record.createdBy === writer.id || (isManager(writer) && Boolean(otherSideLeft));
 }
@@ -115,7 +123,7 @@ export const entry = declareRecord({
   mask: maskEntry,
   accountsOf,
   mayCreate,
-  mayChange: mayChangeEntry,
+  mayChange,
   mayDelete,
 
   check: checkEntry,

@@ -79,7 +79,7 @@ async function applyWrite(change, row, push) {
 function applyChange(change, push) {
   const row = push.ledger.row(change.id);
   if (row && !isEntitled(row, push.writer, push.ledger))
-    throw forbidden('You are not allowed to use this id.');
+    throw forbidden('You are not allowed to use this id.', 'id');
   if (row && row.type !== change.type) throw invalid('id', 'This id belongs to another type of record.');
   if (push.races.undoesLoser(change)) return 'stale';
   return change.isDeletion ? applyDeletion(change, row, push) : applyWrite(change, row, push);

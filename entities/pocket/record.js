@@ -1,5 +1,6 @@
 import { onOpenAccount, through } from '../access/audiences.js';
 import { mayAmend, mayAmendOnAccount, mayManageAccount } from '../access/roles.js';
+import { isOwnAllocation } from '../entry/record.js';
 import { invalid } from '../errors.js';
 import { currencyOfAccount, declareRecord, total } from '../records/declare.js';
 import * as f from '../records/fields.js';
@@ -27,6 +28,8 @@ export const pocket = declareRecord({
   },
 });
 
+const seesMove = through('pocketId', onOpenAccount);
+
 const accountOfMove = (move, find) => find(find(move.pocketId).accountId);
 
 export const pocketMove = declareRecord({
@@ -44,9 +47,11 @@ export const pocketMove = declareRecord({
   livesIn: 'pocketId',
   goesWith: ['pocketId', 'entryId'],
 
-  seenBy: through('pocketId', onOpenAccount),
+  seenBy: seesMove,
   accountsOf: (move, find) => [accountOfMove(move, find)],
-  mayChange: (move, writer, find) => mayAmend(move, accountOfMove(move, find), writer),
+  mayChange: (move, writer, find) =>
+    mayAmend(move, accountOfMove(move, find), writer) ||
+    (seesMove(move, writer, find) && isOwnAllocation(move, writer, find)),
 });
 
 /** The currency of the pocket or budget that an income-plan rule pays into. */

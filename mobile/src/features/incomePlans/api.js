@@ -3,6 +3,7 @@ import { put, remove } from '../../shared/store/changes.js';
 import { byName } from '../../shared/store/directory.js';
 
 const TYPES = ['incomePlan', 'pocket', 'budget', 'account'];
+const TERMS = ['kind', 'accountId', 'amount'];
 const ALLOCATION_TYPES = ['entry', 'pocketMove', 'budgetMove'];
 
 /** The plans that the reader gets, and all that they can pay into. */
@@ -48,7 +49,11 @@ export async function withAllocations(store, entry, changes, wanted, format) {
   const { rows, dropped, problem } = allocate(entry, wanted, context);
   if (problem) throw invalid('allocation', describeProblem(problem, entry, context, format));
   const allocationIds = rows.map(({ record }) => record.id);
-  const replacesOthers = ({ record }) => record.id === context.saved?.id && rows.length > 0;
+  // Another phone may have made allocations meanwhile. They outlast only an edit that they still fit.
+  const { saved } = context;
+  const isRedone = rows.length + dropped.length > 0 || TERMS.some((term) => entry[term] !== saved?.[term]);
+  const replacesOthers = ({ record }) =>
+    record.id === saved?.id && isRedone && [saved.kind, entry.kind].includes('income');
   // A member may touch a shared budget's move only while its entry is an income, hence the order.
   return [
     ...dropped.map(({ type, record }) => remove(type, record)),

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { allocate, formatMoney, NO_ALLOCATIONS } from '@household-budget/entities';
-import { createFamily, make, startTestServer } from '../../../../server/testing/index.js';
+import { assertRefused, createFamily, make, startTestServer } from '../../../../server/testing/index.js';
 import { newId, put, remove } from '../../shared/store/changes.js';
+import { problemsOn } from '../../shared/testing/household.js';
 import { openPhone } from '../../shared/testing/phone.js';
 import { loadAllocations, withAllocations, withFind } from './api.js';
 import { describeCrossings } from './audience.js';
@@ -141,6 +142,54 @@ test('two offline phones that apply different plans to one income keep only the 
     await (index === 0 ? sync(phone, other) : sync(other, phone));
     assert.deepEqual(await state(other), [0, 30 * (index + 1), 2000, 0]);
   }
+});
+
+test('between an admin and a member too, the later edit stands alone, whichever arrives first', async (t) => {
+  const { phone, owner, member, pay, plan, bank, food, state } = await setUp(t);
+  const lean = await phone.save('incomePlan', make.incomePlan(bank, { rules: [into(food, '30')] }));
+  await sync(phone);
+  const edits = {
+    full: [owner, plan.id],
+    lean: [member, lean.id],
+    less: [member, NO_ALLOCATIONS, { amount: '50' }],
+  };
+  const outcomes = [
+    ['full', 'lean', [0, 30, 1000, 0]],
+    ['lean', 'full', [100, 100, 900, 100]],
+    ['full', 'less', [0, 0, 50, 0]],
+  ];
+  for (const [earlier, later, expected] of outcomes) {
+    for (const arrivesInOrder of [true, false]) {
+      const own = await openPhone(member);
+      const income = await record(own, pay, NO_ALLOCATIONS);
+      await sync(own);
+      const phones = [];
+      for (const [person, wanted, fields] of [edits[earlier], edits[later]]) {
+        person.server.advanceClock(60_000);
+        phones.push(await openPhone(person));
+        await record(phones.at(-1), { ...income, ...fields }, wanted);
+      }
+      await sync(...(arrivesInOrder ? phones : [...phones].reverse()));
+      assert.deepEqual(await state(phones[1]), expected);
+      assert.ok(!problemsOn(phones[0]).includes('refused'));
+      await phones[1].store.save([remove('entry', income)], { label: 'Next round' });
+      await sync(phones[1]);
+    }
+  }
+});
+
+test("a member's edit takes along what an admin set aside from their income, and nothing else", async (t) => {
+  const { phone, owner, member, pay, plan, food, state } = await setUp(t);
+  const own = await openPhone(member);
+  const income = await record(own, pay, NO_ALLOCATIONS);
+  await sync(own, phone);
+  await record(phone, income, plan.id);
+  await sync(phone, own);
+  await record(own, { ...income, amount: '2000' });
+  assert.deepEqual(await state(own), [200, 100, 1800, 200]);
+
+  const move = await owner.save('pocketMove', make.pocketMove(food));
+  assertRefused(await member.trySave('pocketMove', { ...move, entryId: income.id }), 403);
 });
 
 test('a member applies a plan again that an admin had applied and switched off', async (t) => {

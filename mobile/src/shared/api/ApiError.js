@@ -9,9 +9,9 @@ export class ApiError extends Error {
 
   constructor(response) {
     const error = response?.data?.error;
-    const { code, message, id } = typeof error?.code === 'string' ? error : {};
+    const { code, message, id, field } = typeof error?.code === 'string' ? error : {};
     super(message ?? (response ? unexpected(response) : UNREACHABLE));
-    Object.assign(this, { status: response?.status, code, id, isOffline: !response });
+    Object.assign(this, { status: response?.status, code, id, field, isOffline: !response });
   }
 }
 

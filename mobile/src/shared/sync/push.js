@@ -4,6 +4,7 @@ import { expecting } from '../api/ApiError.js';
 import { endpoints } from '../api/endpoints.js';
 import { noteDeletions } from '../storage/former.js';
 import { cacheSentPhoto, readPhoto } from '../storage/photos.js';
+import { isHiddenId, salvage } from './salvage.js';
 
 // A character takes at most three bytes.
 const MAX_PUSH_CHARACTERS = Math.floor(LIMITS.bytesPerPush / 4);
@@ -71,6 +72,14 @@ export function createPusher({ api, connection, outbox, replica }) {
     }
   }
 
+  async function mendOrSetAside(save, error) {
+    const changes = salvage(save.changes, error);
+    // The pull that follows shows the queue afresh.
+    if (changes) return outbox.update({ ...save, changes });
+    const message = isHiddenId(error) ? 'This is no longer shared with you.' : error.message;
+    return replica.setAside(save, { kind: 'refused', message });
+  }
+
   async function sendOrSetAside(batch) {
     try {
       await send(batch);
@@ -79,8 +88,7 @@ export function createPusher({ api, connection, outbox, replica }) {
       const left = batch.filter(({ id }) => !accepted.has(id));
       const holders = left.filter(({ changes }) => changes.some(({ record }) => record.id === error.id));
       const suspects = holders.length > 0 ? holders : left;
-      if (suspects.length === 1)
-        await replica.setAside(suspects[0], { kind: 'refused', message: error.message });
+      if (suspects.length === 1) await mendOrSetAside(suspects[0], error);
       else await sendOrSetAside(left.slice(0, Math.ceil(left.length / 2)));
     }
   }
