@@ -126,7 +126,8 @@ test('a successor keeps its anchor, and leaves every finished period as it was',
     const finished = (each) => rules.periodsBetween(each, 0, current.index - 1);
     assert.deepEqual(finished(ended), finished(saved));
     assert.ok(successor.start >= current.from);
-    assert.ok(ended.archived || addDays(ended.end, 1) === successor.start);
+    assert.equal(addDays(rules.budgetLastDay(ended), 1), successor.start);
+    assert.equal(rules.budgetPhase(ended, today), today < successor.start ? 'running' : 'ended');
     if (edited.period === 'month')
       assert.equal(partsOf(successor.start).dayOfMonth, partsOf(edited.start).dayOfMonth);
   };

@@ -7,6 +7,9 @@ import { periodIndexOn } from './periods.js';
 
 const CARRY = { none: () => 0, surplus: (left) => Math.max(0, left), both: (left) => left };
 
+/** What a period that ends with `left` hands on. */
+export const carriedFrom = ({ rollover }, left) => CARRY[rollover](left);
+
 function movedByPeriod(budget, periods, moves) {
   const moved = periods.map(() => 0);
   for (const { date, amount } of moves) {
@@ -18,19 +21,16 @@ function movedByPeriod(budget, periods, moves) {
 
 /**
  * `{ period, limit, moved, carried, available, spent, left }` in minor units, for each of a run of `periods`
- * with what was spent in it. With rollover, the run must begin at the budget's first period.
+ * with what was spent in it. With rollover, the run must begin at the budget's first period, which is
+ * handed `inherited` by its predecessor.
  */
-export function budgetFigures(budget, periods, spentByPeriod, moves) {
+export function budgetFigures(budget, periods, spentByPeriod, moves, inherited = 0) {
   const movedIn = movedByPeriod(budget, periods, moves);
   const minorOf = memoize((amount) => toMinor(amount, budget.currency));
-  let left = 0;
+  let left = inherited;
   return periods.map((period, position) => {
     const limit = minorOf(limitFrom(budget, period.from));
-    const [moved, spent, carried] = [
-      movedIn[position],
-      spentByPeriod[position],
-      CARRY[budget.rollover](left),
-    ];
+    const [moved, spent, carried] = [movedIn[position], spentByPeriod[position], carriedFrom(budget, left)];
     const available = limit + moved + carried;
     left = available - spent;
     return { period, limit, moved, carried, available, spent, left };

@@ -7,8 +7,10 @@ const STEPS = { week: REPEAT_STEPS.weekly, month: REPEAT_STEPS.monthly, year: RE
 
 const stepOf = ({ period, start, end }) => STEPS[period] ?? { days: daysBetween(start, end) + 1 };
 
-/** A repeating custom range has none: its `end` only sets the length. */
-export const budgetLastDay = ({ period, repeats, end }) => (period === 'custom' && repeats ? null : end);
+/** The field that stops a budget. The `end` of a repeating range only sets its length. */
+export const lastDayField = ({ period, repeats }) => (period === 'custom' && repeats ? 'stopsAfter' : 'end');
+
+export const budgetLastDay = (budget) => budget[lastDayField(budget)];
 
 /** The index that `day` would have if the periods ran for ever both ways. */
 export const periodIndexOn = (budget, day) => occurrenceIndex(budget.start, stepOf(budget), day);

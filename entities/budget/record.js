@@ -20,6 +20,8 @@ export const budget = declareRecord({
     start: f.day('Start'),
     end: f.optional(f.day('End')),
     repeats: f.flag('Repeats'),
+    stopsAfter: f.optional(f.day('Stops after')),
+    predecessorId: f.optional(f.link('The earlier budget', 'budget')),
     currency: f.fixed(f.currency()),
     limit,
     limitChanges: f.list('Limit changes', f.shape('Limit change', { from: f.day('From'), limit })),
@@ -33,12 +35,13 @@ export const budget = declareRecord({
   seenBy: isOpen,
   mayCreate: mayPlan,
 
-  check({ scope, scopeId, period, start, end, archived }) {
+  check({ scope, scopeId, period, start, end, stopsAfter, archived }) {
     // A budget whose member or category stayed behind in another household is archived without it.
     if (scope !== 'household' && !scopeId && !archived)
       throw invalid('scopeId', `Choose the ${scope} that this budget covers.`);
     if (period === 'custom' && !end) throw invalid('end', 'A custom period needs an end.');
     if (end && end < start) throw invalid('end', 'The end cannot be before the start.');
+    if (stopsAfter && stopsAfter < start) throw invalid('stopsAfter', 'It cannot stop before it starts.');
   },
 });
 

@@ -1,7 +1,7 @@
 // Changing a budget's periods in place would redraw its past, so it ends and a successor begins.
 import { addDays, partsOf } from '../dates/days.js';
 import { limitFrom } from './limits.js';
-import { budgetPhase, calendarPeriods, nearestPeriod, periodIndexOn } from './periods.js';
+import { budgetPhase, calendarPeriods, lastDayField, nearestPeriod, periodIndexOn } from './periods.js';
 
 const scheduleOf = ({ period, start, end, repeats }) =>
   (period === 'custom' ? [period, start, end, repeats] : [period, start]).join();
@@ -31,14 +31,28 @@ export function budgetSuccession(saved, edited, today) {
   const { from, to } = firstNewPeriod(edited, current.from, today);
   const end = addDays(from > current.from ? from : current.from, -1);
   return {
-    // A repeating range has no way to end, since its `end` sets its length.
-    ended: saved.period === 'custom' ? { ...saved, archived: true } : { ...saved, end },
+    ended: { ...saved, [lastDayField(saved)]: end },
     successor: {
       ...edited,
+      predecessorId: saved.id,
       start: from,
       end: edited.period === 'custom' ? to : edited.end,
       limit: limitFrom(edited, current.from),
       limitChanges: [],
     },
   };
+}
+
+/**
+ * The budget whose remainder `budget` takes over, if any. A shared budget takes nothing from a private
+ * one, or its figures would differ from phone to phone.
+ */
+export function predecessorOf(budget, find) {
+  const before = budget.rollover !== 'none' && find(budget.predecessorId);
+  const fits =
+    before &&
+    before.rollover !== 'none' &&
+    before.currency === budget.currency &&
+    before.start < budget.start;
+  return fits && (before.visibility === 'shared' || budget.visibility !== 'shared') ? before : null;
 }

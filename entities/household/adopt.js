@@ -9,10 +9,10 @@ const SCOPED_TYPES = ['budget', 'pledge'];
  * is theirs. `idOf` gives the id that a record has there, or null for one that is not there.
  */
 export function adopt({ type, record }, { from, to, idOf }) {
-  let hasLostLink = false;
-  const adopted = mapLinks(type, record, (id) => {
+  let hasLostScope = false;
+  const adopted = mapLinks(type, record, (id, { hideable }) => {
     const newId = id === from.id ? to.id : idOf(id);
-    hasLostLink ||= newId === null;
+    hasLostScope ||= newId === null && !hideable;
     return newId;
   });
   Object.assign(adopted, {
@@ -22,7 +22,7 @@ export function adopt({ type, record }, { from, to, idOf }) {
     updatedBy: to.id,
   });
   if (declarationOf(type).owned) adopted.ownerMemberId = to.id;
-  if (hasLostLink && SCOPED_TYPES.includes(type)) adopted.archived = true;
+  if (hasLostScope && SCOPED_TYPES.includes(type)) adopted.archived = true;
   if (type === 'entry') {
     const attachmentPath = record.attachmentPath?.replace(record.id, adopted.id) ?? null;
     Object.assign(adopted, { memberId: to.id, otherMemberId: null, attachmentPath });

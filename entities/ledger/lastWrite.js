@@ -8,9 +8,11 @@ const timeOf = (row) => (row?.record.updatedAt ? Date.parse(row.record.updatedAt
 
 const fingerprintOf = (change, writer) => v5(JSON.stringify([writer.id, change.record]), v5.URL);
 
-/** Whether two records say the same, whoever wrote them and when. */
+/** Whether two records say the same, whoever wrote them and when. One from an earlier release may lack a field. */
 export const isSameContent = (type, a, b) =>
-  declarationOf(type).fieldList.every(([field]) => JSON.stringify(a[field]) === JSON.stringify(b[field]));
+  declarationOf(type).fieldList.every(
+    ([field]) => JSON.stringify(a[field] ?? null) === JSON.stringify(b[field] ?? null),
+  );
 
 /** 'later', 'same' or 'earlier' than the stored row. A retry of a write from the future is the 'same'. */
 export function timingOf(change, row, writer) {

@@ -45,6 +45,7 @@ export function PeriodFields({ saved, today }) {
           hint="Again and again at this length, such as a fortnight."
         />
       )}
+      {isCustom && values.repeats && <DateField name="stopsAfter" label="Stops after" optional />}
       {saved && hasValidDates(values) && redrawsPast(saved, values, today) && (
         <SwitchField name="redraw" label="Redraw past periods too" hint={describeChange()} />
       )}

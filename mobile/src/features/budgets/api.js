@@ -1,14 +1,17 @@
 // A standing is how a budget stands in one period: `{ budget, coverage }` with that period's `budgetFigures`.
 import {
+  addDays,
   budgetFigures,
   budgetPhase,
   calendarPeriods,
+  carriedFrom,
   coverageOf,
   nearestPeriod,
   periodAt,
   periodIndexOn,
   periodsBetween,
   postingsOf,
+  predecessorOf,
   sum,
   sumCountedIn,
 } from '@household-budget/entities';
@@ -19,9 +22,10 @@ import { breakDown, childCategories, spendingFrom, spentByCurrency, spentByPerio
 const PAST_PERIODS = 6;
 
 async function loadContext(store) {
-  const [categories, accounts, moves] = await Promise.all([
+  const [categories, accounts, budgets, moves] = await Promise.all([
     childCategories(store),
     store.all('account'),
+    store.all('budget'),
     store.all('budgetMove'),
   ]);
   return {
@@ -29,6 +33,7 @@ async function loadContext(store) {
     currencies: currenciesOf(accounts),
     // The phone has entries only on accounts that are open to the reader, so these add up to their own.
     unsharedIds: accounts.filter(({ visibility }) => visibility !== 'shared').map(({ id }) => id),
+    predecessorOf: (budget) => predecessorOf(budget, (id) => budgets.find((each) => each.id === id)),
     movesOf: (budget) => moves.filter(({ budgetId }) => budgetId === budget.id),
     watch: (budget, period) => ({ budget, period, coverage: coverageOf(budget, categories) }),
   };
@@ -38,15 +43,25 @@ async function loadContext(store) {
 const periodsBefore = ({ budget, period }, count = 0) =>
   periodsBetween(budget, budget.rollover === 'none' ? period.index - count : 0, period.index - 1);
 
+/** What the budget that this one succeeded had left when it ended, or has left so far. */
+async function inheritanceOf(store, context, budget, without) {
+  const before = context.predecessorOf(budget);
+  if (!before) return 0;
+  const watch = context.watch(before, nearestPeriod(before, addDays(budget.start, -1)));
+  const [spent] = await spentByPeriod(store, watch, [watch.period]);
+  return carriedFrom(before, (await courseOf(store, context, watch, { spent, without })).at(-1).left);
+}
+
 /** Figures for the periods up to the watched one, which had `spent`, leaving out the postings in `without`. */
-async function courseOf(store, watch, moves, { spent, count, without = [] }) {
+async function courseOf(store, context, watch, { spent, count, without = [] }) {
   const { budget, coverage } = watch;
   const earlier = periodsBefore(watch, count);
   const periods = [...earlier, watch.period];
   const amounts = [...(await spentByPeriod(store, watch, earlier)), spent].map(
     (minor, position) => minor - sumCountedIn({ budget, coverage, period: periods[position] }, without),
   );
-  return budgetFigures(budget, periods, amounts, moves);
+  const inherited = await inheritanceOf(store, context, budget, without);
+  return budgetFigures(budget, periods, amounts, context.movesOf(budget), inherited);
 }
 
 export const spanOf = (periods) => ({
@@ -69,7 +84,7 @@ async function standingsOf(store, context, watches, without) {
       const spent = totals[position].find(({ currency }) => currency === budget.currency)?.minor ?? 0;
       return {
         ...watch,
-        ...(await courseOf(store, watch, context.movesOf(budget), { spent, without })).at(-1),
+        ...(await courseOf(store, context, watch, { spent, without })).at(-1),
         otherCurrencies: totals[position].filter(({ currency }) => currency !== budget.currency),
         onlyMine: budget.visibility === 'shared' ? sumCountedIn(watch, unshared) : 0,
       };
@@ -93,10 +108,12 @@ export async function listBudgets(store, day, { phases = ['running'], withoutEnt
 
 /** What a shared budget shows on the other phones, which lack the reader's non-shared accounts. */
 async function seenByOthers(store, context, standing) {
-  const span = spanOf([...periodsBefore(standing), standing.period]);
+  const firstDayOf = (budget) =>
+    context.predecessorOf(budget) ? firstDayOf(context.predecessorOf(budget)) : budget.start;
+  const { budget, period } = standing;
+  const span = { from: budget.rollover === 'none' ? period.from : firstDayOf(budget), to: period.to };
   const without = await spendingFrom(store, context.unsharedIds, span);
-  const moves = context.movesOf(standing.budget);
-  const course = await courseOf(store, standing, moves, { spent: standing.spent, without });
+  const course = await courseOf(store, context, standing, { spent: standing.spent, without });
   const { spent, carried, left } = course.at(-1);
   return spent === standing.spent && left === standing.left ? null : { spent, carried, left };
 }
@@ -109,7 +126,7 @@ export async function loadBudget(store, id, day) {
   const period = nearestPeriod(budget, day);
   const moves = context.movesOf(budget);
   const [standing] = await standingsOf(store, context, [context.watch(budget, period)]);
-  const course = await courseOf(store, standing, moves, { spent: standing.spent, count: PAST_PERIODS });
+  const course = await courseOf(store, context, standing, { spent: standing.spent, count: PAST_PERIODS });
   return {
     ...standing,
     ...(await breakDown(store, standing, context.categories)),

@@ -130,7 +130,7 @@ test('a period lists what an income put into it, and knows which spending paid a
   ]);
 });
 
-test('a successor takes over what was carried and the plans that fund it', async (t) => {
+test('a successor takes over what was left and the plans that fund it', async (t) => {
   const { phone, joint, spend, keep, standing } = await startHousehold(t);
   const saved = await keep({ start: '2027-02-01', rollover: 'surplus' });
   const plan = await phone.save(
@@ -138,13 +138,56 @@ test('a successor takes over what was carried and the plans that fund it', async
     make.incomePlan(joint, { rules: [make.rule('budget', saved)] }),
   );
   await spend({ food: '260' }, { date: '2027-02-10' });
+  await spend({ food: '250' }, { date: '2027-03-14' });
   const id = await beginSuccessor(phone.store, saved, { ...saved, period: 'week' }, DAY);
   assertHas(await phone.store.sync(), { phase: 'synced' });
 
   assertHas(await standing(saved, '2027-02-10'), { left: 4000 });
   assertHas(await phone.store.get(saved.id), { end: '2027-03-14' });
-  assertHas(await standing({ id }), { available: 34_000, period: { index: 0, from: DAY, to: '2027-03-21' } });
+  assertHas(await standing({ id }), { carried: 9000, period: { index: 0, from: DAY, to: '2027-03-21' } });
   assert.equal((await phone.store.get(plan.id)).rules[0].targetId, id);
+});
+
+test('a fortnight runs on until its successor begins, and hands on what it ends with', async (t) => {
+  const { phone, spend, keep, standing } = await startHousehold(t);
+  const saved = await keep({
+    period: 'custom',
+    start: '2027-02-26',
+    end: '2027-03-11',
+    repeats: true,
+    rollover: 'both',
+  });
+  const monthly = { ...saved, period: 'month', start: '2027-02-25', end: null, repeats: false };
+  const id = await beginSuccessor(phone.store, saved, monthly, DAY);
+  assertHas(await phone.store.sync(), { phase: 'synced' });
+  const running = async (day) => (await listBudgets(phone.store, day)).map(({ budget }) => budget.id);
+  assert.deepEqual([await running('2027-03-24'), await running('2027-03-25')], [[saved.id], [id]]);
+
+  await spend({ food: '620' }, { date: '2027-03-24' });
+  assertHas(await standing(saved), {
+    left: -2000,
+    period: { index: 1, from: '2027-03-12', to: '2027-03-24' },
+  });
+  assertHas(await standing({ id }, '2027-03-25'), { carried: -2000, left: 28_000 });
+
+  const second = await phone.store.get(id);
+  const third = await beginSuccessor(phone.store, second, { ...second, period: 'week' }, '2027-04-29');
+  await spend({ food: '5' }, { date: '2027-03-01' });
+  assertHas(await standing({ id: third }, '2027-04-29'), { carried: 57_500 });
+  await phone.save('budget', { ...second, rollover: 'none', end: '2027-04-28' });
+  assertHas(await standing({ id: third }, '2027-04-29'), { carried: 0 });
+});
+
+test('a successor that leaves the household without its predecessor keeps running', async (t) => {
+  const { member } = await startHousehold(t);
+  const before = await member.save('budget', make.budget('private', { end: '2027-02-28' }));
+  const after = await member.save(
+    'budget',
+    make.budget('private', { start: '2027-03-01', predecessorId: before.id }),
+  );
+  await member.delete('budget', before);
+  await member.request('DELETE', `/household/members/${member.member.id}`);
+  assertHas(await member.view(after), { archived: false, predecessorId: null });
 });
 
 test('what is written or offered for a shared budget gives away no private spending', async (t) => {
@@ -157,9 +200,8 @@ test('what is written or offered for a shared budget gives away no private spend
 
   const id = await beginSuccessor(phone.store, saved, { ...saved, period: 'week' }, DAY);
   await phone.store.sync();
-  const amounts = [...(await member.pull('budgetMove')).values()].map(({ amount }) => amount);
-  assert.deepEqual(amounts.sort(), ['-210.00', '210.00']);
-  assertHas(await otherHalfOf(phone.store, (await standing({ id })).moves[0]), { budgetId: saved.id });
+  assertHas(await loadBudget((await openPhone(member)).store, id, DAY), { carried: 51_000 });
+  assertHas(await standing({ id }), { carried: 47_700, others: { spent: 0, carried: 51_000, left: 81_000 } });
 });
 
 test('moves with neighbouring ids from another client are not taken for two halves', async (t) => {

@@ -1,6 +1,7 @@
 // Between a budget and the form's values, which hold the limit as typed.
 import {
   addDays,
+  budgetLastDay,
   isDay,
   limitFrom,
   LIMITS,
@@ -26,7 +27,7 @@ export function usualDates(period, today) {
 
 export const blankBudget = (fields, today) => ({
   ...{ name: '', scope: 'category', scopeId: null, categoryIds: [], exceptCategoryIds: [] },
-  ...{ period: 'month', ...usualDates('month', today), repeats: false },
+  ...{ period: 'month', ...usualDates('month', today), repeats: false, stopsAfter: null },
   ...{ limit: null, limitChanges: [], rollover: 'none' },
   ...fields,
 });
@@ -53,15 +54,22 @@ const isUsableDay = (day) =>
   isDay(day) && partsOf(day).year >= LIMITS.firstYear && partsOf(day).year <= LIMITS.lastYear;
 
 /** Whether periods can be worked out from what has been typed so far. */
-export const hasValidDates = ({ period, start, end }) =>
-  isUsableDay(start) && (end ? isUsableDay(end) && end >= start : period !== 'custom');
+export function hasValidDates(values) {
+  const { period, start, end } = values;
+  const fits = (day) => !day || (isUsableDay(day) && day >= start);
+  return (
+    isUsableDay(start) && Boolean(end || period !== 'custom') && [end, budgetLastDay(values)].every(fits)
+  );
+}
 
 export function budgetOf(values, saved, find, today) {
   const limit = readAmount(values.limit, values.currency);
+  const repeats = values.period === 'custom' && values.repeats;
   const budget = {
     ...values,
     name: values.name.trim() || usualName(values, find),
-    repeats: values.period === 'custom' && values.repeats,
+    repeats,
+    stopsAfter: repeats ? values.stopsAfter : null,
     limit,
   };
   if (!saved) return budget;

@@ -1,6 +1,5 @@
 import { budgetSuccession, fromMinor, nearestPeriod, withLimit } from '@household-budget/entities';
 import { newId, put, saveWithVisibility } from '../../shared/store/changes.js';
-import { loadBudget } from './api.js';
 
 const moveOf = (budget, minor, date, note, id) =>
   put('budgetMove', { id, budgetId: budget.id, amount: fromMinor(minor, budget.currency), date, note });
@@ -55,30 +54,14 @@ async function handOver(store, saved, successor) {
   return [...moves, ...plans];
 }
 
-/** Ends `saved` and begins `edited` as a new budget, which takes over what was carried. Gives the new id. */
+/** Ends `saved` and begins `edited` as a new budget. Gives the new id. */
 export async function beginSuccessor(store, saved, edited, today) {
   const before = { ...saved, visibility: edited.visibility };
   if (before.visibility !== saved.visibility) await saveBudget(store, before, saved);
   const succession = budgetSuccession(before, edited, today);
   const successor = { ...succession.successor, id: newId() };
-  const { period, others, ...own } = await loadBudget(store, saved.id, today);
-  // Everyone gets the move, so it must not depend on spending that only the writer sees.
-  const { carried } = others ?? own;
-  const moveId = newId();
-  const carry =
-    carried === 0 || successor.rollover === 'none'
-      ? []
-      : [
-          moveOf(saved, -carried, period.from, 'Carried on to the new periods', moveId),
-          moveOf(successor, carried, successor.start, 'Carried over from the old periods', twinIdOf(moveId)),
-        ];
   await store.save(
-    [
-      put('budget', succession.ended),
-      put('budget', successor),
-      ...(await handOver(store, saved, successor)),
-      ...carry,
-    ],
+    [put('budget', succession.ended), put('budget', successor), ...(await handOver(store, saved, successor))],
     { label: successor.name },
   );
   return successor.id;
