@@ -4,11 +4,12 @@ import { buildWebIfStale, exportPhoneBundles } from './steps/build.js';
 import { findChromium } from './steps/chromium.js';
 import { installIfMissing } from './steps/install.js';
 import { findPostgres, startPostgres } from './steps/postgres.js';
-import { main, runNode, sourceFiles, StepError } from './steps/run.js';
+import { main, runNode, showProgress, sourceFiles, StepError } from './steps/run.js';
 import { counts, runJest, runNodeTests } from './steps/runners.js';
 
 const [chosen, filter = ''] = process.argv.slice(2);
 const skipped = [];
+let exportingBundles;
 
 function testFiles(...folders) {
   const files = folders
@@ -46,7 +47,7 @@ const PARTS = {
     await buildWebIfStale();
     await runNodeTests('Browser tests', testFiles('e2e'), ON_SQLITE);
   },
-  bundles: exportPhoneBundles,
+  bundles: () => showProgress('Exporting the iOS and Android bundles', exportingBundles),
 };
 
 function chosenParts() {
@@ -60,6 +61,11 @@ function chosenParts() {
 await main(async () => {
   const parts = chosenParts();
   await installIfMissing();
+  if (parts.includes('bundles')) {
+    // The export runs beside the tests, which leave the processor idle at times. Its part reports how it went.
+    exportingBundles = exportPhoneBundles();
+    exportingBundles.catch(() => {});
+  }
   // One failing part does not hide the results of the others.
   const lines = [];
   for (const part of parts) {

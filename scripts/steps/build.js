@@ -3,7 +3,7 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } 
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { makeInstallable } from './installable.js';
-import { MOBILE, ROOT, runQuietly, sourceFiles } from './run.js';
+import { MOBILE, ROOT, runSilently, showProgress, sourceFiles } from './run.js';
 
 export const WEB_DIR = join(MOBILE, 'dist');
 
@@ -26,15 +26,16 @@ export function hashOfInputs(root = ROOT) {
   return hash.digest('hex');
 }
 
-const expoExport = (label, args) =>
-  runQuietly(label, process.execPath, [join(ROOT, 'node_modules/expo/bin/cli'), 'export', ...args], {
+const expoExport = (args, options) =>
+  runSilently(process.execPath, [join(ROOT, 'node_modules/expo/bin/cli'), 'export', ...args], {
     cwd: MOBILE,
+    ...options,
   });
 
 export async function buildWebIfStale() {
   const hash = hashOfInputs();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === hash) return;
-  await expoExport('Building the web app', ['--platform', 'web', '--output-dir', WEB_DIR]);
+  await showProgress('Building the web app', expoExport(['--platform', 'web', '--output-dir', WEB_DIR]));
   for (const file of TEXT_READER_FILES) {
     cpSync(join(ROOT, 'node_modules', file), join(WEB_DIR, 'ocr', basename(file)));
   }
@@ -49,7 +50,7 @@ export async function exportPhoneBundles() {
   const noCompiler = process.platform === 'linux' && process.arch !== 'x64';
   const args = ['--platform', 'ios', '--platform', 'android', '--output-dir', folder];
   try {
-    await expoExport('Exporting the iOS and Android bundles', noCompiler ? [...args, '--no-bytecode'] : args);
+    await expoExport(noCompiler ? [...args, '--no-bytecode'] : args, { spare: true });
   } finally {
     rmSync(folder, { recursive: true, force: true });
   }

@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -34,16 +35,24 @@ export async function runNode(label, args, { cwd = ROOT, env } = {}) {
   if (code !== 0) throw new StepError(`${label} failed.`);
 }
 
-/** Runs a step that shows a line of dots as it goes, and its output only if it fails. */
-export async function runQuietly(label, command, args, { cwd = ROOT, shell } = {}) {
-  process.stderr.write(`${label} `);
-  const dots = setInterval(() => process.stderr.write('.'), 2000);
+/** Runs a command and shows its output only if it fails. A `spare` one gets only the processor time that is left over. */
+export async function runSilently(command, args, { cwd = ROOT, shell, spare } = {}) {
   const child = spawn(command, args, { cwd, shell, env: { ...process.env, ...ENV } });
+  if (spare) setPriority(child.pid, constants.priority.PRIORITY_LOW);
   const output = [];
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => output.push(chunk));
-  const [code] = await once(child, 'close').finally(() => clearInterval(dots));
-  console.error(code === 0 ? ' done' : ' failed');
+  const [code] = await once(child, 'close');
   if (code !== 0) throw new StepError(Buffer.concat(output).toString().trim());
+}
+
+/** Shows a line of dots until the promise `work` settles. */
+export async function showProgress(label, work) {
+  process.stderr.write(`${label} `);
+  const dots = setInterval(() => process.stderr.write('.'), 2000);
+  const [{ status, reason }] = await Promise.allSettled([work]);
+  clearInterval(dots);
+  console.error(status === 'fulfilled' ? ' done' : ' failed');
+  if (reason) throw reason;
 }
 
 /** Runs work and says whether it succeeded. A failure is printed and fails the process. */
