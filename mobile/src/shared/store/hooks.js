@@ -1,6 +1,6 @@
 import { ESSENTIAL_TYPES } from '@household-budget/entities';
-import { useQuery } from '@tanstack/react-query';
-import { useContext, useMemo } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useContext, useMemo, useState } from 'react';
 import { useStoredValue } from '../config/preferences.js';
 import { DirectoryContext, STORE_KEY, StoreContext } from './context.js';
 import { directoryOf, loadDirectoryRecords } from './directory.js';
@@ -10,10 +10,21 @@ export const useStore = () => useContext(StoreContext);
 /** `{ me, household, members, activeMembers, accounts, categories, find }`, always loaded inside a household. */
 export const useDirectory = () => useContext(DirectoryContext);
 
-/** Runs `read(store)`, and again whenever a record of one of `types` changes. */
+const PENDING = { data: undefined, isPending: true, isError: false };
+
+/**
+ * Runs `read(store)`, and again whenever a record of one of `types` changes. What opens while it runs
+ * again waits for the new answer, since a form would start from the old one and save it back.
+ */
 export function useStoreQuery(key, types, read, options) {
-  const store = useStore();
-  return useQuery({ queryKey: [STORE_KEY, ...key], queryFn: () => read(store), meta: { types }, ...options });
+  const [store, client] = [useStore(), useQueryClient()];
+  const queryKey = [STORE_KEY, ...key];
+  const [outdatedAt] = useState(() => {
+    const cached = client.getQueryState(queryKey);
+    return cached?.isInvalidated && cached.dataUpdatedAt;
+  });
+  const query = useQuery({ queryKey, queryFn: () => read(store), meta: { types }, ...options });
+  return outdatedAt && query.dataUpdatedAt === outdatedAt && !query.isError ? PENDING : query;
 }
 
 /** A feature's `(store, ...args)` function as `(...args)`. */

@@ -10,7 +10,9 @@ export function useDelete() {
   const store = useStore();
   const toast = useToast();
   return async function deleteWithUndo(name, records) {
-    const restorations = records.map(([type, record]) => put(type, record)).reverse();
+    // Just after an edit, the screen may still hold the record as it was before.
+    const latest = await Promise.all(records.map(([, { id }]) => store.get(id)));
+    const restorations = records.map(([type, record], index) => put(type, latest[index] ?? record)).reverse();
     await store.save(
       records.map(([type, record]) => remove(type, record)),
       { label: `Delete ${name}` },
