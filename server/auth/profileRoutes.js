@@ -6,6 +6,7 @@ import { inTransaction } from '../sync/turns.js';
 import * as fields from './fields.js';
 import { passwordMatches } from './passwords.js';
 import { notSignedIn } from './sessions.js';
+import { providerTokensOf, revokeProviderTokens } from './social/revocation.js';
 import { findUser, newCredentials, publicUser, replaceCredentials } from './users.js';
 
 // Optional, because someone who signs in through a provider may have none.
@@ -67,7 +68,9 @@ export async function profileRoutes(app) {
 
   app.delete('/me', { schema: ERASE }, async (request, reply) => {
     const user = await userWhoGavePassword(request);
+    const tokens = await providerTokensOf(db, user.id);
     await inTransaction(app, (work) => erasePerson(work, user.id));
+    void revokeProviderTokens(app, tokens);
     return reply.status(204).send();
   });
 }

@@ -97,5 +97,10 @@ export async function identify(provider, callbackUrl, answer, checks) {
   // Some providers keep the email out of the token.
   const profile = claims.email ? claims : await oidc.fetchUserInfo(config, tokens.access_token, sub);
   const name = profile.given_name ?? profile.name ?? appleName(answer.user);
-  return { issuer: provider.issuer, subject: sub, email: profile.email, name };
+  // Only Apple's is kept, since Apple asks for it back when the person erases their sign-in.
+  const refreshToken = provider.apple && tokens.refresh_token;
+  return { issuer: provider.issuer, subject: sub, email: profile.email, name, refreshToken };
 }
+
+export const revoke = async (provider, refreshToken) =>
+  oidc.tokenRevocation(await configOf(provider), refreshToken, { token_type_hint: 'refresh_token' });

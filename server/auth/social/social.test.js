@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { generateKeyPairSync } from 'node:crypto';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { jwtVerify } from 'jose';
 import { bodyOf, Person, register, send, startTestServer } from '../../testing/index.js';
@@ -121,10 +123,10 @@ test('a provider that is down is named', async (t) => {
   assert.deepEqual([status, body.error.message], [502, 'Family ID cannot be reached. Try again later.']);
 });
 
-test('Apple gets a signed secret, and answers with a form that holds the name', async (t) => {
+test('Apple gets a signed secret, answers with a form that holds the name, and gets its token back', async (t) => {
   const keys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const privateKey = keys.privateKey.export({ type: 'pkcs8', format: 'pem' });
-  const { provider, callback, start, answer, finish } = await setUp(t, {
+  const { provider, server, callback, start, answer, finish } = await setUp(t, {
     apple: { teamId: 'TEAM', keyId: 'KEY', privateKey },
   });
   provider.claims = { sub: 'apple-1', email: 'relay@example.com' };
@@ -133,12 +135,21 @@ test('Apple gets a signed secret, and answers with a form that holds the name', 
 
   const form = await answer();
   form.set('user', JSON.stringify({ name: { firstName: 'Jo', lastName: 'Lee' } }));
+  const issuing = once(provider.server.service, 'beforeResponse');
   const back = await redirectOf(callback, { method: 'POST', body: form });
-  assert.equal(bodyOf(await finish(back.searchParams.get('code'))).user.displayName, 'Jo');
+  const jo = new Person(server, bodyOf(await finish(back.searchParams.get('code'))));
+  assert.equal(jo.user.displayName, 'Jo');
 
   const expected = { issuer: 'TEAM', subject: 'budget', audience: provider.settings.issuer };
   const secret = await jwtVerify(provider.tokenRequests[0].client_secret, keys.publicKey, expected);
   assert.deepEqual(secret.protectedHeader, { alg: 'ES256', kid: 'KEY' });
+
+  const revoking = new Promise((resolve) =>
+    provider.server.service.once('beforeRevoke', (_reply, request) => resolve(text(request))),
+  );
+  assert.equal((await jo.request('DELETE', '/me', {})).status, 204);
+  const [{ body: issued }] = await issuing;
+  assert.equal(new URLSearchParams(await revoking).get('token'), issued.refresh_token);
 });
 
 test('settings offer no provider by default, and name what is missing', () => {
