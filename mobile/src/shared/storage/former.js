@@ -41,7 +41,7 @@ async function releasePhotos(sql) {
   await prunePhotos(sql);
 }
 
-/** Leaves only what the server lacks: records that it has not got, or has older, more widely seen or without a photo. */
+/** Leaves only what the server lacks: records that it has not got, or has older, more widely seen or with another photo. */
 export async function dropFormerOnServer(sql) {
   const { changes } = await sql.run(
     `DELETE FROM former WHERE EXISTS (
@@ -49,7 +49,7 @@ export async function dropFormerOnServer(sql) {
        WHERE held->>'updatedAt' > former.body->>'updatedAt'
           OR (SELECT deleted_at FROM deletions WHERE id = former.id) > former.body->>'updatedAt'
           OR held->>'updatedAt' = former.body->>'updatedAt' AND held->>'visibility' IS former.body->>'visibility'
-             AND (held->>'attachmentPath' NOT NULL
+             AND (held->>'attachmentPath' IS former.body->>'attachmentPath'
                   OR NOT EXISTS (SELECT 1 FROM photos WHERE key = former.body->>'attachmentPath')))`,
   );
   if (changes > 0) await releasePhotos(sql);

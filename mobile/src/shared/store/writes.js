@@ -6,6 +6,7 @@ import { layOver, publishedRows, rehearse } from '../storage/overlay.js';
 import { keepUnsentPhoto, readPhoto } from '../storage/photos.js';
 import { sourceOf } from '../storage/records.js';
 import { withoutOldLinks } from '../sync/carryOver.js';
+import { withoutMissingLinks } from '../sync/missingLinks.js';
 
 // Android cannot read back an AsyncStorage value above 2 MB, and encryption doubles the size.
 const MAX_SAVE_BYTES = 900_000;
@@ -138,10 +139,8 @@ export function createWrites({ api, connection, outbox, replica, syncer, now }) 
 
   /** Makes a Save under "Not saved" again, as of now. */
   async function retry(item) {
-    const changes =
-      item.problem.kind === 'otherHousehold'
-        ? await connection.use((sql) => withoutOldLinks(sql, item.changes))
-        : item.changes;
+    const mend = { otherHousehold: withoutOldLinks, awaiting: withoutMissingLinks }[item.problem.kind];
+    const changes = mend ? await connection.use((sql) => mend(sql, item.changes)) : item.changes;
     const photo = item.photo && {
       ...item.photo,
       bytes: await connection.use((sql) => readPhoto(sql, item.id)),

@@ -2,6 +2,7 @@
 import { isNarrower, Ledger, linksOf } from '@household-budget/entities';
 import { readFormer, readRevived } from '../storage/former.js';
 import { sourceOf } from '../storage/records.js';
+import { missingLinksOf, withoutLinksTo } from './missingLinks.js';
 
 const STILL_SHOWN = {
   kind: 'refused',
@@ -13,6 +14,14 @@ export const deletionOf = ({ type, record: { id }, deletedAt }) => ({
   type,
   record: { id, updatedAt: deletedAt, deleted: true },
 });
+
+/** Hiding cannot wait for what a record links to. A moment early, it leaves the whole record to be sent back. */
+async function movingNow(sql, change) {
+  const missing = await missingLinksOf(sql, [change], new Set([change.record.accountId]));
+  if (missing.length === 0) return change;
+  const updatedAt = new Date(Date.parse(change.record.updatedAt) - 1).toISOString();
+  return withoutLinksTo(missing, { ...change, record: { ...change.record, updatedAt } });
+}
 
 /** Lists of changes that hide again what the person had hidden, and the backup shows. Each ends with that record. */
 export async function readNarrowings(sql) {
@@ -31,10 +40,7 @@ export async function readNarrowings(sql) {
     } else if (record.accountId !== held.accountId && record.updatedAt > held.updatedAt) {
       const account = formerById.get(record.accountId)?.record;
       if (isNarrower(account?.visibility, 'shared'))
-        narrowings.push([
-          { type: 'account', record: account },
-          { type, record },
-        ]);
+        narrowings.push([{ type: 'account', record: account }, await movingNow(sql, { type, record })]);
     }
   }
   return narrowings;

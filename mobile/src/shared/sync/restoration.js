@@ -5,6 +5,7 @@ import { observable } from '../observable.js';
 import { dropFormer, dropFormerOnServer, readFormer, readRevived } from '../storage/former.js';
 import { keepUnsentPhoto, readPhoto } from '../storage/photos.js';
 import { readLacking } from './lacking.js';
+import { AWAITING, missingLinksOf, releaseAwaiting } from './missingLinks.js';
 import { holdingBack, readNarrowings } from './narrowings.js';
 import { isRefusal } from './push.js';
 
@@ -70,9 +71,16 @@ export async function createRestoration({ api, connection, outbox, replica, now 
     const me = await replica.findMe(sql);
     const parts = await readLacking(sql, me);
     const holdBack = await holdingBack(sql);
+    const queuedIds = new Set();
     for (const { verb, record, change, photo, problem } of parts) {
-      const save = { ...saveOf(me, [change], verb, record), problem };
-      await outbox.add(await holdBack(photo ? await withPhoto(sql, save, record.id, photo) : save));
+      const isEarly = (await missingLinksOf(sql, [change], queuedIds)).length > 0;
+      const plain = {
+        ...saveOf(me, [change], verb, record),
+        problem: problem ?? (isEarly ? AWAITING : undefined),
+      };
+      const save = await holdBack(photo ? await withPhoto(sql, plain, record.id, photo) : plain);
+      await outbox.add(save);
+      if (!save.problem) queuedIds.add(record.id);
     }
     await replica.refresh(sql);
     await dropFormer(sql, parts);
@@ -90,7 +98,8 @@ export async function createRestoration({ api, connection, outbox, replica, now 
     async reconcile() {
       const { formerMemberId, hasNarrowed } = replica.notes();
       if (isSettled()) await connection.use(recount);
-      if (!formerMemberId) return false;
+      if (!formerMemberId)
+        return isSettled() && connection.use((sql) => releaseAwaiting(sql, { outbox, replica }));
       const me = await connection.use(replica.findMe);
       // Someone who is another member now has moved, and nothing was restored.
       const hasMoved = me?.id !== formerMemberId;

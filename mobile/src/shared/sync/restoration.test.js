@@ -155,6 +155,35 @@ test('what an out-of-date phone sends back is deleted or edited again, and shows
   assertHas(await sam.view(gift), { accountId: secret.id });
 });
 
+test("a record waits for another member's, but hiding it does not", async (t) => {
+  const { server, alex, sam, cash, secret, alexPhone, samPhone } = await openOnDisk(t);
+  const gift = await sam.save('entry', make.expense(cash));
+  const restore = await backUp(t, server);
+  const joint = await alex.save('account', make.account('shared'));
+  const splits = [{ categoryId: (await alex.save('category', { name: 'Rings' })).id, amount: '10' }];
+  const purchase = await sam.save('entry', make.expense(joint));
+  await sam.save('entry', make.expense(cash, { isRefund: true, refundOf: purchase.id }));
+  await sam.save('entry', { ...gift, accountId: secret.id, splits });
+  for (const { store } of [alexPhone, samPhone]) await store.sync();
+  const before = await sam.pull();
+
+  await restore();
+  await samPhone.store.sync();
+  assert.equal(await alex.view(gift), undefined);
+  await samPhone.store.sendBack();
+  assert.deepEqual(problemsOn(samPhone), Array(3).fill('awaiting'));
+  await alexPhone.store.sync();
+  await alexPhone.store.sendBack();
+  await samPhone.store.sync();
+  assert.deepEqual([await sam.pull(), problemsOn(samPhone)], [before, []]);
+
+  await restore();
+  await samPhone.store.sync();
+  await samPhone.store.sendBack();
+  await samPhone.store.retry(samPhone.store.outbox.get().find(({ changes }) => changes[0].record.isRefund));
+  assertHas(await samPhone.store.get(cash.id), { balance: '110.00' });
+});
+
 test('what was shared since the backup stays hidden, and its owner is told', async (t) => {
   const { server, alex, sam, cash, secret, samPhone } = await openOnDisk(t);
   const entry = await sam.save('entry', make.expense(secret));
