@@ -1,11 +1,10 @@
 // The real server, for tests of the whole app under the phone presets.
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
 import { request } from 'node:http';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import axios from 'axios';
+
+/** Loads a module of the server's as Node itself would. Jest's own loader has no `import.meta`. */
+export const fromNode = process.getBuiltinModule('module').createRequire(expect.getState().testPath);
 
 /** Jest has no XMLHttpRequest, which is what axios uses on a phone. */
 async function overNodeHttp({ baseURL, url, params = {}, method, headers, data }) {
@@ -21,26 +20,7 @@ async function overNodeHttp({ baseURL, url, params = {}, method, headers, data }
   return response;
 }
 
-export async function startServer() {
+export function startServer() {
   axios.defaults.adapter = overNodeHttp;
-  const dataDir = mkdtempSync(join(tmpdir(), 'household-native-'));
-  const env = {
-    ...process.env,
-    DATA_DIR: dataDir,
-    DATABASE_URL: '',
-    HOST: '127.0.0.1',
-    PORT: '0',
-    ECB_URL: '',
-    NBP_URL: '',
-  };
-  const child = spawn(process.execPath, ['../server/cli.js'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
-  const [line] = await once(child.stdout, 'data');
-  return {
-    url: /http\S+/.exec(line)[0],
-    async close() {
-      child.kill();
-      await once(child, 'exit');
-      rmSync(dataDir, { recursive: true });
-    },
-  };
+  return fromNode('../../server/testing/command.js').spawnServer();
 }

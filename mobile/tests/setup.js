@@ -19,3 +19,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: (props) => require('react').createElement('DateTimePicker', { testID: 'calendar', ...props }),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+// The preset's Modal hides without the event that iOS then sends.
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: function Modal({ visible = true, ...props }) {
+    const { createElement, useEffect } = require('react');
+    useEffect(() => void (visible || props.onDismiss()));
+    return visible ? createElement('Modal', props) : null;
+  },
+}));

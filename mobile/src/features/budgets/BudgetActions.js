@@ -34,7 +34,7 @@ export function BudgetActions({ standing, today }) {
   ];
 
   return (
-    <Stack row wrap gap="sm">
+    <Stack row gap="sm">
       <Button variant="secondary" label="More" onPress={() => showActions({ title: budget.name, actions })} />
       <Button
         grow

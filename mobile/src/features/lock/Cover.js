@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { object } from 'yup';
 import { useSession, useSessionState } from '../../shared/auth/SessionProvider.js';
@@ -38,17 +38,24 @@ function Locked({ lock, needsPassword }) {
 /** Not a Screen, which would draw the app's toasts and what they say. */
 export function Cover({ lock }) {
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { isLocked, needsPassword } = useObservable(lock.state);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+    <KeyboardAvoidingView
+      behavior="padding"
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}
-      contentContainerStyle={[styles.column, { paddingTop: top + space.lg }]}
     >
-      {isLocked && <Locked lock={lock} needsPassword={needsPassword} />}
-    </ScrollView>
+      {' '}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.column,
+          { paddingTop: top + space.lg, paddingBottom: bottom + space.lg },
+        ]}
+      >
+        {isLocked && <Locked lock={lock} needsPassword={needsPassword} />}
+      </ScrollView>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -8,20 +8,18 @@ import { Sheet } from '../ui/Sheet.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
-/** A box that opens the system's calendar. `value`, `min` and `max` are days. */
-export function DatePicker({ label, value, min, max, placeholder, onChange, style }) {
+/** A box that opens the system's calendar. `value` is a day. */
+export function DatePicker({ label, value, placeholder, onChange, style }) {
   const [draft, setDraft] = useState(null);
   const shown = value ? day(value) : placeholder;
   const calendar = (selected, onPick) => ({
     mode: 'date',
     value: localDateOf(selected),
-    minimumDate: min ? localDateOf(min, 0) : undefined,
-    maximumDate: max ? localDateOf(max, 23) : undefined,
     onValueChange: (_event, date) => onPick(localDayOf(date)),
   });
 
   function open() {
-    const selected = value || (min > today() ? min : today());
+    const selected = value || today();
     if (Platform.OS === 'android') DateTimePickerAndroid.open(calendar(selected, onChange));
     else setDraft(selected);
   }

@@ -1,20 +1,20 @@
 import { unstable_createElement as createElement } from 'react-native-web';
 import { typography, useTheme } from '../theme/index.js';
-import { enlarged } from './textSize';
+import { useScaledText } from '../ui/Room.js';
 
-export function DatePicker({ label, value, min, max, onChange, style }) {
+export function DatePicker({ label, value, onChange, style }) {
   const { colors } = useTheme();
+  const text = useScaledText(typography.body).style;
   return createElement('input', {
     type: 'date',
     'aria-label': label,
     value: value ?? '',
-    min,
     // Without an upper bound a browser takes six-digit years.
-    max: max ?? '9999-12-31',
+    max: '9999-12-31',
     onChange: (event) => onChange(event.target.value || null),
     style: [
       style,
-      enlarged(typography.body),
+      text,
       { color: colors.text, fontFamily: 'System', borderStyle: 'solid', boxSizing: 'border-box' },
     ],
   });

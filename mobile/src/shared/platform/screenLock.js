@@ -1,6 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
-import { Modal, Platform } from 'react-native';
+import { BackHandler, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { duringErrand } from '../errands.js';
 
@@ -29,7 +29,7 @@ export function TopLayer({ children }) {
   if (Platform.OS === 'ios')
     return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>;
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => {}}>
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={BackHandler.exitApp}>
       {children}
     </Modal>
   );

@@ -16,7 +16,6 @@ export function Button({
   tone,
   busy,
   grow,
-  maxFontSizeMultiplier = 2,
   onPress,
   style,
   ...props
@@ -26,6 +25,8 @@ export function Button({
   const waiting = Boolean(busy || running);
   const textTone = tone ?? TEXT_TONES[variant];
   const textColor = useToneColor(textTone);
+  // A phrase gives way to its neighbours by taking a second line. A single word would break in two.
+  const mayWrap = !iconOnly && label.includes(' ');
   const surface = {
     primary: { backgroundColor: colors.primary.fill },
     danger: { backgroundColor: colors.negative.fill },
@@ -38,7 +39,14 @@ export function Button({
       aria-label={label}
       aria-busy={waiting}
       onPress={() => !waiting && run()}
-      style={[styles.button, surface, iconOnly && styles.square, grow && styles.grow, style]}
+      style={[
+        styles.button,
+        surface,
+        iconOnly && styles.square,
+        grow && styles.grow,
+        mayWrap && styles.shrink,
+        style,
+      ]}
       {...props}
     >
       {waiting && <ActivityIndicator aria-hidden color={textColor} style={StyleSheet.absoluteFill} />}
@@ -48,8 +56,7 @@ export function Button({
           variant="strong"
           tone={textTone}
           align="center"
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
-          style={[styles.label, waiting && styles.hidden]}
+          style={[styles.shrink, waiting && styles.hidden]}
         >
           {label}
         </Text>
@@ -73,7 +80,7 @@ const styles = StyleSheet.create({
   },
   link: { minHeight: size.target, paddingHorizontal: 0 },
   square: { width: size.control, paddingHorizontal: 0 },
-  grow: { flexGrow: 1, flexShrink: 1 },
-  label: { flexShrink: 1 },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
   hidden: { opacity: 0 },
 });

@@ -4,7 +4,7 @@ import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { useRoom } from './RoomProvider.js';
+import { useRoom } from './Room.js';
 
 // What is beside the title moves below it before the title gets less than this.
 const LEAST_FOR_TITLE = 112;

@@ -14,7 +14,7 @@ export function Chips({ label, options, value, onChange, multiple, optional, lim
   const choose = (item) => onChange(optional && item === value ? null : selection.after(item));
 
   return (
-    <Stack row wrap gap="sm" role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
+    <Stack row wrap gap="sm" role={selection.groupRole} aria-label={label}>
       {shown.map((option) => (
         <Chip
           key={String(option.value)}

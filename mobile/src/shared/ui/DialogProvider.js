@@ -1,5 +1,6 @@
-import { createContext, useCallback, useContext, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { createContext, useContext, useState } from 'react';
+import { View } from 'react-native';
+import { mustAwaitDismissal } from '../platform/SheetWindow';
 import { Button } from './Button.js';
 import { Row } from './Row.js';
 import { Sheet } from './Sheet.js';
@@ -7,24 +8,21 @@ import { Text } from './Text.js';
 
 const DialogContext = createContext(null);
 
-/** Shows one question at a time. They share a sheet, because iOS cannot open a modal while another closes. */
+/** Shows one question at a time. The answer is acted on once its sheet has gone, so that it may open another. */
 export function DialogProvider({ children }) {
   const [dialog, setDialog] = useState(null);
-  const open = useCallback((next) => {
-    Keyboard.dismiss();
-    setDialog(next);
-  }, []);
 
-  const closeThen = (action) => () => {
+  const closeThen = (action) => async () => {
+    if (mustAwaitDismissal) await new Promise((onHidden) => setDialog({ ...dialog, onHidden }));
     setDialog(null);
     return action?.();
   };
 
   return (
-    <DialogContext value={open}>
+    <DialogContext value={setDialog}>
       {children}
       {dialog && (
-        <Sheet title={dialog.title} onClose={closeThen(dialog.onDismiss)}>
+        <Sheet title={dialog.title} onHidden={dialog.onHidden} onClose={closeThen(dialog.onDismiss)}>
           {Boolean(dialog.message) && <Text tone="muted">{dialog.message}</Text>}
           {dialog.renderChoices(closeThen)}
         </Sheet>

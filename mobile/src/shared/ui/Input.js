@@ -1,9 +1,12 @@
-import { useContext } from 'react';
+import { createContext, useContext } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { SheetTextInput } from '../platform/SheetTextInput';
-import { enlarged } from '../platform/textSize';
 import { radius, size, space, typography, useTheme } from '../theme/index.js';
+import { useScaledText } from './Room.js';
 import { InSheetContext } from './Sheet.js';
+
+/** The `id` and `text` of the hint or error that goes with the input below. */
+export const NoteContext = createContext(null);
 
 /** The outline that every kind of input shares. */
 export function useInputBox(invalid) {
@@ -17,17 +20,20 @@ export function Input({ label, invalid, style, ...props }) {
   const { colors } = useTheme();
   const box = useInputBox(invalid);
   const Box = useContext(InSheetContext) ? SheetTextInput : TextInput;
+  const note = useContext(NoteContext);
+  const scaled = useScaledText(
+    [box, styles.text, { color: colors.text }, props.multiline && styles.multiline, style],
+    props,
+  );
   return (
     <Box
       aria-label={label}
       aria-invalid={invalid}
-      maxFontSizeMultiplier={2}
+      aria-describedby={note?.id}
+      accessibilityHint={note?.text}
       placeholderTextColor={colors.muted}
-      style={enlarged(
-        [box, styles.text, { color: colors.text }, props.multiline && styles.multiline, style],
-        props,
-      )}
       {...props}
+      {...scaled}
     />
   );
 }

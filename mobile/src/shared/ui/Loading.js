@@ -1,11 +1,13 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, useTheme } from '../theme/index.js';
 
 export function Loading() {
   const { colors } = useTheme();
   return (
-    <ActivityIndicator aria-label="Loading" size="large" color={colors.primary.bar} style={styles.spinner} />
+    <View accessible role="progressbar" aria-label="Loading" style={styles.spinner}>
+      <ActivityIndicator aria-hidden size="large" color={colors.primary.bar} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: space.xxl } });
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, justifyContent: 'center', padding: space.xxl } });

@@ -3,7 +3,7 @@ import { radius, space, useTheme } from '../theme/index.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { useRoom } from './RoomProvider.js';
+import { useRoom } from './Room.js';
 
 export function Notice({ tone = 'primary', icon, action, children }) {
   const { colors } = useTheme();

@@ -36,7 +36,7 @@ export function PickerSheet({ title, options, value, multiple, onChange, onClose
           onChangeText={setSearch}
         />
       )}
-      <View>
+      <View role={selection.groupRole} aria-label={title}>
         {matches.slice(0, MOST_SHOWN).map((option) => (
           <Row
             key={String(option.value)}

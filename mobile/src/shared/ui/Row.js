@@ -3,9 +3,11 @@ import { radius, space, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { useRoom } from './RoomProvider.js';
+import { Narrower, useRoom } from './Room.js';
 
 const BADGE = 40;
+// About what a short button, and a chevron or a legend's key, take from the line.
+const [TRAILING, MARKER] = [36, 28];
 // Figures move to a line of their own before the words get less than this.
 const LEAST_FOR_WORDS = 84;
 
@@ -38,45 +40,48 @@ export function Row({
   const { scale, isCramped } = useRoom();
   const badge = !isCramped && (icon || (initial && [...initial.trim()][0]?.toUpperCase()));
   const flexBasis = roomFor(subtitle) * scale + (badge ? BADGE + space.md : 0);
+  const beside = (trailing ? TRAILING * scale : 0) + (leading || chevron ? MARKER : 0);
   return (
     // `leading` and `trailing` sit outside the pressable part, so they can be controls of their own.
     <View style={styles.row}>
       {leading}
       <Touchable style={[styles.row, styles.main]} {...props}>
-        <View style={styles.lines}>
-          <View style={[styles.row, styles.subject, { flexBasis }]}>
-            {mark}
-            {Boolean(badge) && (
-              <View style={[styles.badge, { backgroundColor: colors.primary.tint }]}>
-                <Icon name={badge} tone="primary" />
+        <Narrower by={beside}>
+          <View style={styles.lines}>
+            <View style={[styles.row, styles.subject, { flexBasis }]}>
+              {mark}
+              {Boolean(badge) && (
+                <View style={[styles.badge, { backgroundColor: colors.primary.tint }]}>
+                  <Icon name={badge} tone="primary" />
+                </View>
+              )}
+              <View style={styles.words}>
+                <Text variant="strong" tone={titleTone} numberOfLines={isCramped ? 4 : 2}>
+                  {title}
+                </Text>
+                {Boolean(subtitle) && (
+                  <Text variant="caption" tone={subtitleTone ?? 'muted'} numberOfLines={isCramped ? 6 : 3}>
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+            </View>
+            {(value != null || Boolean(detail)) && (
+              <View style={styles.figures}>
+                {value != null && (
+                  <Text variant="strong" tone={valueTone} style={styles.figure}>
+                    {value}
+                  </Text>
+                )}
+                {Boolean(detail) && (
+                  <Text variant="caption" tone="muted" style={styles.figure}>
+                    {detail}
+                  </Text>
+                )}
               </View>
             )}
-            <View style={styles.words}>
-              <Text variant="strong" tone={titleTone} numberOfLines={isCramped ? 4 : 2}>
-                {title}
-              </Text>
-              {Boolean(subtitle) && (
-                <Text variant="caption" tone={subtitleTone ?? 'muted'} numberOfLines={isCramped ? 6 : 3}>
-                  {subtitle}
-                </Text>
-              )}
-            </View>
           </View>
-          {(value != null || Boolean(detail)) && (
-            <View style={styles.figures}>
-              {value != null && (
-                <Text variant="strong" tone={valueTone} style={styles.figure}>
-                  {value}
-                </Text>
-              )}
-              {Boolean(detail) && (
-                <Text variant="caption" tone="muted" style={styles.figure}>
-                  {detail}
-                </Text>
-              )}
-            </View>
-          )}
-        </View>
+        </Narrower>
         {chevron && <Icon name="right" size={16} tone="muted" />}
       </Touchable>
       {trailing}

@@ -4,6 +4,7 @@ import { createContext, useContext, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, useTheme } from '../theme/index.js';
+import { BarRoom } from './Room.js';
 import { ToastBar } from './ToastBar.js';
 
 /** A node that every Screen below shows first. Above a Screen it would throw out the keyboard's offset. */
@@ -58,7 +59,9 @@ export function Screen({ title, headerRight, scroll = true, footer, style, child
         <ToastBar />
         {Boolean(footer) && (
           <View style={[styles.footer, { borderTopColor: colors.border }]}>
-            <View style={[styles.column, styles.actions]}>{footer}</View>
+            <View style={[styles.column, styles.actions]}>
+              <BarRoom largest={1.3}>{footer}</BarRoom>
+            </View>
           </View>
         )}
       </KeyboardAvoidingView>

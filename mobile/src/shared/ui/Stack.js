@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/index.js';
-import { useRoom } from './RoomProvider.js';
+import { useRoom } from './Room.js';
 
 /** Children in a column, or side by side with `row`, which wraps by default when cramped. `gap` names a step of `space`. */
 export function Stack({ row, wrap, gap = 'md', align, justify, style, ...props }) {

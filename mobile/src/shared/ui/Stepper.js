@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from './Button.js';
 import { Stack } from './Stack.js';
 import { Text } from './Text.js';
@@ -18,9 +18,11 @@ export function Stepper({ label, unit = 'period', onPrevious, onNext }) {
   return (
     <Stack row align="center">
       {arrow('left', 'Previous', onPrevious)}
-      <Text variant="heading" align="center" aria-live="polite" style={styles.label}>
-        {label}
-      </Text>
+      <View aria-live="polite" style={styles.label}>
+        <Text variant="heading" align="center">
+          {label}
+        </Text>
+      </View>
       {arrow('right', 'Next', onNext)}
     </Stack>
   );

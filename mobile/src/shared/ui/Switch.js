@@ -1,22 +1,29 @@
-import { StyleSheet, Switch as NativeSwitch, View } from 'react-native';
-import { size, useTheme } from '../theme/index.js';
-import { Stack } from './Stack.js';
+import { Pressable, StyleSheet, Switch as NativeSwitch, View } from 'react-native';
+import { size, space, useTheme } from '../theme/index.js';
 import { Text } from './Text.js';
 
+/** The whole row takes a tap. Keyboards and screen readers meet only the switch itself. */
 export function Switch({ label, hint, value, onChange, disabled }) {
   const { colors } = useTheme();
   return (
-    <Stack row align="center" style={styles.row}>
-      <View style={styles.words}>
+    <View style={styles.row}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={({ pressed }) => [styles.words, pressed && styles.pressed]}
+      >
         <Text variant="strong">{label}</Text>
         {Boolean(hint) && (
           <Text variant="caption" tone="muted">
             {hint}
           </Text>
         )}
-      </View>
+      </Pressable>
       <NativeSwitch
-        aria-label={label}
+        // A phone's Switch, unlike View, does not read `aria-label`.
+        accessibilityLabel={label}
         value={Boolean(value)}
         onValueChange={onChange}
         disabled={disabled}
@@ -24,8 +31,12 @@ export function Switch({ label, hint, value, onChange, disabled }) {
         thumbColor={colors.onFill}
         activeThumbColor={colors.onFill}
       />
-    </Stack>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: size.control }, words: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, justifyContent: 'center', minHeight: size.control, paddingEnd: space.md },
+  pressed: { opacity: 0.6 },
+});

@@ -1,8 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
-import { enlarged } from '../platform/textSize';
 import { typography, useTheme } from '../theme/index.js';
-import { useRoom } from './RoomProvider.js';
+import { useRoom, useScaledText } from './Room.js';
 
 // A number in groups or with decimals, and the sign and currency that hold on to it.
 const FIGURE = /[^ ]{0,5}\d[.,’\u00a0\u202f]\d[\d.,’\u00a0\u202f]*[^ ]{0,4}/g;
@@ -24,7 +23,7 @@ export function useToneColor(tone) {
 }
 
 function PlainText({ style, ...props }) {
-  return <NativeText maxFontSizeMultiplier={2} style={enlarged(style, props)} {...props} />;
+  return <NativeText {...props} {...useScaledText(style, props)} />;
 }
 
 /** Half a figure reads as another, so text that holds one is never cut, and grows only while the figure fits a line. */

@@ -3,7 +3,7 @@ import { radius, space, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { useRoom } from './RoomProvider.js';
+import { useRoom } from './Room.js';
 
 /** Four tiles to a row, or two when the text is large. */
 export function TileGrid({ children }) {

@@ -3,6 +3,7 @@ import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space, useTheme } from '../theme/index.js';
 import { Button } from './Button.js';
+import { BarRoom } from './Room.js';
 import { Text } from './Text.js';
 import { CurrentToastContext } from './ToastProvider.js';
 
@@ -33,22 +34,16 @@ export function ToastBar({ tone }) {
 
   const surface = { backgroundColor: colors[toast.tone ?? 'neutral'].fill };
   return (
-    <View style={styles.layer}>
-      <View role="status" style={[styles.bar, surface]}>
-        <Text tone="onFill" maxFontSizeMultiplier={1.5} style={styles.message}>
-          {toast.message}
-        </Text>
-        {toast.action && (
-          <Button
-            variant="link"
-            tone="onFill"
-            maxFontSizeMultiplier={1.5}
-            label={toast.action.label}
-            onPress={act}
-          />
-        )}
+    <BarRoom largest={1.4}>
+      <View style={styles.layer}>
+        <View role="status" style={[styles.bar, surface]}>
+          <Text tone="onFill" style={styles.message}>
+            {toast.message}
+          </Text>
+          {toast.action && <Button variant="link" tone="onFill" label={toast.action.label} onPress={act} />}
+        </View>
       </View>
-    </View>
+    </BarRoom>
   );
 }
 

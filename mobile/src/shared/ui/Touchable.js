@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { choiceKeys } from '../platform/keys';
 import { useAction } from './useAction.js';
 
 /** The base of everything tappable. Without `onPress` it is a plain view. */
@@ -6,19 +7,12 @@ export function Touchable({ onPress, role = 'button', disabled, style, children,
   const [run] = useAction(onPress);
   if (!onPress) return <View style={style}>{children}</View>;
 
-  // On the web, Space presses only buttons by itself.
-  function chooseOnSpace(event) {
-    if (event.key !== ' ') return;
-    event.preventDefault();
-    if (!event.repeat) run();
-  }
-
   return (
     <Pressable
       role={role}
       disabled={disabled}
       onPress={run}
-      onKeyDown={role === 'button' ? undefined : chooseOnSpace}
+      onKeyDown={role === 'button' ? undefined : choiceKeys(run)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     >

@@ -1,7 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogProvider } from './DialogProvider.js';
-import { RoomProvider } from './RoomProvider.js';
+import { WholeRoom } from './Room.js';
 import { ToastProvider } from './ToastProvider.js';
 
 /** Goes inside the theme and around the navigation. */
@@ -9,11 +9,11 @@ export function UiProvider({ children }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <RoomProvider>
+        <WholeRoom>
           <ToastProvider>
             <DialogProvider>{children}</DialogProvider>
           </ToastProvider>
-        </RoomProvider>
+        </WholeRoom>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -34,5 +34,5 @@ export { Tile, TileGrid } from './Tile.js';
 export { useActionSheet, useConfirm } from './DialogProvider.js';
 export { useToast } from './ToastProvider.js';
 export { useAction } from './useAction.js';
-export { useRoom } from './RoomProvider.js';
+export { useRoom } from './Room.js';
 export * from './form/index.js';

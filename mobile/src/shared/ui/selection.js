@@ -3,5 +3,6 @@ export function selectionOf(value, multiple) {
   const chosen = multiple ? (value ?? []) : [value];
   const has = (item) => chosen.includes(item);
   const toggled = (item) => (has(item) ? chosen.filter((other) => other !== item) : [...chosen, item]);
-  return { has, after: (item) => (multiple ? toggled(item) : item), role: multiple ? 'checkbox' : 'radio' };
+  const [role, groupRole] = multiple ? ['checkbox', 'group'] : ['radio', 'radiogroup'];
+  return { has, after: (item) => (multiple ? toggled(item) : item), role, groupRole };
 }

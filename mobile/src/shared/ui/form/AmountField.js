@@ -6,10 +6,10 @@ import { radius, size, space, useTheme } from '../../theme/index.js';
 import { Button } from '../Button.js';
 import { Input } from '../Input.js';
 import { DIGIT_WIDTH, Text } from '../Text.js';
-import { useRoom } from '../RoomProvider.js';
+import { useRoom } from '../Room.js';
 import { readAmount } from './amounts.js';
 import { Field } from './Field.js';
-import { useFormField } from './FormContext.js';
+import { useEnterToSubmit, useFormField } from './FormContext.js';
 
 const ARITHMETIC = /.[-+−×x*/÷]/;
 const SIGN_KEY = {
@@ -42,6 +42,7 @@ export function AmountField({
   const { colors } = useTheme();
   const { width, scale } = useRoom();
   const inputRef = useRef(null);
+  const onEnter = useEnterToSubmit();
   const { value, setValue, error } = useFormField(name, inputRef, onChange);
   const text = value ?? '';
   const result = currency && ARITHMETIC.test(text) && readAmount(text, currency);
@@ -75,6 +76,7 @@ export function AmountField({
           onChangeText={setValue}
           style={[styles.input, { paddingEnd, fontSize }, large && styles.large]}
           allowFontScaling={false}
+          {...onEnter}
           {...props}
         />
         <View style={styles.currency}>

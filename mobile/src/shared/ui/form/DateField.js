@@ -4,14 +4,14 @@ import { Field } from './Field.js';
 import { useFormField } from './FormContext.js';
 
 /** Holds a day, or null. An `optional` one can be cleared. */
-export function DateField({ name, label, hint, grow, optional, min, max, onChange }) {
-  const { value, setValue, error } = useFormField(name, null, onChange);
+export function DateField({ name, label, hint, grow, optional }) {
+  const { value, setValue, error } = useFormField(name);
   const box = useInputBox(error);
   const clear = optional && value ? { label: 'Clear', onPress: () => setValue(null) } : null;
   return (
     <Field {...{ label, hint, error, grow }} action={clear}>
       <DatePicker
-        {...{ label, value, min, max }}
+        {...{ label, value }}
         placeholder={optional ? 'None' : 'Choose a day'}
         onChange={setValue}
         style={box}

@@ -1,12 +1,16 @@
+import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/index.js';
 import { Button } from '../Button.js';
+import { NoteContext } from '../Input.js';
 import { Text } from '../Text.js';
-import { useRoom } from '../RoomProvider.js';
+import { useRoom } from '../Room.js';
 
 /** The label, hint and error around an input. With `grow`, fields in a row share its width, or take a line each when cramped. */
-export function Field({ label, action, hint, error, align, grow, children }) {
+export function Field({ label, action, hint, error, grow, children }) {
   const { isCramped } = useRoom();
+  const id = useId();
+  const text = error || hint;
   return (
     <View style={[styles.field, grow && (isCramped ? styles.whole : styles.grow)]}>
       {Boolean(label) && (
@@ -17,14 +21,14 @@ export function Field({ label, action, hint, error, align, grow, children }) {
           {action && <Button variant="link" style={styles.action} {...action} />}
         </View>
       )}
-      {children}
+      <NoteContext value={text ? { id, text } : null}>{children}</NoteContext>
       {Boolean(error) && (
-        <Text role="alert" variant="caption" tone="negative" align={align}>
+        <Text id={id} role="alert" variant="caption" tone="negative">
           {error}
         </Text>
       )}
       {Boolean(hint) && !error && (
-        <Text variant="caption" tone="muted" align={align}>
+        <Text id={id} variant="caption" tone="muted">
           {hint}
         </Text>
       )}

@@ -7,11 +7,11 @@ import { FormError } from './FormError.js';
 import { SubmitButton } from './SubmitButton.js';
 
 /** A Form that fills a Screen, with Save in the footer and any other `actions` before it. */
-export function FormScreen({ title, headerRight, submitLabel, submitVariant, actions, children, ...form }) {
+export function FormScreen({ title, submitLabel, submitVariant, actions, children, ...form }) {
   const footer = (
     <>
       <FormError />
-      <Stack row wrap gap="sm">
+      <Stack row gap="sm">
         <FormSlot content={actions} />
         <SubmitButton grow label={submitLabel} variant={submitVariant} />
       </Stack>
@@ -19,7 +19,7 @@ export function FormScreen({ title, headerRight, submitLabel, submitVariant, act
   );
   return (
     <Form {...form}>
-      <Screen title={title} headerRight={headerRight} footer={footer} style={styles.fields}>
+      <Screen title={title} footer={footer} style={styles.fields}>
         <FormSlot content={children} />
       </Screen>
     </Form>

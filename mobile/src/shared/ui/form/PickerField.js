@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../theme/index.js';
 import { Icon } from '../Icon.js';
 import { useInputBox } from '../Input.js';
@@ -27,17 +27,12 @@ export function PickerField({
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? placeholder;
 
-  function open() {
-    Keyboard.dismiss();
-    setPicking(true);
-  }
-
   return (
     <Field {...{ label, hint, error, action, grow }}>
       <Touchable
         aria-label={`${label}: ${shown}`}
         disabled={disabled}
-        onPress={open}
+        onPress={() => setPicking(true)}
         style={[box, styles.box]}
       >
         {Boolean(chosen?.icon) && <Icon name={chosen.icon} />}

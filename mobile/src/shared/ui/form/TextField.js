@@ -1,12 +1,12 @@
 import { useRef, useState } from 'react';
 import { Input } from '../Input.js';
 import { Field } from './Field.js';
-import { useForm, useFormField } from './FormContext.js';
+import { useEnterToSubmit, useFormField } from './FormContext.js';
 import { Suggestions } from './Suggestions.js';
 
 const SECURE = { autoCapitalize: 'none', autoCorrect: false };
 
-/** Other props go to the TextInput. With `submitOnEnter`, the keyboard's Go key submits the form. */
+/** Other props go to the TextInput. With `submitOnEnter`, a phone's Return key submits the form too. */
 export function TextField({
   name,
   label,
@@ -20,7 +20,7 @@ export function TextField({
   ...props
 }) {
   const inputRef = useRef(null);
-  const { submit } = useForm();
+  const onEnter = useEnterToSubmit(submitOnEnter);
   const { value, setValue, error } = useFormField(name, inputRef, onChange);
   const [revealed, setRevealed] = useState(false);
   const text = String(value ?? '');
@@ -36,7 +36,7 @@ export function TextField({
         onChangeText={setValue}
         secureTextEntry={secure && !revealed}
         {...(secure && SECURE)}
-        {...(submitOnEnter && { enterKeyHint: 'go', onSubmitEditing: () => submit() })}
+        {...(!props.multiline && onEnter)}
         {...props}
       />
       <Suggestions items={suggestions} text={text} onChoose={setValue} />

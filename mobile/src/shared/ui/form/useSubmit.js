@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { feelFailure, feelSuccess } from '../../platform/haptics';
 import { errorMessage } from '../errorMessage.js';
 
@@ -40,6 +41,7 @@ export function useSubmit(formik, onSubmit, onRefused) {
     setAttempt({ values, refusals });
     if (refusals.length > 0) {
       feelFailure();
+      AccessibilityInfo.announceForAccessibility(refusals[0].message);
       onRefused(refusals);
     } else {
       feelSuccess();
