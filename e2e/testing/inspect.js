@@ -1,18 +1,47 @@
-import { text } from './actions.js';
 import { assertAccessible, screenshot } from './browser.js';
-import { misfitsOn, visit } from './layout.js';
-import { tourOf } from './routes.js';
+import { lookChanger, LOOKS, misfitsOn, settle, smallTargetsOn } from './layout.js';
 
-/** Opens every route, and lists what is inaccessible or does not fit. A screen at fault leaves a screenshot. */
-export async function faultsOnEveryScreen(page, demo, look) {
+// Names and roles are the same in every look, so only the colours are checked twice.
+const RULES = { light: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'], dark: ['color-contrast'] };
+
+const violationsOn = (page, runOnly) =>
+  page.evaluate(
+    async (options) => {
+      const { violations } = await window.axe.run({ ...options, resultTypes: ['violations'] });
+      return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+    },
+    { runOnly },
+  );
+
+/**
+ * `inspect(name)` checks what `page` shows in each of the LOOKS, and adds to `faults` what is inaccessible or
+ * does not fit. A screen at fault leaves a screenshot. The page must not be loaded again.
+ */
+export async function inspectorOf(page) {
+  // This leaves axe in the page. Sending it again for each screen would cost more than running it.
+  await assertAccessible(page);
+  const changeLook = await lookChanger(page);
+  const looks = Object.keys(LOOKS);
   const faults = [];
-  for (const [name, path] of await tourOf(demo)) {
-    await visit(page, path);
-    const found = await misfitsOn(page);
-    if (await text(page, /is not here|could not be|went wrong/).count()) found.push('did not open');
-    await assertAccessible(page).catch(({ actual }) => found.push(...actual));
+
+  async function check(name, look) {
+    const found = [
+      ...(await misfitsOn(page)),
+      // A week of seven days cannot have full-size targets at 320 wide.
+      ...(look === 'light' ? await smallTargetsOn(page) : []),
+      ...(await violationsOn(page, RULES[look])),
+    ];
     if (found.length > 0) await screenshot(page, `${look}-${name}`);
-    faults.push(...found.map((fault) => `${name}: ${fault}`));
+    faults.push(...found.map((fault) => `${name}, ${look}: ${fault}`));
   }
-  return faults;
+
+  async function inspect(name) {
+    await settle(page);
+    await check(name, looks[0]);
+    // The next screen starts in the look that this one ends in.
+    await changeLook(LOOKS[looks.reverse()[0]]);
+    await check(name, looks[0]);
+  }
+
+  return { inspect, faults };
 }

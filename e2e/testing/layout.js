@@ -1,24 +1,41 @@
-/** Sets the browser's own font size to twice the usual, and starts the app again. */
-export async function doubleTextSize(page) {
+export const LOOKS = {
+  light: { colorScheme: 'light', width: 390, height: 844, fontSize: 16 },
+  dark: { colorScheme: 'dark', width: 320, height: 640, fontSize: 32 },
+};
+
+/** Waits until nothing is loading or sliding into place. */
+export const settle = (page) =>
+  page.evaluate(async () => {
+    const shown = (selector) =>
+      [...document.querySelectorAll(selector)].filter((node) => node.checkVisibility());
+    let before;
+    for (let calmFrames = 0; calmFrames < 3; calmFrames += 1) {
+      await new Promise(requestAnimationFrame);
+      const top = shown('[role=dialog] [role=heading]').at(-1)?.getBoundingClientRect().top;
+      const isMoving = top !== before || top >= innerHeight;
+      if (isMoving || !shown('[role=main]').length || shown('[aria-label=Loading]').length) calmFrames = 0;
+      before = top;
+    }
+  });
+
+/** Gives a function that changes the browser's theme, window and font size under the running app. */
+export async function lookChanger(page) {
   const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-  await page.reload();
+  return async ({ colorScheme, fontSize, ...viewport }) => {
+    await devtools.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+    await Promise.all([page.setViewportSize(viewport), page.emulateMedia({ colorScheme })]);
+    await settle(page);
+  };
 }
 
-/** Goes to `path` as the browser's Forward button would, and waits until nothing is loading. */
+/** Goes to `path` as the browser's Forward button would, without loading the app again. */
 export const visit = (page, path) =>
-  page.evaluate(async (address) => {
+  page.evaluate((address) => {
     history.pushState(null, '', address);
     dispatchEvent(new PopStateEvent('popstate'));
-    const isShown = (selector) =>
-      [...document.querySelectorAll(selector)].some((node) => node.checkVisibility());
-    for (let calmFrames = 0; calmFrames < 4; calmFrames += 1) {
-      await new Promise(requestAnimationFrame);
-      if (!isShown('[role=main]') || isShown('[aria-label=Loading]')) calmFrames = 0;
-    }
   }, path);
 
-/** Words and controls that pass the side of the window, and figures that are cut or broken over two lines. */
+/** What passes the side of the window, figures that are cut or broken, and bars that leave little room to scroll. */
 export const misfitsOn = (page) =>
   page.evaluate(() => {
     const FIGURE = /\d+([.,]\d+)+/g;
@@ -31,6 +48,10 @@ export const misfitsOn = (page) =>
       if (node.checkVisibility() && isOutside(node.getBoundingClientRect()) && !scrollsSideways(node)) {
         misfits.push(`outside: ${node.ariaLabel ?? node.textContent}`);
       }
+    }
+    for (const main of document.querySelectorAll('[role=main]')) {
+      const content = main.firstElementChild.firstElementChild;
+      if (main.checkVisibility() && content.clientHeight < innerHeight / 2) misfits.push('crowded out');
     }
     const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     while (texts.nextNode()) {
@@ -48,4 +69,28 @@ export const misfitsOn = (page) =>
       }
     }
     return misfits;
+  });
+
+/** Controls under 44 points each way. A switch has its label to tap, and a chart's tall bars have another way in. */
+export const smallTargetsOn = (page) =>
+  page.evaluate(() =>
+    [
+      ...document.querySelectorAll(
+        'a, button, input:not([role=switch]), select, [role=radio], [role=checkbox]',
+      ),
+    ]
+      .filter(
+        (node) =>
+          node.checkVisibility() &&
+          node.offsetHeight < 100 &&
+          Math.min(node.offsetWidth, node.offsetHeight) < 44,
+      )
+      .map((node) => `small: ${node.ariaLabel ?? node.textContent} ${node.offsetWidth}x${node.offsetHeight}`),
+  );
+
+/** Opens every folded part on screen. */
+export const unfold = (page) =>
+  page.evaluate(() => {
+    for (const toggle of document.querySelectorAll('[aria-expanded=false]'))
+      if (toggle.checkVisibility()) toggle.click();
   });

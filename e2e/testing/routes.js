@@ -18,33 +18,31 @@ const pathsIn = (files) =>
 /** The path of each route by its name, such as `Loan: '/loans/:id'`. */
 const HOUSEHOLD_PATHS = pathsIn(readdirSync(FOLDER).filter((file) => file !== ENTRANCE));
 
-const pathTo = (name, id) => HOUSEHOLD_PATHS[name].replace(':id', id).replace(':step', 'repay');
+export const pathTo = (name, id) => HOUSEHOLD_PATHS[name].replace(':id', id).replace(':step', 'repay');
 
 /** A record of the demo for each route that is about one. */
 async function subjectsIn({ alex, accounts, categories }) {
-  const first = async (type, fits = () => true) => [...(await alex.pull(type)).values()].find(fits);
-  const loan = await first('loan', ({ counterparty }) => counterparty === 'Robin');
-  const debt = await first('loan', ({ direction }) => direction === 'borrowed');
-  const bill = await first(
-    'plannedPayment',
-    ({ name, status }) => name === 'Electricity' && status === 'due',
-  );
-  const entries = [...(await alex.pull('entry')).values()];
+  const { changes } = await alex.changesSince();
+  const first = (type, fits = () => true) =>
+    changes.find((change) => change.type === type && fits(change.record)).record;
+  const loan = first('loan', ({ counterparty }) => counterparty === 'Robin');
+  const debt = first('loan', ({ direction }) => direction === 'borrowed');
+  const bill = first('plannedPayment', ({ name, status }) => name === 'Electricity' && status === 'due');
   return [
     [accounts.card, 'Account', 'EditAccount'],
-    [entries.find(({ splits }) => splits?.length > 1), 'Entry', 'EditEntry'],
-    [entries.find(({ giving }) => giving?.recipient === 'Food bank'), 'Recipient'],
-    [entries.find(({ loanId }) => loanId === debt.id), 'EditLoanStep'],
+    [first('entry', ({ splits }) => splits?.length > 1), 'Entry', 'EditEntry'],
+    [first('entry', ({ giving }) => giving?.recipient === 'Food bank'), 'Recipient'],
+    [first('entry', ({ loanId }) => loanId === debt.id), 'EditLoanStep'],
     [loan, 'Loan', 'EditLoan', 'LoanStep'],
     [debt, 'LoanPerson', 'LoanPayment', 'LoanOffset'],
     [bill, 'Bill', 'EditBill'],
     [categories.Groceries, 'EditCategory'],
-    [await first('budget'), 'Budget', 'EditBudget'],
-    [await first('pledge'), 'Pledge', 'EditPledge'],
-    [await first('cardBill'), 'CardBill'],
-    [await first('pocket'), 'Pocket', 'EditPocket'],
-    [await first('incomePlan'), 'EditIncomePlan'],
-    [await first('shoppingList'), 'ShoppingList', 'EditShoppingList'],
+    [first('budget', ({ name }) => name === 'Groceries'), 'Budget', 'EditBudget'],
+    [first('pledge'), 'Pledge', 'EditPledge'],
+    [first('cardBill'), 'CardBill'],
+    [first('pocket'), 'Pocket', 'EditPocket'],
+    [first('incomePlan'), 'EditIncomePlan'],
+    [first('shoppingList'), 'ShoppingList', 'EditShoppingList'],
   ];
 }
 

@@ -32,6 +32,10 @@
         outline: 2px solid #0284c7;
         outline-offset: -1px;
       }
+      /* Clear of a filled button, whose colour is close to its own. */
+      button:focus-visible {
+        outline-offset: 2px;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b1220;

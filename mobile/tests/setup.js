@@ -28,3 +28,8 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
     return visible ? createElement('Modal', props) : null;
   },
 }));
+jest.mock('expo-linking', () => ({ createURL: () => 'householdbudget://' }));
+jest.mock('socket.io-client', () => {
+  const socket = { active: true, on: () => socket, off: () => socket, disconnect: () => socket };
+  return { io: () => socket };
+});

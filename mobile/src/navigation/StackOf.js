@@ -2,12 +2,18 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { useMemo } from 'react';
+import { barOptions, screenListeners } from '../shared/platform/stack';
 import { useTheme } from '../shared/theme/index.js';
 import { ErrorBoundary } from '../shared/ui/index.js';
 
 const Stack = createNativeStackNavigator();
 
-const SCREEN_OPTIONS = { title: '', headerBackButtonDisplayMode: 'minimal', headerTitleAlign: 'left' };
+const SCREEN_OPTIONS = {
+  title: '',
+  headerBackButtonDisplayMode: 'minimal',
+  headerTitleAlign: 'left',
+  ...barOptions,
+};
 
 // A page's title stays in the browser's history, so it names nothing of the household.
 const DOCUMENT_TITLE = { formatter: () => 'Household Budget' };
@@ -33,7 +39,11 @@ export function StackOf({ routes, children, ...container }) {
       documentTitle={DOCUMENT_TITLE}
       {...container}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guarded}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenListeners={screenListeners}
+        screenLayout={guarded}
+      >
         {Object.entries(routes).map(([name, { screen }]) => (
           <Stack.Screen key={name} name={name} component={screen} />
         ))}

@@ -14,7 +14,7 @@ export function Viewfinder({ onSource }) {
   const problem = WITHOUT_CAMERA[status];
 
   const footer = (
-    <Stack row wrap gap="sm">
+    <Stack row gap="sm">
       <Button
         grow
         variant={problem ? 'primary' : 'secondary'}

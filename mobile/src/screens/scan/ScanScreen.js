@@ -16,7 +16,7 @@ export default function ScanScreen() {
 
   const { entry, photo } = scan;
   const footer = (
-    <Stack row wrap gap="sm">
+    <Stack row gap="sm">
       <Button grow variant="secondary" label="Scan again" onPress={startOver} />
       <Button
         grow

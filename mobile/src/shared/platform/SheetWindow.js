@@ -7,6 +7,8 @@ const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 /** iOS refuses to present anything, the photo picker included, until the Modal before it reports `onDismiss`. */
 export const mustAwaitDismissal = Platform.OS === 'ios';
 
+export const isDetached = false;
+
 /** The Modal that a sheet sits in. */
 export function SheetWindow(props) {
   // The sheet avoids only a keyboard that one of its own fields opened.

@@ -10,14 +10,14 @@ function luminance(colour) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function assertReadable(text, ground) {
+function assertReadable(text, ground, least = 4.5) {
   const [darker, lighter] = [text, ground].map(luminance).sort((a, b) => a - b);
   const contrast = (lighter + 0.05) / (darker + 0.05);
-  assert.ok(contrast >= 4.5, `${text} on ${ground} has a contrast of ${contrast.toFixed(2)}`);
+  assert.ok(contrast >= least, `${text} on ${ground} has a contrast of ${contrast.toFixed(2)}`);
 }
 
 for (const [name, colors] of Object.entries({ light: lightColors, dark: darkColors })) {
-  test(`all text in the ${name} theme has a contrast of 4.5`, () => {
+  test(`all text in the ${name} theme has a contrast of 4.5, and an input's edge of 3`, () => {
     const tones = ['primary', 'positive', 'warning', 'negative', 'neutral'].map((tone) => colors[tone]);
     for (const { text, fill, tint } of tones) {
       for (const ground of [colors.page, colors.card, colors.raised, tint]) {
@@ -25,6 +25,7 @@ for (const [name, colors] of Object.entries({ light: lightColors, dark: darkColo
       }
       assertReadable(colors.onFill, fill);
     }
+    for (const ground of [colors.page, colors.card]) assertReadable(colors.inputEdge, ground, 3);
     for (const ground of colors.hero) assertReadable(colors.onFill, ground);
   });
 }

@@ -55,7 +55,7 @@ export function Button({
         <Text
           variant="strong"
           tone={textTone}
-          align="center"
+          align={icon && variant === 'link' ? undefined : 'center'}
           style={[styles.shrink, waiting && styles.hidden]}
         >
           {label}

@@ -11,7 +11,7 @@ export const NoteContext = createContext(null);
 /** The outline that every kind of input shares. */
 export function useInputBox(invalid) {
   const { colors } = useTheme();
-  const borderColor = invalid ? colors.negative.text : colors.outline;
+  const borderColor = invalid ? colors.negative.text : colors.inputEdge;
   return [styles.box, { backgroundColor: colors.raised, borderColor }];
 }
 

@@ -17,6 +17,7 @@ export function PickerSheet({ title, options, value, multiple, onChange, onClose
   const [search, setSearch] = useState('');
   const selection = selectionOf(value, multiple);
   const searchable = options.length >= SEARCH_FROM;
+  const hasIcons = options.some(({ icon }) => icon);
   const wanted = foldText(search);
   const matches = options.filter(({ label, hint }) => foldText(`${label} ${hint ?? ''}`).includes(wanted));
 
@@ -43,6 +44,7 @@ export function PickerSheet({ title, options, value, multiple, onChange, onClose
             role={selection.role}
             aria-checked={selection.has(option.value)}
             icon={option.icon}
+            initial={hasIcons && option.label}
             title={option.label}
             subtitle={option.hint}
             titleTone={selection.has(option.value) ? 'primary' : undefined}

@@ -3,7 +3,7 @@ import { createContext } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SheetWindow } from '../platform/SheetWindow';
+import { isDetached, SheetWindow } from '../platform/SheetWindow';
 import { radius, size, space, useTheme } from '../theme/index.js';
 import { Button } from './Button.js';
 import { WholeRoom } from './Room.js';
@@ -41,6 +41,8 @@ export function Sheet({ title, onClose, onHidden, tall, draggable = true, childr
             handleComponent={null}
             enableDynamicSizing={!tall}
             snapPoints={tall ? TALL : undefined}
+            detached={isDetached}
+            enableOverDrag={false}
             enablePanDownToClose
             enableContentPanningGesture={draggable}
             keyboardBlurBehavior="restore"
@@ -60,7 +62,7 @@ export function Sheet({ title, onClose, onHidden, tall, draggable = true, childr
                     aria-level={2}
                     numberOfLines={4}
                     maxFontSizeMultiplier={1.5}
-                    style={styles.fill}
+                    style={styles.title}
                   >
                     {title}
                   </Text>
@@ -82,6 +84,7 @@ export function Sheet({ title, onClose, onHidden, tall, draggable = true, childr
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   failure: { position: 'absolute', start: 0, end: 0, pointerEvents: 'none' },
   surface: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, overflow: 'hidden' },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.md },

@@ -7,6 +7,8 @@ import { useRoom, useScaledText } from './Room.js';
 const FIGURE = /[^ ]{0,5}\d[.,’\u00a0\u202f]\d[\d.,’\u00a0\u202f]*[^ ]{0,4}/g;
 // The margins of the page and of a card, with a little to spare.
 const MARGINS = 72;
+// Text that starts large needs less enlarging, as in the phones' own type scales.
+const LARGEST_DISPLAY = 1.5;
 const SMALLEST = typography.small.fontSize;
 
 /** About how wide a bold digit is, as a share of the font size. */
@@ -30,14 +32,16 @@ function PlainText({ style, ...props }) {
 function TextWithFigure({ length, style, ...props }) {
   const { width, scale } = useRoom();
   const fontSize = Math.max(SMALLEST, Math.floor((width - MARGINS) / (length * DIGIT_WIDTH)));
-  const fits = StyleSheet.flatten(style).fontSize * scale <= fontSize;
+  const fits =
+    StyleSheet.flatten(style).fontSize * Math.min(scale, props.maxFontSizeMultiplier ?? scale) <= fontSize;
   const fitted = { allowFontScaling: false, style: [style, { fontSize, lineHeight: fontSize * 1.3 }] };
   return <PlainText {...props} {...(fits ? { style } : fitted)} numberOfLines={undefined} />;
 }
 
-export function Text({ variant = 'body', tone, align, style, ...props }) {
+export function Text({ variant = 'body', tone, align, style, ...rest }) {
+  const props = variant === 'display' ? { maxFontSizeMultiplier: LARGEST_DISPLAY, ...rest } : rest;
   const color = useToneColor(tone);
-  const styled = [styles[variant], { color, textAlign: align }, style];
+  const styled = [styles.text, styles[variant], { color, textAlign: align }, style];
   const figures = typeof props.children === 'string' && props.children.match(FIGURE);
   if (!figures) return <PlainText style={styled} {...props} />;
   return (
@@ -45,4 +49,8 @@ export function Text({ variant = 'body', tone, align, style, ...props }) {
   );
 }
 
-const styles = StyleSheet.create(typography);
+const styles = StyleSheet.create({
+  // A browser would let one long word widen centred text past its parent.
+  text: { maxWidth: '100%' },
+  ...typography,
+});

@@ -3,9 +3,11 @@ import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space, useTheme } from '../theme/index.js';
 import { Button } from './Button.js';
-import { BarRoom } from './Room.js';
+import { BarRoom, Narrower } from './Room.js';
 import { Text } from './Text.js';
 import { CurrentToastContext } from './ToastProvider.js';
+
+const ACTION_WIDTH = 72;
 
 // Unlike useIsFocused, this also works on a screen shown outside the navigator.
 function useIsInFront() {
@@ -34,12 +36,14 @@ export function ToastBar({ tone }) {
 
   const surface = { backgroundColor: colors[toast.tone ?? 'neutral'].fill };
   return (
-    <BarRoom largest={1.4}>
+    <BarRoom largest={1.3}>
       <View style={styles.layer}>
         <View role="status" style={[styles.bar, surface]}>
-          <Text tone="onFill" style={styles.message}>
-            {toast.message}
-          </Text>
+          <Narrower by={toast.action ? ACTION_WIDTH : 0}>
+            <Text tone="onFill" style={styles.message}>
+              {toast.message}
+            </Text>
+          </Narrower>
           {toast.action && <Button variant="link" tone="onFill" label={toast.action.label} onPress={act} />}
         </View>
       </View>
@@ -58,5 +62,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderRadius: radius.card,
   },
-  message: { flex: 1, paddingVertical: space.md },
+  message: { flex: 1, minWidth: 0, paddingVertical: space.md },
 });

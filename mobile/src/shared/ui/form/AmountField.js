@@ -22,9 +22,10 @@ const OPERATOR_KEYS = [
   { icon: '×', label: 'Times', apply: (text) => text && `${text}×` },
 ];
 const CURRENCY_WIDTH = 52;
+const SMALLEST = 16;
 
-const sizeToFit = (text, room, largest) =>
-  Math.max(16, Math.min(largest, room / (Math.max(1, text.length) * DIGIT_WIDTH)));
+const sizeToFit = (text, room) => room / (Math.max(1, text.length) * DIGIT_WIDTH);
+const paddingFor = (keys) => size.target * keys.length + space.lg;
 
 /** Holds the text as typed, for `readAmount`. A phone's number pad has no + × or −, so they are keys here. */
 export function AmountField({
@@ -53,14 +54,13 @@ export function AmountField({
     inputRef.current.focus();
   }
 
-  // Half a row has no room for the operators.
-  const keys = [...(allowNegative ? [SIGN_KEY] : []), ...(grow ? [] : OPERATOR_KEYS)];
-  const paddingEnd = size.target * keys.length + space.lg;
-  const fontSize = sizeToFit(
-    text,
-    width - 2 * space.lg - CURRENCY_WIDTH - paddingEnd,
-    large ? 40 : 16 * scale,
-  );
+  const roomBeside = (keys) => width - 2 * space.lg - CURRENCY_WIDTH - paddingFor(keys);
+  const signKeys = allowNegative ? [SIGN_KEY] : [];
+  const allKeys = [...signKeys, ...OPERATOR_KEYS];
+  // The operators give way in half a row, and to a single number too long to show beside them.
+  const isTight = grow || (!ARITHMETIC.test(text) && sizeToFit(text, roomBeside(allKeys)) < SMALLEST);
+  const keys = isTight ? signKeys : allKeys;
+  const fontSize = Math.max(SMALLEST, Math.min(large ? 40 : 16 * scale, sizeToFit(text, roomBeside(keys))));
 
   return (
     <Field label={!large && label} hint={note} {...{ error, action, grow }}>
@@ -74,7 +74,7 @@ export function AmountField({
           placeholder="0"
           value={text}
           onChangeText={setValue}
-          style={[styles.input, { paddingEnd, fontSize }, large && styles.large]}
+          style={[styles.input, { paddingEnd: paddingFor(keys), fontSize }, large && styles.large]}
           allowFontScaling={false}
           {...onEnter}
           {...props}

@@ -43,7 +43,7 @@ export function Form({ initialValues, schema, onSubmit, confirmLeave = true, chi
 
   function focusFirst(refusals) {
     const [, inputRef] =
-      [...fields.get()].find(([name]) => refusals.some(({ field }) => field === name)) ?? [];
+      [...fields.get()].find(([name, ref]) => ref && refusals.some(({ field }) => field === name)) ?? [];
     inputRef?.current?.focus();
   }
 
