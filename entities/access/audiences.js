@@ -10,6 +10,9 @@ export const isNarrower = (visibility, than) => VISIBILITIES.indexOf(visibility)
 export const isOpen = (record, reader) =>
   record != null && (record.visibility === 'shared' || record.ownerMemberId === reader.id);
 
+/** A reader who owns nothing, and so gets just what every member does. */
+export const ANYONE = { id: null };
+
 export const everyone = () => true;
 
 export const onOpenAccount = (record, reader, find) => isOpen(find(record.accountId), reader);

@@ -1,5 +1,5 @@
 import { withChildren } from '../category/tree.js';
-import { sum } from '../money/amounts.js';
+import { minorIn } from '../money/amounts.js';
 import { isInPeriod } from './periods.js';
 
 /**
@@ -29,5 +29,4 @@ export const countedIn = ({ budget, coverage, period }, postings) =>
       posting.currency === budget.currency && isInPeriod(period, posting.date) && covers(coverage, posting),
   );
 
-export const sumCountedIn = (standing, postings) =>
-  sum(countedIn(standing, postings).map(({ minor }) => minor));
+export const sumCountedIn = (standing, postings) => minorIn(countedIn(standing, postings));

@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '../dates/days.js';
-import { divideRounded, sum } from '../money/amounts.js';
+import { divideRounded, minorIn } from '../money/amounts.js';
 import { isInPeriod } from './periods.js';
 
 /** How far `today` is through a period, or null outside it. Today is among the days to go. */
@@ -29,9 +29,7 @@ export function paceOf({ period, available }, spending, toCome, today) {
   if (!isInPeriod(period, today)) return { actual: recorded, heading: [], runsOutOn: null };
 
   const now = daysBetween(period.from, today);
-  const everyday = sum(
-    spending.filter(({ date, isBill }) => date <= today && !isBill).map(({ minor }) => minor),
-  );
+  const everyday = minorIn(spending.filter(({ date, isBill }) => date <= today && !isBill));
   const atPace = (days) =>
     Number(divideRounded(BigInt(Math.max(0, everyday)) * BigInt(days), BigInt(now + 1)));
   const bills = runningTotals(period, toCome);

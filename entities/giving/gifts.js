@@ -1,8 +1,8 @@
 import { postingsOf } from '../entry/postings.js';
-import { sum, toMinor } from '../money/amounts.js';
+import { minorIn, toMinor } from '../money/amounts.js';
 import { foldText } from '../text/index.js';
 
-export const NO_RECIPIENT = 'No recipient';
+const NO_RECIPIENT = 'No recipient';
 
 /** Stands for giving that has no category. */
 export const NO_KIND = 'none';
@@ -45,8 +45,6 @@ export function giftOf(entry, find) {
     reference: giving?.reference ?? null,
   };
 }
-
-export const minorIn = (items) => sum(items.map(({ minor }) => minor));
 
 /** Refunds lower the totals, but are not gifts. */
 export const countGifts = (gifts) => gifts.filter(({ isRefund }) => !isRefund).length;

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { addDays } from '../dates/days.js';
-import { fromMinor, sum } from '../money/amounts.js';
+import { fromMinor, minorIn, sum } from '../money/amounts.js';
 import * as giving from './index.js';
 
-const { giftOf, giftsWithin, givingYearOf, isGift, minorIn, stepGivingYear, summarizeGiving } = giving;
+const { giftOf, giftsWithin, givingYearOf, isGift, stepGivingYear, summarizeGiving } = giving;
 
 const CATEGORIES = [{ id: 'giving', isGiving: true }, { id: 'tithe', parentId: 'giving' }, { id: 'food' }];
 const find = (id) => [...CATEGORIES, { id: 'bank', visibility: 'shared' }].find((each) => each.id === id);

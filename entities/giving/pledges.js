@@ -1,9 +1,9 @@
 import { withChildren } from '../category/tree.js';
 import { addDays, addMonths, daysBetween } from '../dates/days.js';
 import { occurrenceIndex, REPEAT_STEPS } from '../dates/repeats.js';
-import { apportion, percentOf, toMinor } from '../money/amounts.js';
+import { apportion, minorIn, percentOf, toMinor } from '../money/amounts.js';
 import { foldText } from '../text/index.js';
-import { giftsOfKinds, giftsWithin, minorIn, moneyGifts } from './gifts.js';
+import { giftsOfKinds, giftsWithin, moneyGifts } from './gifts.js';
 import { monthsLater } from './years.js';
 
 const LUNAR_YEAR_DAYS = 353;

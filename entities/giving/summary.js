@@ -1,17 +1,10 @@
 // Every list of gifts here is newest first.
-import { totalsByCurrency } from '../money/amounts.js';
-import { countGifts, giftsOfKinds, minorIn, moneyGifts } from './gifts.js';
+import { groupBy } from '../groupBy.js';
+import { minorIn, totalsByCurrency } from '../money/amounts.js';
+import { countGifts, giftsOfKinds, moneyGifts } from './gifts.js';
 import { givingYearOf } from './years.js';
 
-function grouped(gifts, keyOf) {
-  const groups = new Map();
-  for (const gift of gifts) {
-    const key = keyOf(gift);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(gift);
-  }
-  return [...groups].map(([key, members]) => ({ key, gifts: members }));
-}
+const grouped = (all, keyOf) => [...groupBy(all, keyOf)].map(([key, gifts]) => ({ key, gifts }));
 
 /** For gifts in one currency: the money given, and apart from it the value of goods and payroll giving. */
 function figuresOf(gifts) {

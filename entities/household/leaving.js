@@ -1,12 +1,11 @@
 // A person who leaves takes what only they could see, and their balance-only accounts.
+import { ANYONE } from '../access/audiences.js';
 import { isEntitled } from '../access/view.js';
 import { maskEntry } from '../entry/bridges.js';
+import { STAMPS } from '../records/declare.js';
 import { mapLinks } from '../records/links.js';
 import { DECLARATIONS, declarationOf } from '../records/types.js';
 import { adopt } from './adopt.js';
-
-const STRANGER = { id: null };
-const STAMPS = ['id', 'householdId', 'createdBy', 'updatedBy', 'updatedAt'];
 
 const idOfRow = (row) => row.record.id;
 
@@ -17,7 +16,7 @@ const sidesOf = ({ type, record }) =>
 function isPersonal(row, member, ledger) {
   const { type, record } = row;
   if (type === 'account') return record.ownerMemberId === member.id && record.visibility !== 'shared';
-  return isEntitled(row, member, ledger) && !isEntitled(row, STRANGER, ledger);
+  return isEntitled(row, member, ledger) && !isEntitled(row, ANYONE, ledger);
 }
 
 /** Every row, deleted ones too, that the member owns, that goes with them, or that links to one that goes. */
@@ -42,7 +41,7 @@ async function survey(ledger, member) {
 /** A bridge as a household that has only one of its sides stores it: the masked view from that side. */
 function cutBridge(entry, isHere, ledger) {
   const findOpen = (id) => (id && isHere(id) ? { ...ledger.find(id), visibility: 'shared' } : undefined);
-  const mask = maskEntry(entry, STRANGER, findOpen);
+  const mask = maskEntry(entry, ANYONE, findOpen);
   if (!mask?.only) return { ...entry, ...mask?.replace };
 
   const { fieldList, derivedList } = declarationOf('entry');

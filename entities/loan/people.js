@@ -1,4 +1,5 @@
 // These take loans as `loanStanding` gives them.
+import { groupBy } from '../groupBy.js';
 import { sum, totalsByCurrency } from '../money/amounts.js';
 import { foldText } from '../text/index.js';
 
@@ -36,14 +37,8 @@ function personOf([key, loans], firstCurrency) {
 
 /** Loans by person, whatever the case, accents and spaces of the name. Whoever is due first comes first. */
 export function loansByPerson(loans, firstCurrency) {
-  const groups = new Map();
-  for (const loan of loans) {
-    const key = personKeyOf(loan);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(loan);
-  }
   const orderOf = ({ dueDay, key }) => `${dueDay ?? 'never'} ${key}`;
-  return [...groups]
+  return [...groupBy(loans, personKeyOf)]
     .map((group) => personOf(group, firstCurrency))
     .sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
 }

@@ -41,6 +41,9 @@ export const fromMinor = (minor, currency) => unscaled(minor, decimalsOf(currenc
 
 export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
+/** The total of `{ minor }` items in one currency. */
+export const minorIn = (items) => sum(items.map(({ minor }) => minor));
+
 /** `minor` times a decimal string, such as a quantity. */
 export function multiply(minor, factor) {
   const [numerator, denominator] = asFraction(factor);

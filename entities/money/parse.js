@@ -10,6 +10,8 @@ const MAX_LENGTH = 200;
 const MAX_DIGITS = LIMITS.amountDigits;
 const NOT_AN_AMOUNT = 'Enter the amount in digits, such as 45.';
 
+// A pasted date would otherwise be worked out as a sum.
+const DATE = /^(\d{4}-\d\d-\d\d|\d\d?([/-])\d\d?\2\d{4})$/;
 // "12.-", "12:-" and "500/-" all say that there are no cents.
 const NO_CENTS = /(\d)[.,:/]-{1,2}(?! ?\d)/g;
 // A dot after a letter belongs to the sign ("Rs.500"), not to the number.
@@ -94,7 +96,8 @@ export function parseAmount(text, { currency, locale, allowNegative = false }) {
   if (typed.length > MAX_LENGTH) return { error: 'That is too long to be an amount.' };
   const expression = asExpression(typed, locale);
   if (!expression) return { error: 'Enter an amount.' };
-  if (!/\d/.test(expression) || /^\s*0x/i.test(typed)) return { error: NOT_AN_AMOUNT };
+  if (!/\d/.test(expression) || DATE.test(expression) || /^\s*0x/i.test(typed))
+    return { error: NOT_AN_AMOUNT };
 
   const { numerator, denominator, error } = readSum(expression, { currency, locale });
   if (error) return { error };

@@ -103,6 +103,8 @@ test('parseAmount names the cause instead of guessing', () => {
     ['1,23,4', /separators/],
     ['12 50', /separators/],
     ['1,234 567', /separators/],
+    ['2027-01-05', /in digits/],
+    ['5/1/2027', /in digits/],
     ['5+', /missing a number/],
     ['5/0', /zero/],
     ['-5', /below zero/],

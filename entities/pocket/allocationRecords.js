@@ -4,7 +4,7 @@ import { mayChange } from '../access/permissions.js';
 import { fromMinor, sum, toMinor } from '../money/amounts.js';
 import { derivedId } from '../records/derivedId.js';
 
-export const isTransferRow = ({ type }) => type === 'entry';
+const isTransferRow = ({ type }) => type === 'entry';
 
 const targetIdOf = ({ record }) => record.pocketId ?? record.budgetId ?? record.toAccountId;
 

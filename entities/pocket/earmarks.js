@@ -3,7 +3,7 @@ import { balanceOf } from '../account/totals.js';
 import { invalid } from '../errors.js';
 import { toBigMinor } from '../money/amounts.js';
 
-export const earmarkedIn = (account, pockets) =>
+const earmarkedIn = (account, pockets) =>
   pockets
     .filter(({ accountId }) => accountId === account.id)
     .reduce((total, { allocated }) => total + toBigMinor(allocated, account.currency), 0n);

@@ -1,5 +1,7 @@
 import { everyone } from '../access/audiences.js';
 
+export const STAMPS = ['id', 'householdId', 'createdBy', 'updatedBy', 'updatedAt'];
+
 /**
  * Declares a record type. Validation, permissions, views, storage and sync are all driven from it;
  * docs/architecture.md explains each key.
@@ -8,9 +10,8 @@ export function declareRecord(declaration) {
   const { fields, derived = {}, seenBy, mayCreate = seenBy ?? everyone } = declaration;
   const fieldList = Object.entries(fields);
   const derivedList = Object.entries(derived);
-  const stamps = ['id', 'householdId', 'createdBy', 'updatedBy', 'updatedAt'];
   const viewFields = declaration.viewFields ?? [
-    ...stamps,
+    ...STAMPS,
     ...(declaration.owned ? ['ownerMemberId'] : []),
     ...Object.keys({ ...fields, ...derived }),
   ];

@@ -1,6 +1,6 @@
 // The phone shows the server's records with its queued Saves applied on top. New records from the
 // server go in underneath: lift the Saves off, store the records, and apply the Saves again.
-import { applyChanges, isEntitled, Ledger, RuleError } from '@household-budget/entities';
+import { ANYONE, applyChanges, isEntitled, Ledger, RuleError } from '@household-budget/entities';
 import { asRow, replaceRows, sourceOf } from './records.js';
 
 const idsOf = (rows) => rows.map(({ record }) => record.id);
@@ -10,8 +10,6 @@ export async function rehearse(ledger, changes, writer) {
   const results = await applyChanges(ledger, changes, { writer, now: Infinity });
   return { results, rows: ledger.changedRows() };
 }
-
-const ANYONE = { id: null };
 
 /** The rows that a rehearsal would show to other members, and that they do not get now. */
 export const publishedRows = (ledger) =>
