@@ -3,6 +3,8 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { temporaryFolder } from '../../../../server/testing/command.js';
+import { limitFiles, NEEDS_FILE_LIMITS } from '../../../../server/testing/disk.js';
 import { assertHas, make } from '../../../../server/testing/index.js';
 import { newId, put } from '../store/changes.js';
 import { createDevice, withFaults } from '../testing/device.js';
@@ -79,6 +81,23 @@ for (const fault of ['killed', 'full']) {
     await assertLikeFreshPhone(samPhone, sam);
   });
 }
+
+test(
+  "when the server's disk is full, a Save waits with the reason and then goes",
+  NEEDS_FILE_LIMITS,
+  async (t) => {
+    const { sam, cash, samPhone } = await openCouple(t, {
+      dataDir: temporaryFolder(),
+      logStream: { write() {} },
+    });
+    const entry = await samPhone.save('entry', make.expense(cash));
+    const makeRoom = limitFiles(process.pid, 1);
+    const { message } = await samPhone.store.sync().finally(makeRoom);
+    assert.match(message, /server's disk is full/);
+    await samPhone.store.sync();
+    assert.ok(await sam.view(entry));
+  },
+);
 
 const overwrite = (file, from) => writeFileSync(file, readFileSync(file).fill(7, from));
 

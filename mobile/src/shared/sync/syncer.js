@@ -4,8 +4,9 @@ import { createPusher } from './push.js';
 
 const OUT_OF_SPACE = 'This device is out of storage. Free some space and sync again.';
 
-// SQLite's words, which Android's AsyncStorage uses too, and then a browser's.
-const messageOf = ({ message }) => (/disk is full|quota/i.test(message) ? OUT_OF_SPACE : message);
+// SQLite's words, which Android's AsyncStorage uses too, and then a browser's. A reply is about the server's disk.
+const messageOf = ({ message, status }) =>
+  !status && /disk is full|quota/i.test(message) ? OUT_OF_SPACE : message;
 
 /**
  * Runs one exchange at a time. `status` is `{ phase, message, received }`, where `phase` is 'syncing',
