@@ -41,7 +41,7 @@ test('a member records a gift offline, gives again, ticks off a receipt and merg
   await assertAccessible(sam);
 
   await tap(sam, /Missing receipts/);
-  await tap(sam, 'Receipt received from Foodbank');
+  await tap(sam, 'Got it: the receipt from Foodbank');
   await sees(sam, 'No receipts are missing');
   await goBack(sam);
   await tap(sam, /Foodbank/);

@@ -10,7 +10,7 @@ export function MissingReceiptRow({ gift }) {
     await mark(gift);
     toast('Receipt received', { action: { label: 'Undo', onPress: () => mark(gift, false) } });
   }
-  const label = `Receipt received from ${gift.recipient}`;
-  const tick = <Button variant="secondary" icon="check" iconOnly label={label} onPress={received} />;
+  const label = `Got it: the receipt from ${gift.recipient}`;
+  const tick = <Button variant="link" label="Got it" aria-label={label} onPress={received} />;
   return <GiftRow gift={gift} initial={null} trailing={mayChange && tick} />;
 }

@@ -28,7 +28,7 @@ export function RenameSheet({ gift, onRenamed, onClose }) {
     const outcome = await rename(gift.recipientKey, namesakeOf(name)?.name ?? name.trim());
     onClose();
     if (outcome.renamedIds.length > 0) onRenamed(outcome.renamedIds[0]);
-    toast(outcomeOf(outcome));
+    toast(outcomeOf(outcome), { action: { label: 'Undo', onPress: outcome.undo } });
   }
 
   return (

@@ -59,6 +59,7 @@ export function YearPicker({ range, onRange }) {
   const { me, household } = useDirectory();
   const nameOf = useRangeName();
   const [sheet, setSheet] = useState(null);
+  const dates = datesOf(range, locale);
   const step = (count) => () => onRange(stepGivingYear(range, count, household.givingYearStart));
   function choose(chosen) {
     setSheet(null);
@@ -68,7 +69,12 @@ export function YearPicker({ range, onRange }) {
   return (
     <Stack gap="xs">
       <Stepper label={nameOf(range)} unit="year" onPrevious={step(-1)} onNext={step(1)} />
-      <Button variant="link" icon="🗓️" label={datesOf(range, locale)} onPress={() => setSheet('range')} />
+      <Button
+        variant="link"
+        icon="🗓️"
+        label={nameOf(range) === dates ? 'Change the dates' : dates}
+        onPress={() => setSheet('range')}
+      />
       {sheet && (
         <Sheet title={sheet === 'range' ? 'Dates' : 'Giving year'} onClose={() => setSheet(null)}>
           {sheet === 'range' ? (

@@ -135,9 +135,10 @@ test('a merge changes what the member may edit, over several Saves, and counts t
   await member.push(
     Array.from({ length: 230 }, () => member.change('entry', giftTo('FOODBANK', bank, '1', { notes }))),
   );
-  const { store } = await openPhone(member);
+  const phone = await openPhone(member);
+  const { store } = phone;
 
-  const { renamedIds, left } = await renameRecipient(store, 'foodbank', 'Food bank');
+  const { renamedIds, left, undo } = await renameRecipient(store, 'foodbank', 'Food bank');
   assert.deepEqual([renamedIds.length, left], [230, { gifts: 1, plans: 1 }]);
   await store.flush();
   const [{ byRecipient }] = await loadGivingYear((await openPhone(owner)).store, YEAR, make.DAY);
@@ -146,6 +147,16 @@ test('a merge changes what the member may edit, over several Saves, and counts t
     ['Food bank 23000', 'Foodbank 500'],
   );
   assert.equal((await loadPledges(store, make.DAY, { id: own.id }))[0].given, 23_000);
+
+  await phone.save('entry', { ...(await store.get(renamedIds[0])), notes: 'Edited meanwhile' });
+  await undo();
+  const [undone] = await loadGivingYear(store, YEAR, make.DAY);
+  assert.deepEqual(
+    undone.byRecipient.map(({ minor }) => minor),
+    [23_500],
+  );
+  assert.equal((await store.get(own.id)).recipient, own.recipient);
+  assert.equal((await store.get(renamedIds[0])).notes, 'Edited meanwhile');
 });
 
 test('a renewed pledge leaves this year’s alone, and the server refuses a bad one', async (t) => {
