@@ -42,7 +42,7 @@ export function PaceCard({ standing, bills, today }) {
       <LineChart
         summary={`Spending day by day. ${outlook}`}
         lines={lines}
-        limit={{ value: available, label: money(available, budget.currency) }}
+        limit={{ value: available, label: `Available ${money(available, budget.currency)}` }}
         labels={[period.from, period.to].map(plainDay)}
       />
       <Text variant="caption" tone="muted">

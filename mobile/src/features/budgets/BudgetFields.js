@@ -15,7 +15,7 @@ import { categoryOption, offeredCategories } from '../categories/labels.js';
 import { likeliestFirst } from '../entryForm/CategoryFields.js';
 import { useMayKeep } from './hooks.js';
 import { ReachField } from './LimitSheet.js';
-import { PeriodFields } from './PeriodFields.js';
+import { PeriodDates, PeriodField } from './PeriodFields.js';
 import { PeriodsPreview } from './PeriodsPreview.js';
 import { hasNewLimit, hasValidDates, usualName } from './values.js';
 
@@ -76,12 +76,20 @@ export function BudgetFields({ saved, today }) {
   const people = members
     .filter(({ id, leftAt }) => !leftAt || id === scopeId)
     .map(({ id, displayName }) => ({ value: id, label: displayName }));
+  const dates = <PeriodDates saved={saved} today={today} />;
+  const leadsWithDates = Boolean(saved) || values.period === 'custom';
 
   return (
     <>
       <SegmentedField name="scope" label="Covers" hideLabel options={SCOPES} onChange={clearScope} />
       {scope === 'category' && (
-        <ChipsField name="scopeId" label="Category" options={allOptions} onChange={clearNarrowing} />
+        <ChipsField
+          name="scopeId"
+          label="Category"
+          options={allOptions}
+          limit={5}
+          onChange={clearNarrowing}
+        />
       )}
       {scope === 'member' && <ChipsField name="scopeId" label="Member" options={people} />}
       <AmountField
@@ -91,12 +99,17 @@ export function BudgetFields({ saved, today }) {
         hint={`The most to spend ${PERIOD_NOUNS[values.period]}.`}
       />
       {hasNewLimit(values, saved, today) && <ReachField period={nearestPeriod(saved, today)} />}
+      <PeriodField saved={saved} today={today} />
+      {leadsWithDates && dates}
       {!mayShare && (
         <Notice icon="🔒">Only you will see this budget. The owner and admins manage shared ones.</Notice>
       )}
-      <Disclosure label="Name, period, rollover and more" initiallyOpen={Boolean(saved)}>
+      <Disclosure
+        label={`Name, ${leadsWithDates ? '' : 'first day, '}rollover and more`}
+        initiallyOpen={Boolean(saved)}
+      >
         <TextField name="name" label="Name" placeholder={usualName(values, find)} />
-        <PeriodFields saved={saved} today={today} />
+        {!leadsWithDates && dates}
         <SegmentedField
           name="rollover"
           label="Rollover"

@@ -41,7 +41,11 @@ export function BudgetsToWatch() {
           key={standing.budget.id}
           icon={budgetIcon(standing.budget, find)}
           title={budgetTitle(standing.budget)}
-          subtitle={inWords(warningOf(standing), describeDaysToGo(periodProgress(standing, today).daysToGo))}
+          subtitle={inWords(
+            warningOf(standing),
+            describeDaysToGo(periodProgress(standing, today).daysToGo),
+            standing.onlyMine !== 0 && '🔒 With what only you see',
+          )}
           value={describeLeft(standing.left, standing.budget.currency)}
           valueTone={toneOf(standing)}
           onPress={() => navigation.navigate('Budget', { id: standing.budget.id })}

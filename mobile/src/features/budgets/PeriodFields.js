@@ -16,14 +16,19 @@ const START_HINTS = {
   year: 'Years start on this date.',
 };
 
-export function PeriodFields({ saved, today }) {
+export function PeriodField({ saved, today }) {
   const { values } = useForm();
-  const isCustom = values.period === 'custom';
   const resetDates = (period, { setValues }) => {
     if (period === values.period) return;
     const { start, end } = period === saved?.period ? saved : usualDates(period, today);
     setValues((current) => ({ ...current, start, end }));
   };
+  return <SegmentedField name="period" label="Period" options={PERIODS} onChange={resetDates} />;
+}
+
+export function PeriodDates({ saved, today }) {
+  const { values } = useForm();
+  const isCustom = values.period === 'custom';
 
   function describeChange() {
     if (values.redraw) return 'Every period is worked out again from the first day above.';
@@ -33,7 +38,6 @@ export function PeriodFields({ saved, today }) {
 
   return (
     <>
-      <SegmentedField name="period" label="Period" options={PERIODS} onChange={resetDates} />
       <Stack row align="flex-start">
         <DateField grow name="start" label="First day" hint={START_HINTS[values.period]} />
         <DateField grow name="end" label={isCustom ? 'Last day' : 'Stops after'} optional={!isCustom} />

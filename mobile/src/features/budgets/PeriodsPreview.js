@@ -19,6 +19,8 @@ function LookBack({ today }) {
   );
   const setLimit = (minor) =>
     setValues((current) => ({ ...current, limit: amountText(fromMinor(minor, currency)) }));
+  const hasPast = query.isError || query.data?.periods.some(({ spent }) => spent !== 0);
+  if (!hasPast) return null;
   return (
     <Card icon="🕘" title="It would have spent">
       <Loaded query={query}>
