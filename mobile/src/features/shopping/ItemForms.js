@@ -31,9 +31,14 @@ export function AddItemForm({ list: { id: listId, currency } }) {
   const store = useStore();
 
   async function submit(values, { setValues }) {
-    await addItem(store, { id: newId(), listId, ...fieldsOf(values, currency) });
-    // The next item may be half typed already.
-    setValues((current) => (current === values ? { ...BLANK } : current));
+    // Cleared first, or the next item would be typed onto the end of this one.
+    setValues(() => BLANK);
+    try {
+      await addItem(store, { id: newId(), listId, ...fieldsOf(values, currency) });
+    } catch (error) {
+      setValues(() => values);
+      throw error;
+    }
   }
 
   return (
