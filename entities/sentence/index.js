@@ -2,14 +2,15 @@ import { readAccounts } from './accounts.js';
 import { amountOf, currencyOf, readFigure } from './amount.js';
 import { findCategory, givingCategory, isCategoryWord, kindOfCategory, namesIncome } from './category.js';
 import { readDate } from './date.js';
-import { readShop } from './shop.js';
+import { readLoan, readMember } from './people.js';
+import { readBareShop, readShop } from './shop.js';
 import { readTransfer } from './transfer.js';
 import { CUES, FILLERS } from './vocabulary.js';
 import { claim, keyOf, phraseKey, phrasesOf, textOf, wordsOf } from './words.js';
 
 const MAX_LENGTH = 500;
 
-function householdOf({ accounts = [], categories = [], currency }) {
+function householdOf({ accounts = [], categories = [], shops = [], members = [], currency }) {
   const [open, offered] = [accounts, categories].map((records) =>
     records.filter(({ archived }) => !archived),
   );
@@ -17,6 +18,8 @@ function householdOf({ accounts = [], categories = [], currency }) {
     allAccounts: accounts,
     accounts: open,
     categories: offered,
+    shops,
+    members,
     currencies: [currency, ...open.map((account) => account.currency)],
     isCategoryWord: (key, options) => isCategoryWord(key, offered, options),
   };
@@ -70,18 +73,21 @@ function readPurpose(sentence, text, { categories }) {
   const isGiving = kind === 'expense' && CUES.giving.test(text);
   const category = isGiving && !found.category?.isGiving ? givingCategory(categories) : found.category;
   if (found.isName && category === found.category) claim(found.words, 'category');
-  return { kind, categoryId: category?.id ?? null, isRefund: stated.isRefund, isGiving };
+  const purpose = { kind, categoryId: category?.id ?? null, isRefund: stated.isRefund, isGiving };
+  return { purpose, categoryWords: found.words ?? [] };
 }
 
-function readLoan(text, counterparty) {
-  const direction = ['borrowed', 'lent'].find((cue) => CUES[cue].test(text));
-  return direction ? { direction, counterparty } : null;
+/** The two ends of money given to `member`. */
+function transferTo(member, mentions, { accounts }) {
+  const to = accounts.find(({ id }) => id === member.accountId) ?? null;
+  return { from: mentions.find(({ account }) => account !== to)?.account ?? null, to };
 }
 
 /**
  * Fills an entry form from a sentence such as "45 fuel from cash". What is not said is null, except that
  * `date` is today. `amount` is in `currency`: the one said, else the account's, else the context's.
- * Lending and borrowing give `loan: { direction, counterparty }` and no `kind`.
+ * Lending, borrowing and paying back give `loan: { direction, counterparty, isRepayment }` and no `kind`.
+ * The context may list the `shops` in use, and the other `members` as `{ displayName, accountId }`.
  */
 export function parseSentence(typed, context) {
   const household = householdOf(context);
@@ -93,17 +99,20 @@ export function parseSentence(typed, context) {
     () => [readDate(sentence, context), readFigure(sentence, household)],
   );
   const text = sentence.map((word) => word.text).join(' ');
+  const member = readMember(sentence, text, household);
   const shop = readShop(sentence, text, household);
+  const loan = member ? null : readLoan(sentence, text, shop, household);
   const likelyCurrency = currencyOf(figure, household.currencies) ?? context.currency;
   const mentions = readAccounts(sentence, { ...household, currency: likelyCurrency });
-  const purpose = readPurpose(sentence, text, household);
-  const loan = readLoan(text, shop);
+  const { purpose, categoryWords } = readPurpose(sentence, text, household);
 
   const mayBeTransfer = purpose.kind === 'expense' && !purpose.isRefund && !loan;
   const hasPurpose = Boolean(purpose.categoryId || shop);
-  const transfer =
-    mayBeTransfer &&
-    readTransfer(sentence, text, { ...household, mentions, currency: likelyCurrency, hasPurpose });
+  const transfer = member
+    ? transferTo(member, mentions, household)
+    : mayBeTransfer &&
+      readTransfer(sentence, text, { ...household, mentions, currency: likelyCurrency, hasPurpose });
+  const isPurchase = purpose.kind === 'expense' && !transfer && !loan;
   const account = transfer
     ? transfer.from
     : (mentions.find(({ direction }) => direction) ?? mentions[0])?.account;
@@ -112,7 +121,7 @@ export function parseSentence(typed, context) {
 
   return {
     ...purpose,
-    shop,
+    shop: shop ?? (isPurchase ? readBareShop(sentence, categoryWords, household) : null),
     ...((transfer || loan) && { kind: loan ? null : 'transfer', categoryId: null, shop: null }),
     amount: amountOf(figure, currency, context.locale),
     currency,

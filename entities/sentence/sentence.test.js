@@ -45,12 +45,49 @@ test('a loan is never taken for spending or income', () => {
     ['lent 50 to Sam from cash', { direction: 'lent', counterparty: 'Sam' }],
     ['lent Sam 50', { direction: 'lent', counterparty: 'Sam' }],
     ['borrowed 50 from dad', { direction: 'borrowed', counterparty: 'dad' }],
-    ['Dad lent me 50', { direction: 'borrowed', counterparty: null }],
+    ['Dad lent me 50', { direction: 'borrowed', counterparty: 'Dad' }],
+    ['Sam borrowed 50', { direction: 'lent', counterparty: 'Sam' }],
+    ['I borrowed 50', { direction: 'borrowed', counterparty: null }],
+    ['Sam paid me back 50', { direction: 'lent', counterparty: 'Sam', isRepayment: true }],
+    ['my uncle joe repaid 50 in cash', { direction: 'lent', counterparty: 'uncle joe', isRepayment: true }],
+    ['got paid back 50 from Sam', { direction: 'lent', counterparty: 'Sam', isRepayment: true }],
+    ['paid sam back 50', { direction: 'borrowed', counterparty: 'sam', isRepayment: true }],
+    ['I paid back Sam 50', { direction: 'borrowed', counterparty: 'Sam', isRepayment: true }],
+    ['repaid 50 to dad', { direction: 'borrowed', counterparty: 'dad', isRepayment: true }],
   ];
   for (const [sentence, loan] of cases) {
     const entry = parseSentence(sentence, SMALL_HOUSEHOLD);
-    assert.deepEqual([entry.kind, entry.amount, entry.loan], [null, '50.00', loan]);
+    assert.deepEqual(
+      [entry.kind, entry.amount, entry.loan],
+      [null, '50.00', { isRepayment: false, ...loan }],
+    );
   }
+});
+
+test('the household’s own shops and members are known in any letter case', () => {
+  const household = {
+    ...SMALL_HOUSEHOLD,
+    accounts: [...SMALL_HOUSEHOLD.accounts, { id: 'tomi', name: 'Tomi pocket money', currency: 'USD' }],
+    shops: ['Aldi', 'Fuel', 'Sam'],
+    members: [
+      { displayName: 'Tomi', accountId: 'tomi' },
+      { displayName: 'Ruth Okafor', accountId: null },
+    ],
+  };
+  const cases = [
+    ['aldi groceries 54.30', 'expense 54.30 - groceries | shop=Aldi'],
+    ['fuel 45', 'expense 45.00 - fuel'],
+    ['lunch with sam 12', 'expense 12.00 - eating-out'],
+    ['gave tomi 15', 'transfer 15.00 ->tomi -'],
+    ['sent 15 to Tomi from joint for lunch', 'transfer 15.00 joint>tomi -'],
+    ['paid Ruth back 20 in cash', 'transfer 20.00 cash -'],
+    ['move 5 from cash to tomi pocket money', 'transfer 5.00 cash>tomi -'],
+    ['taxi to Ruth 12', 'expense 12.00 - -'],
+  ];
+  assert.deepEqual(
+    cases.map(([sentence]) => [sentence, describe(parseSentence(sentence, household), household)]),
+    cases,
+  );
 });
 
 test('a text too long to be a sentence fills nothing', () => {

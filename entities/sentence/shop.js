@@ -1,11 +1,13 @@
+import { foldText } from '../text/index.js';
 import { accountsCalled } from './accounts.js';
-import { CUES, DETERMINERS, FILLERS } from './vocabulary.js';
-import { claim, isCapitalised, keyOf, textOf } from './words.js';
+import { CUES, DETERMINERS, FILLERS, MONTHS, NOT_ACCOUNTS } from './vocabulary.js';
+import { claim, isCapitalised, keyOf, phrasesOf, textOf } from './words.js';
 
 const JOINERS = /^(and|&|of|the)$/;
 const PLACES = /^(home|work|school|night|noon|least|shop|shops|store|mall|airport|station|atm|charity)$/;
 
-function nameFrom(sentence, start, { allAccounts, isCategoryWord }) {
+/** The words from `start` that read as one name. */
+export function nameAt(sentence, start, { allAccounts, isCategoryWord }) {
   const name = [];
   for (let index = start; sentence[index]?.role === null; index += 1) {
     const [word, next] = [sentence[index], sentence[index + 1]];
@@ -17,7 +19,8 @@ function nameFrom(sentence, start, { allAccounts, isCategoryWord }) {
     }
     if (FILLERS.has(word.text) && !(isProper && word.text === 'buy')) break;
     if (name.length > 0) {
-      const isAccount = accountsCalled([word], allAccounts).length > 0;
+      const isAccount =
+        accountsCalled([word], allAccounts).length > 0 && !NOT_ACCOUNTS.has(keyOf([name.at(-1), word]));
       const fillsField = isAccount || isCategoryWord(word.stem, { exactly: true });
       if (/^\p{Ll}/u.test(word.raw) && (isProper || fillsField)) break;
     }
@@ -63,7 +66,7 @@ function nameAfterPreposition(sentence, text, household) {
     for (const [index, word] of sentence.entries()) {
       if (word.role || word.text !== preposition) continue;
       const article = DETERMINERS.has(sentence[index + 1]?.text) ? sentence[index + 1] : null;
-      const name = nameFrom(sentence, index + (article ? 2 : 1), household);
+      const name = nameAt(sentence, index + (article ? 2 : 1), household);
       if (name.length === 0 || !leadsToName(sentence, index, name, text)) continue;
       if (isOtherField(name, preposition, household)) continue;
       if (article && preposition === 'at' && !name.some(isCapitalised)) continue;
@@ -74,19 +77,56 @@ function nameAfterPreposition(sentence, text, household) {
 }
 
 /** The person in "paid Sam 20" or "lent dad 50". */
-function nameAfterVerb(sentence, household) {
+function nameAfterVerb(sentence, text, household) {
   const verb = sentence.findIndex(({ text }) => CUES.paying.test(text) || CUES.lent.test(text));
-  const name = verb < 0 ? [] : nameFrom(sentence, verb + 1, household);
-  if (name.length === 0 || sentence[verb + 1 + name.length]?.role !== 'amount') return null;
-  const isPerson = isCapitalised(name[0]) || CUES.lent.test(sentence[verb].text);
+  const pastBack = (index) => (sentence[index]?.text === 'back' ? index + 1 : index);
+  const start = pastBack(verb + 1);
+  const name = verb < 0 ? [] : nameAt(sentence, start, household);
+  if (name.length === 0 || sentence[pastBack(start + name.length)]?.role !== 'amount') return null;
+  const isPerson = isCapitalised(name[0]) || CUES.lent.test(sentence[verb].text) || CUES.repayment.test(text);
   return isPerson && !isOtherField(name, 'to', household) && !household.isCategoryWord(keyOf(name), {})
     ? name
     : null;
 }
 
-/** Claims and returns the shop, payee or payer, as it was typed. */
-export function readShop(sentence, text, household) {
-  const name = nameAfterPreposition(sentence, text, household) ?? nameAfterVerb(sentence, household) ?? [];
+/** One of the household's own shops, unless the word is as likely a category, an account or company kept. */
+function knownName(sentence, { shops, allAccounts, isCategoryWord }) {
+  const known = new Set(shops.map(foldText));
+  const isShop = ({ words, start }) =>
+    known.has(foldText(textOf(words))) &&
+    !/^(with|for)$/.test(sentence[start - 1]?.text ?? '') &&
+    !isCategoryWord(keyOf(words), { exactly: true }) &&
+    accountsCalled(words, allAccounts).length === 0;
+  return phrasesOf(sentence).find(isShop)?.words;
+}
+
+function claimName(name = []) {
   claim(name, 'shop');
   return textOf(name) || null;
+}
+
+/** Claims and returns the shop, payee or payer, as the household spells it or else as it was typed. */
+export function readShop(sentence, text, household) {
+  const typed = claimName(
+    nameAfterPreposition(sentence, text, household) ??
+      nameAfterVerb(sentence, text, household) ??
+      knownName(sentence, household),
+  );
+  return typed && (household.shops.find((shop) => foldText(shop) === foldText(typed)) ?? typed);
+}
+
+/**
+ * Claims and returns a proper name that stands alone beside the amount, as in "Aldi 54.30". It runs last,
+ * and leaves `categoryWords`, which led to the category.
+ */
+export function readBareShop(sentence, categoryWords, { isCategoryWord }) {
+  const isProper = (word) =>
+    isCapitalised(word) && !FILLERS.has(word.text) && !MONTHS.has(word.text) && !categoryWords.includes(word);
+  const isEdge = (word) => !word || Boolean(word.role) || FILLERS.has(word.text);
+  const standsAlone = ({ start, end }) =>
+    // A keyboard capitalises whatever comes first, so there only the amount may follow.
+    start === 0 ? sentence[end]?.role === 'amount' : sentence[start - 1].role && isEdge(sentence[end]);
+  const isShop = (phrase) =>
+    phrase.words.every(isProper) && standsAlone(phrase) && !isCategoryWord(keyOf(phrase.words), {});
+  return claimName(phrasesOf(sentence).find(isShop)?.words);
 }

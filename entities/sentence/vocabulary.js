@@ -10,7 +10,7 @@ export const FILLERS = new Set([
   ...PREPOSITIONS,
   ...setOf(`i we me us it just and was were is each cost costs total spent spend paid pay bought buy got
     received gave sent move moved transfer transferred withdrew withdraw deposited donated refund refunded
-    put add took send receive donate lent borrowed back earned income withdrawal deposit payment w/`),
+    put add took send receive donate lent loaned borrowed repaid back earned income withdrawal deposit payment w/`),
 ]);
 
 export const ACCOUNT_DIRECTIONS = new Map([
@@ -38,6 +38,10 @@ export const ACCOUNT_NOUNS = setOf('account acct acc card');
 export const NOT_ACCOUNTS = new Set(
   keysOf(`birthday_card gift_card christmas_card greeting_card sim_card memory_card travel_card bus_card
     bank_fee bank_charge food_bank power_bank new_wallet new_purse phone_credit cash_back visa_fee`),
+);
+
+export const MONTHS = setOf(
+  'january february march april may june july august september october november december',
 );
 
 export const UNITS =
@@ -80,9 +84,11 @@ export const DOUBTFUL_SIGNS = setOf(
 export const CUES = {
   borrowed: /\b(borrow(ed)?|(lent|loaned) (me|us))\b/,
   lent: /\b(lent|lend|loaned)\b/,
+  repayment: /\b(repa(id|y)|(paid|pay|pays) (\S+ ){0,3}back)\b/,
+  loanVerb: /^(lent|loaned|borrowed|paid|repaid)$/,
   refund: /\b(refund(ed|s)?|returned(?! from| home)|money back|got .*back)\b/,
   income:
-    /\b(receive[ds]?|recieved|earn(ed|t)?|sold|won|income|(got|get|was|been) paid|(paid|gave|sent) (me|us)|got \S*\d\S*( cash| dollars| euros| pounds| bucks| quid)?( from| for| in| into|$)|cashback|tax (refund|rebate))\b|^\+/,
+    /\b(receive[ds]?|recieved|earn(ed|t)?|sold|won|income|(got|get|was|been) paid|(paid|repaid|gave|sent) (me|us)|got \S*\d\S*( cash| dollars| euros| pounds| bucks| quid)?( from| for| in| into|$)|cashback|tax (refund|rebate))\b|^\+/,
   spending:
     /^((i|we) )?(just )?(paid|pay|spent|spend|bought|buy)\b(?! (in|me|us)\b|.* into\b)|\b(fees?|charges?)\b/,
   withdrawal:
@@ -92,7 +98,7 @@ export const CUES = {
   saving: /^((i|we) )?(saved?|(set|put) (\S+ )?aside)\b/,
   giving:
     /\b(donat(e|ed|ions?)|tith(e|es|ed|ing)|zaka[th]|sadaqah?|offering|charity|(gave|\d to) (.* )?(church|mosque|temple|food ?bank))\b/,
-  paying: /\b(paid|pay|gave|give|sent|send|transfer(red)?)\b/,
+  paying: /\b(paid|pay|repaid|repay|gave|give|sent|send|transfer(red)?)\b/,
   buying: /\b(bought|buy|ordered|got)\b/,
   payingOff: /\b(paid|pay|paying|repaid|repay|cleared|settled?)( off| down)?( the| my| our)?$/,
   bill: /^(bill|payment|repayment|statement|balance)$/,

@@ -65,6 +65,16 @@ eating out 54 joint | expense 54.00 joint eating-out
 ate out 54 | expense 54.00 - eating-out
 gas bill 90 | expense 90.00 - -
 shoes 60 | expense 60.00 - -
+Aldi 54.30 | expense 54.30 - - | shop=Aldi
+Home Bargains 12 yesterday by card | expense 12.00 card - | shop=Home Bargains | date=2027-01-05
+groceries 54.30 Aldi | expense 54.30 - groceries | shop=Aldi
+Shoes 60 | expense 60.00 - -
+Grocries 22 | expense 22.00 - groceries
+New tyres 200 | expense 200.00 - -
+January rent 900 | expense 900.00 - rent
+rent 900 January | expense 900.00 - rent
+donated 5 to food bank from cash | expense 5.00 cash giving | shop=food bank | isGiving=true
+repaid the card 400 | transfer 400.00 ->card -
 20 at Costco | expense 20.00 - - | shop=Costco
 54.10 at Trader Joe's with visa | expense 54.10 card - | shop=Trader Joe's
 groceries at whole foods 80 | expense 80.00 - groceries | shop=whole foods

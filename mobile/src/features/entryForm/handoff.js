@@ -4,12 +4,12 @@ import { newId } from '../../shared/store/changes.js';
 // Kept out of the route's params, which on the web end up in the address bar and its history.
 let latest = null;
 
-/** Opens the form at `route` with anything that its screen then reads with `handoffFor`. */
+/** Opens the form at `route` with anything that its screen then reads with `handoffFor`, and any route `params`. */
 export function useHandoff(route) {
   const navigation = useNavigation();
-  return ({ replace, ...handoff }) => {
+  return ({ replace, params, ...handoff }) => {
     latest = { ...handoff, key: newId() };
-    navigation[replace ? 'replace' : 'push'](route, { handoff: latest.key });
+    navigation[replace ? 'replace' : 'push'](route, { ...params, handoff: latest.key });
   };
 }
 

@@ -2,20 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Input, Stack } from '../../shared/ui/index.js';
-import { useHabits } from '../entryForm/hooks.js';
 import { useQuickSentence } from './useQuickSentence.js';
 
 export function QuickAddBar() {
   const navigation = useNavigation();
   const openFromSentence = useQuickSentence();
-  // Loaded ahead, so that the form opens without a wait.
-  useHabits();
   const [sentence, setSentence] = useState('');
 
   function open() {
-    if (sentence.trim()) openFromSentence(sentence);
-    else navigation.navigate('NewEntry');
     setSentence('');
+    return sentence.trim() ? openFromSentence(sentence) : navigation.navigate('NewEntry');
   }
 
   return (

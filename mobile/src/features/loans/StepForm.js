@@ -16,7 +16,7 @@ function titleOf({ loans: [{ direction }], step, saved }) {
 
 /**
  * Records a `step` (advance, repay or forgive) on one of `loans`, or edits the `saved` one. A repayment
- * may be on several of one person, direction and currency.
+ * may be on several of one person, direction and currency, and start from what is `given`.
  */
 export function StepForm(task) {
   const { loans, step, saved } = task;

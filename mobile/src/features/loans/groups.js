@@ -1,5 +1,5 @@
 // Which of one person's loans a single act can cover.
-import { isOpenLoan, mayRecordOn, mostToOffset } from '@household-budget/entities';
+import { foldText, isOpenLoan, mayRecordOn, mostToOffset, personKeyOf } from '@household-budget/entities';
 
 export const mayRecordOnLoan = (loan, { find, me }) => mayRecordOn(find(loan.accountId), me);
 
@@ -7,6 +7,17 @@ const openInCurrencyOf = (loan, loans, directory) =>
   loans.filter(
     (other) => other.currency === loan.currency && isOpenLoan(other) && mayRecordOnLoan(other, directory),
   );
+
+/** The open loans with the person of this name, or else with the only one who has it as part of theirs. */
+export function openLoansWith(name, loans, directory) {
+  const key = foldText(name);
+  const alike = loans.filter(
+    (loan) =>
+      isOpenLoan(loan) && mayRecordOnLoan(loan, directory) && ` ${personKeyOf(loan)} `.includes(` ${key} `),
+  );
+  const isOnePerson = new Set(alike.map(personKeyOf)).size === 1;
+  return isOnePerson ? alike : alike.filter((loan) => personKeyOf(loan) === key);
+}
 
 /** The loans that one payment can cover together with `loan`. */
 export const payableWith = (loan, loans, directory) =>

@@ -25,7 +25,7 @@ function suggestedMinor(loans, step) {
   return (isOneRepayment && loans[0].next?.left) || totalOwedOn(loans);
 }
 
-export function stepValues({ loans, step, saved }, directory) {
+export function stepValues({ loans, step, saved, given = {} }, directory) {
   const [{ currency, accountId }] = loans;
   const loanIds = loans.map(({ id }) => id);
   if (saved) {
@@ -33,11 +33,22 @@ export function stepValues({ loans, step, saved }, directory) {
     return { ...saved, ...typed, ...conversionValues(saved, currency), loanIds };
   }
   const minor = suggestedMinor(loans, step);
-  const amount = minor > 0 ? amountText(fromMinor(minor, currency)) : '';
+  const amount = amountText(given.amount ?? (minor > 0 ? fromMinor(minor, currency) : null));
   const noCash = step === 'forgive';
   const isUsable = noCash || !directory.find(accountId).archived;
-  const account = startingAccount(directory, { accountId: isUsable ? accountId : null, currency });
-  const values = { id: newId(), amount, currency, date: today(), notes: '', noCash, loanIds };
+  const account = startingAccount(directory, {
+    accountId: given.accountId ?? (isUsable ? accountId : null),
+    currency,
+  });
+  const values = {
+    id: newId(),
+    amount,
+    currency,
+    date: given.date ?? today(),
+    notes: given.notes ?? '',
+    noCash,
+    loanIds,
+  };
   return withAccount({ ...values, ...conversionValues({}) }, account ?? directory.find(accountId), currency);
 }
 
