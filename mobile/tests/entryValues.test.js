@@ -15,13 +15,21 @@ test('an empty or zero part is left out only once the others add up', async () =
   expect(entryOf(complete, base, find).splits.map(({ amount }) => amount)).toEqual(['30.00', '20.00']);
 
   for (const values of [
-    splitInto('30', ''),
+    splitInto('30', '0'),
+    splitInto('60', ''),
+    splitInto('x', ''),
     splitInto('', ''),
     splitInto('50', 'x'),
     splitInto('60', '-10'),
   ]) {
     expect(await schemaOf(find).isValid(values)).toBe(false);
   }
+});
+
+test('the only part left empty takes the rest', async () => {
+  // Formik hands the schema an empty text as undefined.
+  expect(await schemaOf(find).isValid(splitInto('30', undefined))).toBe(true);
+  expect(entryOf(splitInto('30', ''), base, find).splits[1].amount).toBe('20.00');
 });
 
 test('a saved reference rate holds without a connection, until the date changes', () => {

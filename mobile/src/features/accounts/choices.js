@@ -1,4 +1,4 @@
-import { mayRecordOn, maySendTo } from '@household-budget/entities';
+import { isDebt, mayRecordOn, maySendTo } from '@household-budget/entities';
 
 const offered = (rule) => (directory, chosenId) =>
   directory.accounts.filter(
@@ -20,6 +20,17 @@ export function likeliestAccounts(directory, recentIds = [], chosenId) {
     return isForeign * 100 + (visibility !== 'shared') * 10 + EVERYDAY_FIRST.indexOf(type);
   };
   return accountsToRecordOn(directory, chosenId).sort((a, b) => rankOf(a) - rankOf(b));
+}
+
+/** The same for a `kind` of entry. Wages do not follow the last purchase onto a credit card. */
+export function likeliestAccountsFor(kind, directory, { accountIds, incomeAccountIds }, chosenId) {
+  const holdsMoney = (id) => !isDebt(directory.find(id)?.type);
+  const recentIds = {
+    expense: accountIds,
+    income: [...incomeAccountIds, ...accountIds.filter(holdsMoney)],
+    transfer: accountIds.filter(holdsMoney),
+  };
+  return likeliestAccounts(directory, recentIds[kind], chosenId);
 }
 
 /** Where money for `member` can go: an account of their own, best in `currency`. */

@@ -15,12 +15,15 @@ import {
 import { accountsToSendTo } from '../accounts/choices.js';
 import { accountOption } from '../accounts/labels.js';
 import { categoryOption, offeredCategories } from '../categories/labels.js';
+import { likeliestFirst } from '../entryForm/CategoryFields.js';
 import { BILL_TYPES, REPEATS } from './labels.js';
 import { accountsToPlanOn } from './values.js';
 
 const optionsOf = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
 const KINDS = optionsOf({ expense: 'Expense', transfer: 'Transfer' });
+
+const OFTEN_BILLED = ['Rent', 'Utilities', 'Education', 'Transport'];
 
 const reminderOptions = (chosen) =>
   [...new Set([0, 1, 2, 3, 5, 7, 14, 30, chosen])].map((value) => ({
@@ -45,7 +48,8 @@ function TargetField({ account }) {
 function ExpenseFields() {
   const directory = useDirectory();
   const { values } = useForm();
-  const categories = offeredCategories(directory, 'expense', [values.categoryId]);
+  const offered = offeredCategories(directory, 'expense', [values.categoryId]);
+  const categories = likeliestFirst(offered, OFTEN_BILLED);
   return (
     <>
       <ChipsField

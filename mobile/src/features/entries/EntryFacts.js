@@ -5,6 +5,7 @@ import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Row, Text } from '../../shared/ui/index.js';
 import { accountIcon, accountLabel } from '../accounts/labels.js';
 import { categoryIcon, categoryLabel } from '../categories/labels.js';
+import { WHO } from './describe.js';
 
 function rateLine({ rate, rateSource, rateDate, currency }) {
   const source =
@@ -32,7 +33,13 @@ export function EntryAccounts({ entry }) {
       {source && accountRow(source, entry.kind === 'transfer' ? 'From' : 'Account')}
       {target && accountRow(target, 'To', received)}
       {entry.rate && <Row icon="💱" title="Rate" subtitle={rateLine(entry)} />}
-      {member && <Row initial={member.displayName} title={member.displayName} subtitle="Member" />}
+      {member && (
+        <Row
+          initial={member.displayName}
+          title={member.displayName}
+          subtitle={WHO[entry.kind] ?? 'Who dealt with it'}
+        />
+      )}
     </Card>
   );
 }
@@ -83,10 +90,11 @@ export function EntryAuthors({ entry: { createdBy, updatedBy, updatedAt } }) {
   const { find } = useDirectory();
   if (!updatedAt) return null;
   const nameOf = (id) => find(id)?.displayName ?? 'a former member';
-  const when = day(localDayOf(new Date(updatedAt)));
+  const when = day(localDayOf(new Date(updatedAt)), { relative: false });
+  const editor = updatedBy === createdBy ? '' : ` by ${nameOf(updatedBy)}`;
   return (
     <Text variant="caption" tone="muted" align="center">
-      {`Recorded by ${nameOf(createdBy)} · Last saved by ${nameOf(updatedBy)}, ${when}`}
+      {`Recorded by ${nameOf(createdBy)} · Last saved${editor} on ${when}`}
     </Text>
   );
 }

@@ -94,6 +94,7 @@ test('nothing on another member’s only-me account is found, counted or suggest
     tags: [],
     categoryIds: [],
     accountIds: [],
+    incomeAccountIds: [],
   });
   assert.deepEqual(await usualAt(store, 'ring shop', 'expense'), {
     categoryId: undefined,

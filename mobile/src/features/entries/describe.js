@@ -74,3 +74,5 @@ export function nameOfEntry(entry, directory) {
   const { title } = describeEntry(entry, directory);
   return `${title.trim()}, ${money(toMinor(entry.amount, entry.currency), entry.currency)}`;
 }
+
+export const WHO = { expense: 'Who spent', income: 'Who earned', transfer: 'Who sent' };

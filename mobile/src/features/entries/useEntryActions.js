@@ -73,7 +73,7 @@ export function useEntryActions(entry, refunds) {
   const mayRepeat =
     isEveryday && !entry.otherMemberId && mayRecordOn(directory.find(entry.accountId), directory.me);
   const mayRefund = mayRepeat && entry.kind === 'expense' && !entry.isRefund && !entry.noCash;
-  const openCopy = (copy) => openForm({ entry: { ...copy, date: today() } });
+  const openCopy = (copy, title) => openForm({ title, entry: { ...copy, date: today() } });
 
   async function deleteEntry() {
     const name = nameOfEntry(entry, directory);
@@ -95,7 +95,7 @@ export function useEntryActions(entry, refunds) {
       mayRefund && {
         label: 'Record a refund',
         icon: '↩️',
-        onPress: () => openCopy(refundOf(entry, refunds)),
+        onPress: () => openCopy(refundOf(entry, refunds), 'Record a refund'),
       },
       mayDelete && { label: 'Delete', icon: '🗑️', danger: true, onPress: deleteWithLoan || deleteEntry },
     ].filter(Boolean),

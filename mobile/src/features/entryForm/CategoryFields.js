@@ -1,6 +1,8 @@
 import { apportion, fromMinor, LIMITS, toMinor } from '@household-budget/entities';
+import { StyleSheet } from 'react-native';
 import { money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
+import { size, space } from '../../shared/theme/index.js';
 import {
   AmountField,
   amountText,
@@ -18,9 +20,9 @@ import { blankSplit, unsplitOf } from './values.js';
 
 const EVERYDAY = ['Groceries', 'Eating out', 'Fuel', 'Health', 'Gifts', 'Salary'];
 
-/** By use, and until there is any, the starter categories that people need most. */
-export function likeliestFirst(categories, usedIds) {
-  const ranks = new Map([...usedIds, ...EVERYDAY].map((key, rank) => [key, rank]));
+/** Those with an id or name in `leading`, then the starter categories that people need most. */
+export function likeliestFirst(categories, leading) {
+  const ranks = new Map([...leading, ...EVERYDAY].map((key, rank) => [key, rank]));
   const rankOf = ({ id, name }) => ranks.get(id) ?? ranks.get(name) ?? ranks.size;
   return categories.sort((a, b) => rankOf(a) - rankOf(b));
 }
@@ -61,7 +63,7 @@ function Splits({ entry, options }) {
   return (
     <Field error={error}>
       {splits.map(({ id }, index) => (
-        <Stack key={id} row gap="sm" align="flex-end">
+        <Stack key={id} row gap="sm" align="flex-start">
           <PickerField
             grow
             name={`splits.${index}.categoryId`}
@@ -69,13 +71,20 @@ function Splits({ entry, options }) {
             options={options}
             placeholder="None"
           />
-          <AmountField grow name={`splits.${index}.amount`} label={`Part ${index + 1}`} currency={currency} />
+          <AmountField
+            grow
+            name={`splits.${index}.amount`}
+            label={`Part ${index + 1}`}
+            currency={currency}
+            placeholder={amountText(entry.splits.find((part) => part.id === id)?.amount) || '0'}
+          />
           <Button
             variant="link"
             icon="close"
             iconOnly
             label={`Remove part ${index + 1}`}
             onPress={() => drop(index)}
+            style={styles.remove}
           />
         </Stack>
       ))}
@@ -117,3 +126,6 @@ export function CategoryFields({ entry, usedIds }) {
     />
   );
 }
+
+// Level with the boxes, beneath their labels.
+const styles = StyleSheet.create({ remove: { marginTop: space.xl, width: size.target } });

@@ -9,12 +9,12 @@ import {
   TextField,
   useForm,
 } from '../../shared/ui/index.js';
+import { WHO } from '../entries/describe.js';
 import { GivingSwitch } from '../giving/GivingFields.js';
 import { memberOption } from '../household/labels.js';
 import { PhotoField } from '../photos/PhotoField.js';
 import { ItemFields } from './ItemFields.js';
 
-const WHO = { expense: 'Who spent', income: 'Who earned', transfer: 'Who sent' };
 const TAGS_OFFERED = 6;
 
 function TagsField({ chosen, known }) {

@@ -4,13 +4,14 @@ import {
   AmountField,
   ChipsField,
   DateField,
+  Notice,
   SegmentedField,
   Stack,
   Suggestions,
   TextField,
   useForm,
 } from '../../shared/ui/index.js';
-import { likeliestAccounts } from '../accounts/choices.js';
+import { likeliestAccountsFor } from '../accounts/choices.js';
 import { accountOption } from '../accounts/labels.js';
 import { BudgetNotice } from '../budgets/BudgetNotice.js';
 import { GivingFields } from '../giving/GivingFields.js';
@@ -49,7 +50,7 @@ export function EntryFields({ entry, saved, habits, notice }) {
   const directory = useDirectory();
   const { initialValues, setFieldValue } = useForm();
   const [isTransfer, isIncome] = [entry.kind === 'transfer', entry.kind === 'income'];
-  const accounts = likeliestAccounts(directory, habits.accountIds, entry.accountId);
+  const accounts = likeliestAccountsFor(entry.kind, directory, habits, entry.accountId);
   const cameAsGift = initialValues.isGiving && entry.isGiving;
   const kindIds = cameAsGift ? givingCategoryIds(directory.categories) : [];
   const usedIds = [...new Set([...kindIds, ...habits.categoryIds])];
@@ -57,15 +58,30 @@ export function EntryFields({ entry, saved, habits, notice }) {
   const asksShop = !isTransfer && (!cameAsGift || Boolean(initialValues.shop || entry.shop));
   useShopHabit();
 
+  function onKindChosen(kind, form) {
+    swapCategories(kind, form);
+    if (kind === entry.kind || form.values.chosen.accountId) return;
+    // An amount that was typed in one currency must not turn into another.
+    const usual = likeliestAccountsFor(kind, directory, habits).find(
+      ({ currency }) => currency === entry.currency,
+    );
+    if (usual) form.setValues((values) => ({ ...values, accountId: usual.id }));
+  }
+
   return (
     <>
-      <SegmentedField name="kind" label="Kind" hideLabel options={KINDS} onChange={swapCategories} />
+      <SegmentedField name="kind" label="Kind" hideLabel options={KINDS} onChange={onKindChosen} />
       <AmountField
         large
         currency={entry.currency}
         autoFocus={!initialValues.amount}
         onChange={onTyped.amount}
       />
+      {entry.isRefund && initialValues.isRefund && (
+        <Notice tone="positive" icon="↩️">
+          A refund: this comes back to the account, and off your spending.
+        </Notice>
+      )}
       {!isTransfer && !entry.isCorrection && <CategoryFields entry={entry} usedIds={usedIds} />}
       <ChipsField
         name="accountId"

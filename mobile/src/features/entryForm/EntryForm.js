@@ -4,7 +4,7 @@ import { money, today } from '../../shared/format.js';
 import { put } from '../../shared/store/changes.js';
 import { useDirectory, useStore } from '../../shared/store/hooks.js';
 import { FormScreen, Notice, SubmitButton, useToast } from '../../shared/ui/index.js';
-import { likeliestAccounts } from '../accounts/choices.js';
+import { likeliestAccountsFor } from '../accounts/choices.js';
 import { nameOfEntry } from '../entries/describe.js';
 import { withAllocations } from '../incomePlans/api.js';
 import { PaidForOthersLink } from '../loans/PaidForOthersLink.js';
@@ -21,7 +21,7 @@ const alone = (entry) => ({ changes: [put('entry', entry)] });
 function startFrom(given, photo, directory, habits) {
   const { me, find } = directory;
   const said = Object.fromEntries(Object.entries(given).filter(([, value]) => value != null));
-  const accounts = likeliestAccounts(directory, habits.accountIds, said.accountId);
+  const accounts = likeliestAccountsFor(said.kind ?? 'expense', directory, habits, said.accountId);
   const account =
     accounts.find(({ id }) => id === said.accountId) ??
     accounts.find(

@@ -17,10 +17,18 @@ const shopsOf = (store, kind) =>
     [kind],
   );
 
+const accountsOf = (store, me, kind) =>
+  byUse(
+    store,
+    `SELECT account_id AS value FROM (${RECENT}) WHERE member_id = ? AND kind = ?
+     GROUP BY account_id ORDER BY max(day || updated_at) DESC`,
+    [me.id, kind],
+  );
+
 /** Shops, payers, tags and category ids by how often they are used, and the reader's accounts by how lately. */
 export async function loadHabits(store) {
   const me = await store.me();
-  const [shops, payers, tags, categoryIds, accountIds] = await Promise.all([
+  const [shops, payers, tags, categoryIds, accountIds, incomeAccountIds] = await Promise.all([
     shopsOf(store, 'expense'),
     shopsOf(store, 'income'),
     byUse(
@@ -33,14 +41,10 @@ export async function loadHabits(store) {
       `SELECT category_id AS value FROM (${RECENT}) e CROSS JOIN postings p USING (${ENTRY_KEY})
        GROUP BY category_id ORDER BY count(*) DESC`,
     ),
-    byUse(
-      store,
-      `SELECT account_id AS value FROM (${RECENT}) WHERE member_id = ? AND kind = 'expense'
-       GROUP BY account_id ORDER BY max(day || updated_at) DESC`,
-      [me.id],
-    ),
+    accountsOf(store, me, 'expense'),
+    accountsOf(store, me, 'income'),
   ]);
-  return { shops, payers, tags, categoryIds, accountIds };
+  return { shops, payers, tags, categoryIds, accountIds, incomeAccountIds };
 }
 
 function commonest(values) {

@@ -1,5 +1,13 @@
 // Between an entry and the form's values, which hold amounts as typed.
-import { foldText, isGift, multiply, parseDecimal, sum, toMinor } from '@household-budget/entities';
+import {
+  foldText,
+  fromMinor,
+  isGift,
+  multiply,
+  parseDecimal,
+  sum,
+  toMinor,
+} from '@household-budget/entities';
 import { array, lazy, object, string } from 'yup';
 import { locale } from '../../shared/format.js';
 import { newId } from '../../shared/store/changes.js';
@@ -58,11 +66,18 @@ export function valuesOf(entry, find) {
   };
 }
 
+/** A part that is the only one left empty takes the rest. */
 function readSplits({ id, splits, categoryId }, amount, currency) {
   if (splits.length === 0) return categoryId ? [{ id, categoryId, amount }] : [];
   const parts = splits.map((split) => ({ ...split, amount: readAmount(split.amount, currency) }));
+  const rest = unsplitOf({ amount, splits: parts, currency });
+  const blanks = splits.filter((split) => !split.amount?.trim());
+  if (rest > 0 && blanks.length === 1)
+    return parts.map((part) =>
+      part.id === blanks[0].id ? { ...part, amount: fromMinor(rest, currency) } : part,
+    );
   // Once the others make up the amount, a part that is empty or zero is simply not needed.
-  const isComplete = Number(amount) > 0 && unsplitOf({ amount, splits: parts, currency }) === 0;
+  const isComplete = Number(amount) > 0 && rest === 0;
   return isComplete ? parts.filter((part) => minorOf(part.amount, currency) !== 0) : parts;
 }
 
@@ -121,11 +136,10 @@ export const schemaOf = (find) =>
     if (!from) return object({ accountId: string().test('gone', 'Choose an account.', () => false) });
     const common = { amount: amountSchema(from), date: string().required('Choose a date.') };
     if (kind !== 'transfer') {
-      const hasSpare =
-        readSplits(values, readAmount(values.amount, from), from).length < values.splits.length;
-      const splits = array(
-        object({ amount: amountSchema(from, { optional: hasSpare, allowZero: hasSpare }) }),
-      );
+      const parts = readSplits(values, readAmount(values.amount, from), from);
+      const optional = parts.every(({ amount }) => amount);
+      const allowZero = parts.length < values.splits.length;
+      const splits = array(object({ amount: amountSchema(from, { optional, allowZero }) }));
       const lineItems = array(lazy((item) => (isBlankItem(item) ? object() : itemRules(from))));
       return object({ ...common, splits, lineItems });
     }
