@@ -12,7 +12,7 @@ export const partsOf = (day) => ({
   dayOfMonth: Number(day.slice(8, 10)),
 });
 
-const daysInMonth = (year, month) => new Date(Date.UTC(year, month, 0)).getUTCDate();
+const daysInMonth = (year, month) => (Date.UTC(year, month) - Date.UTC(year, month - 1)) / DAY_MS;
 
 export function isDay(text) {
   if (typeof text !== 'string' || !/^\d{4}-\d\d-\d\d$/.test(text)) return false;

@@ -17,17 +17,14 @@ import {
 } from '@household-budget/entities';
 import { currenciesOf } from '../../shared/storage/dayTotals.js';
 import { byName } from '../../shared/store/directory.js';
-import { breakDown, childCategories, spendingFrom, spentByCurrency, spentByPeriod } from './sums.js';
+import { breakDown, spendingFrom, spentByPeriod } from './sums.js';
 
 const PAST_PERIODS = 6;
 
 async function loadContext(store) {
-  const [categories, accounts, budgets, moves] = await Promise.all([
-    childCategories(store),
-    store.all('account'),
-    store.all('budget'),
-    store.all('budgetMove'),
-  ]);
+  const [categories, accounts, budgets, moves] = await Promise.all(
+    ['category', 'account', 'budget', 'budgetMove'].map(store.all),
+  );
   return {
     categories,
     currencies: currenciesOf(accounts),
@@ -39,29 +36,52 @@ async function loadContext(store) {
   };
 }
 
-/** The periods before the watched one: `count` of them, or all that rollover depends on. */
-const periodsBefore = ({ budget, period }, count = 0) =>
-  periodsBetween(budget, budget.rollover === 'none' ? period.index - count : 0, period.index - 1);
+/** The watched period and those before it: `count` of them, or all that rollover depends on. */
+const periodsUpTo = ({ budget, period }, count = 0) =>
+  periodsBetween(budget, budget.rollover === 'none' ? period.index - count : 0, period.index);
 
-/** What the budget that this one succeeded had left when it ended, or has left so far. */
-async function inheritanceOf(store, context, budget, without) {
+/** The spending of the budget that this one succeeded, up to when it did. Null if there was none. */
+async function spendingBefore(store, context, { budget }) {
   const before = context.predecessorOf(budget);
-  if (!before) return 0;
+  if (!before) return null;
   const watch = context.watch(before, nearestPeriod(before, addDays(budget.start, -1)));
-  const [spent] = await spentByPeriod(store, watch, [watch.period]);
-  return carriedFrom(before, (await courseOf(store, context, watch, { spent, without })).at(-1).left);
+  return (await spendingOf(store, context, [watch]))[0];
 }
 
-/** Figures for the periods up to the watched one, which had `spent`, leaving out the postings in `without`. */
-async function courseOf(store, context, watch, { spent, count, without = [] }) {
-  const { budget, coverage } = watch;
-  const earlier = periodsBefore(watch, count);
-  const periods = [...earlier, watch.period];
-  const amounts = [...(await spentByPeriod(store, watch, earlier)), spent].map(
+/**
+ * Each `watch` with the `amounts` spent in its `periods`, what the last of them saw in `otherCurrencies`,
+ * and the spending `before` it.
+ */
+async function spendingOf(store, context, watches, count) {
+  const asks = watches.map((watch) => {
+    const { budget, coverage, period } = watch;
+    const others = context.currencies.filter((currency) => currency !== budget.currency);
+    return [
+      { coverage, currency: budget.currency, periods: periodsUpTo(watch, count) },
+      ...others.map((currency) => ({ coverage, currency, periods: [period] })),
+    ];
+  });
+  const [answers, ...befores] = await Promise.all([
+    spentByPeriod(store, asks.flat()),
+    ...watches.map((watch) => spendingBefore(store, context, watch)),
+  ]);
+  return asks.map(([{ periods }, ...others], position) => {
+    const [amounts, ...elsewhere] = answers.splice(0, 1 + others.length);
+    const totals = others.map(({ currency }, index) => ({ currency, minor: elsewhere[index][0] }));
+    const otherCurrencies = totals.filter(({ minor }) => minor !== 0);
+    return { watch: watches[position], periods, amounts, otherCurrencies, before: befores[position] };
+  });
+}
+
+/** Figures for each period of a watch's spending, leaving out the postings in `without`. */
+function courseOf(context, { watch: { budget, coverage }, periods, amounts, before }, without = []) {
+  const counted = amounts.map(
     (minor, position) => minor - sumCountedIn({ budget, coverage, period: periods[position] }, without),
   );
-  const inherited = await inheritanceOf(store, context, budget, without);
-  return budgetFigures(budget, periods, amounts, context.movesOf(budget), inherited);
+  const inherited = before
+    ? carriedFrom(before.watch.budget, courseOf(context, before, without).at(-1).left)
+    : 0;
+  return budgetFigures(budget, periods, counted, context.movesOf(budget), inherited);
 }
 
 export const spanOf = (periods) => ({
@@ -69,28 +89,19 @@ export const spanOf = (periods) => ({
   to: periods.map(({ to }) => to).sort()[periods.length - 1],
 });
 
-/** Each also has `otherCurrencies`, and `onlyMine`: what a shared budget counts from non-shared accounts. */
-async function standingsOf(store, context, watches, without) {
-  const shared = watches.filter(({ budget }) => budget.visibility === 'shared');
-  const [totals, unshared] = await Promise.all([
-    spentByCurrency(store, watches, context.currencies),
-    shared.length > 0
-      ? spendingFrom(store, context.unsharedIds, spanOf(shared.map(({ period }) => period)))
-      : [],
-  ]);
-  return Promise.all(
-    watches.map(async (watch, position) => {
-      const { budget } = watch;
-      const spent = totals[position].find(({ currency }) => currency === budget.currency)?.minor ?? 0;
-      return {
-        ...watch,
-        ...(await courseOf(store, context, watch, { spent, without })).at(-1),
-        otherCurrencies: totals[position].filter(({ currency }) => currency !== budget.currency),
-        onlyMine: budget.visibility === 'shared' ? sumCountedIn(watch, unshared) : 0,
-      };
-    }),
-  );
-}
+const isShared = ({ budget }) => budget.visibility === 'shared';
+
+/** The reader's spending during `periods` that the other phones lack. */
+const unsharedSpending = async (store, { unsharedIds }, periods) =>
+  periods.length > 0 ? spendingFrom(store, unsharedIds, spanOf(periods)) : [];
+
+/** It also has `otherCurrencies`, and `onlyMine`: what a shared budget counts from non-shared accounts. */
+const standingOf = ({ watch, otherCurrencies }, course, unshared) => ({
+  ...watch,
+  ...course.at(-1),
+  otherCurrencies,
+  onlyMine: isShared(watch) ? sumCountedIn(watch, unshared) : 0,
+});
 
 /**
  * The standings on `day` of the budgets in these `phases`, by name. One that is not running on that day
@@ -103,18 +114,23 @@ export async function listBudgets(store, day, { phases = ['running'], withoutEnt
   const entry = withoutEntryId && (await store.get(withoutEntryId));
   const without = (entry ? postingsOf(entry) : []).filter(({ flow }) => flow === 'spent');
   const watches = budgets.sort(byName).map((budget) => context.watch(budget, nearestPeriod(budget, day)));
-  return standingsOf(store, context, watches, without);
+  const sharedPeriods = watches.filter(isShared).map(({ period }) => period);
+  const [spendings, unshared] = await Promise.all([
+    spendingOf(store, context, watches),
+    unsharedSpending(store, context, sharedPeriods),
+  ]);
+  return spendings.map((spending) => standingOf(spending, courseOf(context, spending, without), unshared));
 }
 
-/** What a shared budget shows on the other phones, which lack the reader's non-shared accounts. */
-async function seenByOthers(store, context, standing) {
-  const firstDayOf = (budget) =>
-    context.predecessorOf(budget) ? firstDayOf(context.predecessorOf(budget)) : budget.start;
-  const { budget, period } = standing;
-  const span = { from: budget.rollover === 'none' ? period.from : firstDayOf(budget), to: period.to };
-  const without = await spendingFrom(store, context.unsharedIds, span);
-  const course = await courseOf(store, context, standing, { spent: standing.spent, without });
-  const { spent, carried, left } = course.at(-1);
+/** The days whose spending bears on what is left. */
+function reachOf(context, { budget, period }) {
+  const firstDayOf = (each) =>
+    context.predecessorOf(each) ? firstDayOf(context.predecessorOf(each)) : each.start;
+  return { from: budget.rollover === 'none' ? period.from : firstDayOf(budget), to: period.to };
+}
+
+/** What a shared budget shows on the other phones, or null when that is the same. */
+function seenByOthers(standing, { spent, carried, left }) {
   return spent === standing.spent && left === standing.left ? null : { spent, carried, left };
 }
 
@@ -124,20 +140,26 @@ export async function loadBudget(store, id, day) {
   if (!budget) return null;
   const context = await loadContext(store);
   const period = nearestPeriod(budget, day);
-  const moves = context.movesOf(budget);
-  const [standing] = await standingsOf(store, context, [context.watch(budget, period)]);
-  const course = await courseOf(store, context, standing, { spent: standing.spent, count: PAST_PERIODS });
+  const watch = context.watch(budget, period);
+  const [[spending], unshared, breakdown] = await Promise.all([
+    spendingOf(store, context, [watch], PAST_PERIODS),
+    unsharedSpending(store, context, isShared(watch) ? [reachOf(context, watch)] : []),
+    breakDown(store, watch, context.categories),
+  ]);
+  const course = courseOf(context, spending);
+  const standing = standingOf(spending, course, unshared);
   return {
     ...standing,
-    ...(await breakDown(store, standing, context.categories)),
+    ...breakdown,
     past: course.slice(-1 - PAST_PERIODS, -1),
     previous: periodAt(budget, period.index - 1),
     next: periodAt(budget, period.index + 1),
-    moves: moves
+    moves: context
+      .movesOf(budget)
       .filter(({ date }) => period.from <= date && date <= period.to)
       .sort((a, b) => b.date.localeCompare(a.date)),
     unsharedIds: context.unsharedIds,
-    others: budget.visibility === 'shared' ? await seenByOthers(store, context, standing) : null,
+    others: seenByOthers(standing, courseOf(context, spending, unshared).at(-1)),
   };
 }
 
@@ -150,7 +172,7 @@ export async function lookBack(store, budget, today) {
   const periods = calendarPeriods(budget, current - 3, current - 1);
   const { watch, unsharedIds } = await loadContext(store);
   const whole = watch(budget, spanOf(periods));
-  const amounts = await spentByPeriod(store, whole, periods);
+  const [amounts] = await spentByPeriod(store, [{ ...whole, currency: budget.currency, periods }]);
   const unshared = budget.visibility === 'shared' ? await spendingFrom(store, unsharedIds, whole.period) : [];
   const onlyMine = sumCountedIn(whole, unshared);
   return {

@@ -1,4 +1,5 @@
 import { addDays, addMonths, formatMonth, monthOf } from '@household-budget/entities';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 // The package's index would also bundle its agenda, timeline and list views.
 import Calendar from 'react-native-calendars/src/calendar';
@@ -43,8 +44,10 @@ const Key = ({ label, isDue }) => (
 );
 
 /** The month that holds `chosen`, with dots on `entryDays` and `dueDays`. */
-export function MonthGrid({ chosen, entryDays = [], dueDays = [], onChoose }) {
+export function MonthGrid({ chosen, entryDays, dueDays, onChoose }) {
   const { from } = monthOf(chosen);
+  // With the same function each time, only the days whose marks change are drawn again.
+  const onDayPress = useCallback(({ dateString }) => onChoose(dateString), [onChoose]);
   const markingOf = (day) => ({
     isChosen: day === chosen,
     hasEntries: entryDays.includes(day),
@@ -60,7 +63,7 @@ export function MonthGrid({ chosen, entryDays = [], dueDays = [], onChoose }) {
       />
       <Calendar
         key={from}
-        initialDate={from}
+        current={from}
         firstDay={MONDAY}
         hideExtraDays
         theme={THEME}
@@ -68,9 +71,9 @@ export function MonthGrid({ chosen, entryDays = [], dueDays = [], onChoose }) {
         customHeader={Weekdays}
         dayComponent={DayCell}
         markedDates={Object.fromEntries(
-          [chosen, ...entryDays, ...dueDays].map((day) => [day, markingOf(day)]),
+          [...new Set([chosen, ...entryDays, ...dueDays])].map((day) => [day, markingOf(day)]),
         )}
-        onDayPress={({ dateString }) => onChoose(dateString)}
+        onDayPress={onDayPress}
       />
       <Stack row justify="center" gap="lg">
         <Key label="Recorded" />

@@ -2,7 +2,7 @@ import { addDays } from '@household-budget/entities';
 
 const SOON_DAYS = 7;
 
-const byDay = (a, b) => a.day.localeCompare(b.day) || a.title.localeCompare(b.title);
+const byDay = (a, b) => (a.day === b.day ? a.title.localeCompare(b.title) : a.day < b.day ? -1 : 1);
 
 /** What all `sources` have due, earliest first. */
 export async function loadDue(store, sources, range) {

@@ -1,4 +1,5 @@
 import { addDays } from '@household-budget/entities';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { today as currentDay } from '../../shared/format.js';
 import { onWake } from '../../shared/platform/wake';
@@ -21,7 +22,9 @@ export function useToday() {
 /** What is unpaid and due on or before `to`, earliest first. */
 export function useDue({ from, to }) {
   const range = { from, to, today: useToday() };
-  return useStoreQuery(['due', range], TYPES, (store) => loadDue(store, SOURCES, range));
+  return useStoreQuery(['due', range], TYPES, (store) => loadDue(store, SOURCES, range), {
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useDueAhead() {

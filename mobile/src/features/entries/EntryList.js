@@ -6,9 +6,14 @@ import { EntryRow } from './EntryRow.js';
 
 const NONE = [];
 
+// What fills a phone's screen. The rest follows in batches.
+const FIRST_ROWS = 9;
+
 /** The entries of a `useEntryPages` query by day, loading more as it scrolls. `detailOf(entry)` goes under an amount. */
-export function EntryList({ query, header, empty, fromAccountId, detailOf }) {
-  const entries = query.isError ? NONE : (query.data ?? NONE);
+export function EntryList({ query, header, empty, fromAccountId, detailOf, firstRows = FIRST_ROWS }) {
+  const loaded = query.isError ? NONE : (query.data ?? NONE);
+  // While another filter loads the list shrinks, or it would draw as many new rows at once as it had before.
+  const entries = query.isPlaceholderData ? loaded.slice(0, firstRows) : loaded;
 
   const renderItem = ({ item, index }) => (
     <>
@@ -29,6 +34,7 @@ export function EntryList({ query, header, empty, fromAccountId, detailOf }) {
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       onEndReachedThreshold={3}
+      initialNumToRender={firstRows}
       windowSize={9}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

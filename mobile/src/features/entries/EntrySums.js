@@ -8,9 +8,11 @@ const FLOWS = {
   inKind: { label: 'Given in kind', tone: 'primary' },
 };
 
-export function EntrySums({ filter }) {
+/** Sums read all that matches, so they wait for `list`, the query for its first page. */
+export function EntrySums({ filter, list }) {
+  const enabled = !list.isPending && !list.isPlaceholderData;
   return (
-    <Loaded query={useEntrySums(filter)}>
+    <Loaded query={useEntrySums(filter, { enabled })}>
       {(sums) => (
         <Figures>
           {sums.map(({ flow, currency, minor }) => (

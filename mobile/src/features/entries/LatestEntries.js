@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Card, Loaded, Text } from '../../shared/ui/index.js';
+import { Card, Gradually, Loaded, Text } from '../../shared/ui/index.js';
 import { EntryRow } from './EntryRow.js';
 import { useLatestEntries } from './hooks.js';
 
@@ -19,7 +19,11 @@ export function LatestEntries({
       <Loaded query={query}>
         {(entries) =>
           entries.length > 0 ? (
-            entries.map((entry) => <EntryRow key={entry.id} entry={entry} dated />)
+            <Gradually first={4}>
+              {entries.map((entry) => (
+                <EntryRow key={entry.id} entry={entry} dated />
+              ))}
+            </Gradually>
           ) : (
             <Text tone="muted">{empty}</Text>
           )

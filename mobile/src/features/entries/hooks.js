@@ -30,8 +30,8 @@ export const useLatestEntries = (filter, limit) =>
     async (store) => (await listEntries(store, filter, { limit })).entries,
   );
 
-export const useEntrySums = (filter) =>
-  useStoreQuery(['entry sums', filter], TYPES, (store) => sumEntries(store, { ...filter, locale }));
+export const useEntrySums = (filter, options) =>
+  useStoreQuery(['entry sums', filter], TYPES, (store) => sumEntries(store, { ...filter, locale }), options);
 
 export const useRefundsOf = (id) =>
   useStoreQuery(['refunds', id], ['entry'], async (store) =>

@@ -86,24 +86,22 @@ export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
         )
       }
     >
-      {({ values }) => (
-        <>
-          {draftKey && <DraftKeeper draftKey={draftKey} isResumed={start.isDraft} />}
-          {start.isDraft && (
-            <Notice icon="📝" action={{ label: 'Start over', onPress: () => startOver(saved ?? {}) }}>
-              This is where you left off.
-            </Notice>
-          )}
-          <GivenPhoto />
-          <EntryFields
-            entry={entryOf(values, start.base, find)}
-            saved={saved}
-            habits={habits}
-            notice={handoff.notice}
-          />
-          {!saved && !handoff.prepare && <PaidForOthersLink entry={entryOf(values, start.base, find)} />}
-        </>
-      )}
+      {({ values }) => {
+        const entry = entryOf(values, start.base, find);
+        return (
+          <>
+            {draftKey && <DraftKeeper draftKey={draftKey} isResumed={start.isDraft} />}
+            {start.isDraft && (
+              <Notice icon="📝" action={{ label: 'Start over', onPress: () => startOver(saved ?? {}) }}>
+                This is where you left off.
+              </Notice>
+            )}
+            <GivenPhoto />
+            <EntryFields entry={entry} saved={saved} habits={habits} notice={handoff.notice} />
+            {!saved && !handoff.prepare && <PaidForOthersLink entry={entry} />}
+          </>
+        );
+      }}
     </FormScreen>
   );
 }

@@ -45,7 +45,8 @@ export function DraftKeeper({ draftKey, isResumed }) {
   }, [store, draftKey, values, dirty]);
 
   useEffect(() => {
-    keep(store.vault, photoKey(draftKey), { photo: values.photo });
+    if (values.photo) keep(store.vault, photoKey(draftKey), { photo: values.photo });
+    else store.vault.remove(photoKey(draftKey)).catch(() => {});
   }, [store, draftKey, values.photo]);
 
   useEffect(() => {

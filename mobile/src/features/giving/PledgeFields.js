@@ -1,4 +1,5 @@
 import { isManager } from '@household-budget/entities';
+import { currenciesOf } from '../../shared/storage/dayTotals.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import {
   AmountField,
@@ -55,13 +56,7 @@ export function PledgeFields({ saved }) {
           />
         </>
       )}
-      {!saved && (
-        <CurrencyField
-          name="currency"
-          label="Currency"
-          preferred={[...new Set(accounts.map((each) => each.currency))]}
-        />
-      )}
+      {!saved && <CurrencyField name="currency" label="Currency" preferred={currenciesOf(accounts)} />}
       <Stack row align="flex-start">
         <DateField grow name="start" label="Start" />
         <DateField grow name="end" label="End" />

@@ -67,42 +67,44 @@ export function YearSummary({ totals, pledges, range, onRange }) {
       {pledges.map((progress) => (
         <PledgeCard key={progress.pledge.id} progress={progress} />
       ))}
-      {total && (
-        <Gradually first={0}>
-          <MonthsCard {...{ total, range }} />
-          <RecipientsCard {...{ total, range, missing }} />
-          <KindsAndGivers {...{ total, range }} />
-        </Gradually>
-      )}
-      <Card>
-        <Row
-          icon="🧾"
-          title="Missing receipts"
-          subtitle={
-            missing.length > 0
-              ? `${countOf(missing.length, 'receipt')} to ask for`
-              : 'Deductible gifts that have none'
-          }
-          subtitleTone={missing.length > 0 ? 'warning' : undefined}
-          chevron
-          onPress={() => navigation.push('MissingReceipts', range)}
-        />
-        <Row
-          icon="🎯"
-          title="Pledges"
-          subtitle="An amount, or a share of income"
-          chevron
-          onPress={() => navigation.push('Pledges')}
-        />
-        <Row
-          icon="🏷️"
-          title="Kinds of giving"
-          subtitle="Add categories such as tithe or zakat"
-          chevron
-          onPress={() => navigation.push('Categories')}
-        />
-      </Card>
-      <Loaded query={history}>{(gifts) => <YearsCard gifts={gifts} onRange={onRange} />}</Loaded>
+      <Gradually first={0}>
+        {total && (
+          <>
+            <MonthsCard {...{ total, range }} />
+            <RecipientsCard {...{ total, range, missing }} />
+            <KindsAndGivers {...{ total, range }} />
+          </>
+        )}
+        <Card>
+          <Row
+            icon="🧾"
+            title="Missing receipts"
+            subtitle={
+              missing.length > 0
+                ? `${countOf(missing.length, 'receipt')} to ask for`
+                : 'Deductible gifts that have none'
+            }
+            subtitleTone={missing.length > 0 ? 'warning' : undefined}
+            chevron
+            onPress={() => navigation.push('MissingReceipts', range)}
+          />
+          <Row
+            icon="🎯"
+            title="Pledges"
+            subtitle="An amount, or a share of income"
+            chevron
+            onPress={() => navigation.push('Pledges')}
+          />
+          <Row
+            icon="🏷️"
+            title="Kinds of giving"
+            subtitle="Add categories such as tithe or zakat"
+            chevron
+            onPress={() => navigation.push('Categories')}
+          />
+        </Card>
+        <Loaded query={history}>{(gifts) => <YearsCard gifts={gifts} onRange={onRange} />}</Loaded>
+      </Gradually>
     </>
   );
 }

@@ -10,7 +10,7 @@ export function HistoryCard({ history }) {
   const hasSeveralLoans = history.some(({ loan }) => loan.id !== history[0].loan.id);
   return (
     <Card icon="🕘" title="History">
-      <FirstOf items={[...history].reverse()}>
+      <FirstOf items={[...history].reverse()} inView={3}>
         {(step) => (
           <Row
             key={step.entry.id}

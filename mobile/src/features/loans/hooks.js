@@ -1,5 +1,5 @@
 import { including } from '../../shared/store/directory.js';
-import { useDirectory, useRecord, useStoreQuery } from '../../shared/store/hooks.js';
+import { nullUnless, useDirectory, useRecord, useStoreQuery } from '../../shared/store/hooks.js';
 import { useToday } from '../due/hooks.js';
 import { loadDealings, loadLoans } from './api.js';
 
@@ -13,8 +13,11 @@ export function useLoans() {
 /** A loan, with all that passed between the household and its person. Null without a `loanId`. */
 export function useDealings(loanId) {
   const today = useToday();
-  return useStoreQuery(['dealings', loanId, today], TYPES, (store) =>
-    loanId ? loadDealings(store, loanId, today) : null,
+  return useStoreQuery(
+    ['dealings', loanId, today],
+    TYPES,
+    (store) => loadDealings(store, loanId, today),
+    nullUnless(loanId),
   );
 }
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { day, money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
-import { Button, Card, Row } from '../../shared/ui/index.js';
+import { Button, Card, Gradually, Row } from '../../shared/ui/index.js';
 
 const PAGE = 30;
 
@@ -38,7 +38,7 @@ export function MoveHistory({ pocket, moves, currency, onEdit }) {
 
   return (
     <Card icon="🕘" title="History">
-      {moves.slice(0, count).map(rowOf)}
+      <Gradually first={8}>{moves.slice(0, count).map(rowOf)}</Gradually>
       {moves.length > count && (
         <Button variant="link" label="Show more" onPress={() => setCount(count + PAGE)} />
       )}

@@ -1,5 +1,5 @@
 import { isOpen, mayRecordOn, maySendTo } from '@household-budget/entities';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { AccountSummary } from '../../features/accounts/AccountSummary.js';
 import { CorrectBalanceSheet } from '../../features/accounts/CorrectBalanceSheet.js';
 import { useAccountActions } from '../../features/accounts/useAccountActions.js';
@@ -28,6 +28,16 @@ function BalanceOnly({ account }) {
   );
 }
 
+const Overview = memo(function Overview({ account }) {
+  return (
+    <Stack>
+      <AccountSummary account={account} />
+      {account.type === 'card' && <CardBills card={account} />}
+      <AccountPockets account={account} />
+    </Stack>
+  );
+});
+
 function OpenAccount({ account }) {
   const { me } = useDirectory();
   const { isComplete } = useSyncStatus();
@@ -51,19 +61,13 @@ function OpenAccount({ account }) {
       )}
     </Stack>
   );
-  const header = (
-    <Stack>
-      <AccountSummary account={account} />
-      {account.type === 'card' && <CardBills card={account} />}
-      <AccountPockets account={account} />
-    </Stack>
-  );
 
   return (
     <Screen title={account.name} scroll={false} footer={footer}>
       <EntryList
         query={query}
-        header={header}
+        header={<Overview account={account} />}
+        firstRows={5}
         empty={<EmptyState icon="🧾" title="No entries yet" />}
         fromAccountId={account.id}
         detailOf={isComplete ? ({ id }) => money(balances.get(id), account.currency) : undefined}

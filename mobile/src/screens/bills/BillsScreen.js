@@ -48,8 +48,14 @@ export default function BillsScreen({ navigation }) {
         !isViewer(me) && <Button label="Add planned payment" onPress={() => navigation.navigate('NewBill')} />
       }
     >
-      <Loaded query={queries}>{(bills, cardBills) => <Unpaid bills={bills} cardBills={cardBills} />}</Loaded>
-      <SettledBills />
+      <Loaded query={queries}>
+        {(bills, cardBills) => (
+          <Gradually first={1}>
+            <Unpaid bills={bills} cardBills={cardBills} />
+            <SettledBills />
+          </Gradually>
+        )}
+      </Loaded>
     </Screen>
   );
 }

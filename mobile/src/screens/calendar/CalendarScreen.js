@@ -6,7 +6,7 @@ import { DueRow } from '../../features/due/DueRow.js';
 import { useDue } from '../../features/due/hooks.js';
 import { LatestEntries } from '../../features/entries/LatestEntries.js';
 import { day, today } from '../../shared/format.js';
-import { Card, HeaderButton, Loaded, Screen } from '../../shared/ui/index.js';
+import { Card, Gradually, HeaderButton, Loaded, Screen } from '../../shared/ui/index.js';
 
 const ENTRIES_SHOWN = 30;
 
@@ -17,7 +17,7 @@ function DueOn({ chosen, items }) {
   return (
     rows.length > 0 && (
       <Card icon="⏳" title="Due">
-        {rows}
+        <Gradually first={4}>{rows}</Gradually>
       </Card>
     )
   );
@@ -29,13 +29,19 @@ export default function CalendarScreen() {
   const [entryDays, due] = [useDaysWithEntries(month), useDue(month)];
   return (
     <Screen title="Calendar" headerRight={<HeaderButton label="Today" onPress={() => setChosen(today())} />}>
-      <MonthGrid
-        chosen={chosen}
-        entryDays={entryDays.data}
-        dueDays={due.data?.map((item) => item.day)}
-        onChoose={setChosen}
-      />
-      <Loaded query={[due, entryDays]}>{(items) => <DueOn chosen={chosen} items={items} />}</Loaded>
+      <Loaded query={[entryDays, due]}>
+        {(days, items) => (
+          <>
+            <MonthGrid
+              chosen={chosen}
+              entryDays={days}
+              dueDays={items.map((item) => item.day)}
+              onChoose={setChosen}
+            />
+            <DueOn chosen={chosen} items={items} />
+          </>
+        )}
+      </Loaded>
       <LatestEntries
         title={day(chosen)}
         filter={{ from: chosen, to: chosen }}

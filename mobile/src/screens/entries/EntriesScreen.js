@@ -21,7 +21,7 @@ export default function EntriesScreen({ navigation, route }) {
   const header = (
     <Stack>
       <FilterChips filter={filter} onChange={navigation.setParams} />
-      {isNarrowed && <EntrySums filter={filter} />}
+      {isNarrowed && <EntrySums filter={filter} list={query} />}
     </Stack>
   );
   const empty = isNarrowed ? (

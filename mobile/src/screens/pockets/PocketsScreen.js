@@ -3,7 +3,7 @@ import { accountIcon, accountLabel } from '../../features/accounts/labels.js';
 import { usePockets } from '../../features/pockets/hooks.js';
 import { PocketsCard } from '../../features/pockets/PocketsCard.js';
 import { useDirectory } from '../../shared/store/hooks.js';
-import { Button, EmptyState, HeaderButton, Loaded, Screen } from '../../shared/ui/index.js';
+import { Button, EmptyState, Gradually, HeaderButton, Loaded, Screen } from '../../shared/ui/index.js';
 
 export default function PocketsScreen({ navigation }) {
   const { me, accounts } = useDirectory();
@@ -13,7 +13,7 @@ export default function PocketsScreen({ navigation }) {
       const message = 'A pocket earmarks money in an account for a purpose, without moving it.';
       return <EmptyState icon="🐷" title="No pockets yet" message={message} />;
     }
-    return accounts
+    const cards = accounts
       .filter(({ id }) => pockets.some(({ accountId }) => accountId === id))
       .map((account) => (
         <PocketsCard
@@ -23,6 +23,7 @@ export default function PocketsScreen({ navigation }) {
           {...{ account, pockets }}
         />
       ));
+    return <Gradually first={4}>{cards}</Gradually>;
   }
 
   return (

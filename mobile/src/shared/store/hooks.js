@@ -33,9 +33,12 @@ export function useStoreAction(action) {
   return (...args) => action(store, ...args);
 }
 
+/** Options that make a query null from its first render when there is no `id` to read by. */
+export const nullUnless = (id) => (id ? undefined : { enabled: false, initialData: null });
+
 /** One record, or null when there is no `id` or this reader does not have it. */
 export const useRecord = (type, id) =>
-  useStoreQuery([type, id], [type], (store) => (id ? store.get(id) : null));
+  useStoreQuery([type, id], [type], (store) => store.get(id), nullUnless(id));
 
 /** `{ mayChange, mayDelete }`, both false while `isPending`. */
 export function usePermissions(type, id) {

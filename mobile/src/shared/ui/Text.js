@@ -1,3 +1,4 @@
+import { memoize } from '@household-budget/entities';
 import { createContext, useContext } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { typography, useTheme } from '../theme/index.js';
@@ -24,6 +25,9 @@ export function useToneColor(tone) {
   return tone === 'muted' ? colors.muted : colors[tone ?? 'neutral'].text;
 }
 
+// The web compiles a style sheet once, but an inline style at each render of each text.
+const inkOf = memoize((color, textAlign) => StyleSheet.create({ ink: { color, textAlign } }).ink);
+
 function PlainText({ style, ...props }) {
   return <NativeText {...props} {...useScaledText(style, props)} />;
 }
@@ -41,7 +45,7 @@ function TextWithFigure({ length, style, ...props }) {
 export function Text({ variant = 'body', tone, align, style, ...rest }) {
   const props = variant === 'display' ? { maxFontSizeMultiplier: LARGEST_DISPLAY, ...rest } : rest;
   const color = useToneColor(tone);
-  const styled = [styles.text, styles[variant], { color, textAlign: align }, style];
+  const styled = [styles.text, styles[variant], inkOf(color, align), style];
   const figures = typeof props.children === 'string' && props.children.match(FIGURE);
   if (!figures) return <PlainText style={styled} {...props} />;
   return (
