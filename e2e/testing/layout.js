@@ -35,10 +35,10 @@ export const visit = (page, path) =>
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
 
-/** What passes the side of the window, figures that are cut or broken, and bars that leave little room to scroll. */
+/** What passes the side of the window, figures that are cut, figures and short words that are broken, and bars that leave little room to scroll. */
 export const misfitsOn = (page) =>
   page.evaluate(() => {
-    const FIGURE = /\d+([.,]\d+)+/g;
+    const UNBREAKABLE = /\d+([.,]\d+)+|\b[A-Z]?[a-z]{2,9}\b/g;
     const scrollsSideways = (node) =>
       node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
     const isOutside = ({ left, right }) => left < -1 || right > innerWidth + 1;
@@ -57,15 +57,15 @@ export const misfitsOn = (page) =>
     while (texts.nextNode()) {
       const { currentNode: text } = texts;
       if (!text.parentElement.checkVisibility()) continue;
-      for (const { 0: figure, index } of text.data.matchAll(FIGURE)) {
+      for (const { 0: piece, index } of text.data.matchAll(UNBREAKABLE)) {
         const range = document.createRange();
         range.setStart(text, index);
-        range.setEnd(text, index + figure.length);
+        range.setEnd(text, index + piece.length);
         const [first, ...rest] = range.getClientRects();
         const box = text.parentElement.getBoundingClientRect();
-        const isCut = first && (first.right > box.right + 1 || first.top > box.bottom);
+        const isCut = /\d/.test(piece) && first && (first.right > box.right + 1 || first.top > box.bottom);
         if (isCut || rest.some(({ top }) => top !== first.top))
-          misfits.push(`broken: ${figure} in ${text.data}`);
+          misfits.push(`broken: ${piece} in ${text.data}`);
       }
     }
     return misfits;

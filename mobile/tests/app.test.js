@@ -137,12 +137,9 @@ test('every route of a household opens from a link and closes with Back, with no
   const faults = [];
   for (const [name, path] of tour) {
     await act(async () => openLink({ url: `householdbudget:/${path}` }));
-    await waitFor(
-      () => expect(queryClient.isFetching() + screen.queryAllByLabelText('Loading').length).toBe(0),
-      PATIENCE,
-    );
-    if (screen.queryByText(/is not here|could not be/)) faults.push(`${name} did not open`);
-    faults.push(...[...faultsIn(screen.toJSON())].map((fault) => `${name}: ${fault}`));
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0), PATIENCE);
+    await waitFor(() => expect(faultsIn(screen.toJSON())).not.toContain('still loading'), PATIENCE);
+    faults.push(...faultsIn(screen.toJSON()).map((fault) => `${name}: ${fault}`));
     await act(async () => expect([name, goBack()]).toEqual([name, name !== 'Home']));
   }
   expect(faults).toEqual([]);

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { object } from 'yup';
 import { useSession, useSessionState } from '../../shared/auth/SessionProvider.js';
 import { size, space, useTheme } from '../../shared/theme/index.js';
-import { Button, EmptyState, Form, SubmitButton } from '../../shared/ui/index.js';
+import { Button, EmptyState, Form, FormError, SubmitButton } from '../../shared/ui/index.js';
 import { useObservable } from '../../shared/useObservable.js';
 import { PasswordField, passwordRule } from '../auth/fields.js';
 import { checkPassword } from './api.js';
@@ -26,6 +26,7 @@ function Locked({ lock, needsPassword }) {
       {!needsPassword && <Button label="Unlock" onPress={lock.unlock} />}
       {needsPassword && hasPassword && (
         <Form initialValues={{ password: '' }} schema={schema} onSubmit={submit}>
+          <FormError />
           <PasswordField submitOnEnter />
           <SubmitButton label="Unlock" />
         </Form>

@@ -12,7 +12,7 @@ const BACK = {
 export const barOptions = {
   headerLeft: (props) => props.canGoBack && <HeaderBackButton {...props} style={BACK} />,
   headerTitleContainerStyle: { flexShrink: 1, marginEnd: 0 },
-  headerRightContainerStyle: { flexBasis: 'auto', maxWidth: '60%' },
+  headerRightContainerStyle: { flexBasis: 'auto', maxWidth: '60%', marginStart: 'auto' },
 };
 
 // The buttons that a keyboard has reached, the latest first.

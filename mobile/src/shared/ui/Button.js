@@ -25,8 +25,8 @@ export function Button({
   const waiting = Boolean(busy || running);
   const textTone = tone ?? TEXT_TONES[variant];
   const textColor = useToneColor(textTone);
-  // A phrase gives way to its neighbours by taking a second line. A single word would break in two.
-  const mayWrap = !iconOnly && label.includes(' ');
+  // A phrase gives way to the next button by taking a second line. A single word would break in two.
+  const mayWrap = !iconOnly && variant !== 'link' && label.includes(' ');
   const surface = {
     primary: { backgroundColor: colors.primary.fill },
     danger: { backgroundColor: colors.negative.fill },

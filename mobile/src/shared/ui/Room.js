@@ -28,7 +28,7 @@ export function Narrower({ by, children }) {
   return <Provider {...{ ...room, children }} width={room.width - by} />;
 }
 
-/** For a bar that never scrolls away. Its text grows to `largest` at most, and its controls stay side by side. */
+/** For controls that must leave the content its room. Their text grows to `largest` at most, and they stay side by side. */
 export function BarRoom({ largest, children }) {
   const { width, scale } = useRoom();
   return <Provider {...{ width, children }} scale={Math.min(scale, largest)} isCramped={false} />;

@@ -3,11 +3,11 @@ import { radius, space, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-import { Narrower, useRoom } from './Room.js';
+import { BarRoom, Narrower, useRoom } from './Room.js';
 
 const BADGE = 40;
 // About what a short button, and a chevron or a legend's key, take from the line.
-const [TRAILING, MARKER] = [36, 28];
+const [TRAILING, MARKER] = [60, 28];
 // Figures move to a line of their own before the words get less than this.
 const LEAST_FOR_WORDS = 84;
 
@@ -40,7 +40,7 @@ export function Row({
   const { scale, isCramped } = useRoom();
   const badge = !isCramped && (icon || (initial && [...initial.trim()][0]?.toUpperCase()));
   const flexBasis = roomFor(subtitle) * scale + (badge ? BADGE + space.md : 0);
-  const beside = (trailing ? TRAILING * scale : 0) + (leading || chevron ? MARKER : 0);
+  const beside = (trailing ? TRAILING : 0) + (leading || chevron ? MARKER : 0);
   return (
     // `leading` and `trailing` sit outside the pressable part, so they can be controls of their own.
     <View style={styles.row}>
@@ -84,7 +84,7 @@ export function Row({
         </Narrower>
         {chevron && <Icon name="right" size={16} tone="muted" />}
       </Touchable>
-      {trailing}
+      {Boolean(trailing) && <BarRoom largest={1.3}>{trailing}</BarRoom>}
     </View>
   );
 }
