@@ -25,13 +25,12 @@ export const COMMANDS = {
   async restore(settings, file) {
     checkIsSqlite(settings, 'Use pg_restore, then change the epoch as docs/hosting.md shows.');
     if (!file) throw new Error('Name the backup: household-budget restore FILE');
-    const { replaced, readmitted } = await restore(settings, file);
+    const { replaced, toldOfMembers } = await restore(settings, file);
     return [
       `Restored ${file}. Start the server, and phones will download everything again.`,
-      'Members, roles and who sees each account are as they were then, so have everyone check them.',
-      ...readmitted.map(
-        (email) => `${email} is back in a household that they had left or were removed from.`,
-      ),
+      toldOfMembers
+        ? 'Whoever has left since stays out, and whoever has joined since needs a new invite.'
+        : 'Members and roles are as they were then. Remove anyone who has left since, before phones send anything back.',
       ...(replaced ? [`The database that it replaced is kept as ${replaced}`] : []),
     ].join('\n');
   },

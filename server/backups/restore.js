@@ -1,24 +1,34 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { migrationNames } from '../db/migrate.js';
 import { databaseFileIn } from '../db/sqlite.js';
 import { copyDatabase, newBackupPath, prune } from './backups.js';
 import { openAlone } from './idle.js';
+import { bringMembersUpToDate } from './membersOfToday.js';
+
+const MEMBERS = `select data ->> 'record' from memberships
+  join records on records.householdId = memberships.householdId and records.id = memberId`;
 
 const isDamage = (error) => /^SQLITE_(CORRUPT|NOTADB|ERROR)/.test(error.code);
 const unusable = (file) => new Error(`${file} is damaged, or is not a backup. Nothing was changed.`);
 
 /** Who can sign in today, or nobody if the database in use is missing or too damaged to say. */
 function readSignIns(dataDir) {
-  const none = { users: [], sessions: [], memberships: null };
+  const none = { users: [], sessions: [], members: [] };
   if (!existsSync(databaseFileIn(dataDir))) return none;
   let database;
   try {
     database = openAlone(dataDir);
     const all = (table) => database.prepare(`select * from ${table}`).all();
-    return { users: all('users'), sessions: all('sessions'), memberships: all('memberships') };
+    const members = database
+      .prepare(MEMBERS)
+      .pluck()
+      .all()
+      .map((text) => JSON.parse(text));
+    return { users: all('users'), sessions: all('sessions'), members };
   } catch (error) {
     if (isDamage(error)) return none;
     throw error;
@@ -39,18 +49,6 @@ function bringSignInsUpToDate(database, { users, sessions }) {
   for (const session of sessions) addSession.run(session);
 }
 
-/** The emails of those whom the backup puts back into a household that they have left or were removed from. */
-function readmittedIn(database, { memberships }) {
-  if (!memberships) return [];
-  const current = new Set(memberships.map(({ memberId }) => memberId));
-  const inCompany = database.prepare(`select memberId, email from memberships join users on users.id = userId
-    where householdId in (select householdId from memberships group by householdId having count(*) > 1)`);
-  return inCompany
-    .all()
-    .filter(({ memberId }) => !current.has(memberId))
-    .map(({ email }) => email);
-}
-
 async function prepareCopy(file, copy, signIns) {
   const known = await migrationNames();
   await copyDatabase(file, copy);
@@ -68,7 +66,6 @@ async function prepareCopy(file, copy, signIns) {
         .prepare("update settings set value = ? where name = 'epoch'")
         .run(randomBytes(8).toString('hex'));
     })();
-    return readmittedIn(database, signIns);
   } finally {
     database.close();
   }
@@ -82,25 +79,28 @@ async function setAside(settings, live) {
   return path;
 }
 
-/** Makes a backup the data folder's database. Gives where the `replaced` one, if any, now is, and who is `readmitted`. */
+/** Makes a backup the data folder's database. Gives where the `replaced` one, if any, now is, and whether it `toldOfMembers`. */
 export async function restore(settings, file) {
   const { dataDir } = settings;
   if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
   const signIns = readSignIns(dataDir);
   const live = databaseFileIn(dataDir);
-  const copy = `${live}.restoring`;
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const workshop = join(dataDir, 'restoring');
+  const copy = databaseFileIn(workshop);
+  await rm(workshop, { recursive: true, force: true });
+  await mkdir(workshop, { recursive: true, mode: 0o700 });
   try {
-    const readmitted = await prepareCopy(file, copy, signIns);
+    await prepareCopy(file, copy, signIns);
+    await bringMembersUpToDate(workshop, signIns.members, Date.now());
     const replaced = existsSync(live) ? await setAside(settings, live) : null;
     // The log of a lost database must not be replayed onto this one.
     for (const suffix of ['-wal', '-shm']) await rm(live + suffix, { force: true });
     await rename(copy, live);
     await prune(dataDir, 'before-restore');
-    return { replaced, readmitted };
+    return { replaced, toldOfMembers: signIns.members.length > 0 };
   } catch (error) {
     throw isDamage(error) ? unusable(file) : error;
   } finally {
-    await rm(copy, { force: true });
+    await rm(workshop, { recursive: true, force: true });
   }
 }

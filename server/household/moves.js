@@ -85,13 +85,17 @@ async function dismiss(work, books, member) {
   work.disconnect(member.userId);
 }
 
-/** Moves a member to a new household of their own, with their belongings. The old records are not touched. */
-async function rehouse(work, books, leaver) {
+/**
+ * Moves a member to a new household of their own, with their belongings. The old records are not touched.
+ * `ids` may give the id of that household and theirs in it.
+ */
+async function rehouse(work, books, leaver, ids = []) {
   const { userId, displayName } = leaver;
   const name = [...`${displayName}'s household`].slice(0, LIMITS.nameLength).join('');
   const details = { ...(await books.household()), name };
+  const unusedIds = [...ids];
   const { household, member } = foundHousehold({ id: userId, displayName }, details, {
-    newId,
+    newId: () => unusedIds.shift() ?? newId(),
     now: work.now,
   });
   const rows = await rowsTakenBy(books.ledger, leaver, member);
@@ -122,8 +126,8 @@ async function clearOut({ trx, now }, books, leaver) {
   );
 }
 
-export async function removeMember(work, books, leaver) {
-  await rehouse(work, books, leaver);
+export async function removeMember(work, books, leaver, ids) {
+  await rehouse(work, books, leaver, ids);
   await clearOut(work, books, leaver);
 }
 
