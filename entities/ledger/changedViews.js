@@ -24,9 +24,11 @@ async function affectedIds(ledger, members) {
   return [...affected];
 }
 
-function differs(before, after) {
-  if (before === null || after === null) return before !== after;
-  return JSON.stringify(before) !== JSON.stringify(after);
+function hasChanged(id, member, ledger) {
+  const [saw, seesNow] = [ledger.before, ledger].map((records) => sees(records.row(id), member, records));
+  if (!saw || !seesNow) return saw !== seesNow;
+  const viewIn = (records) => JSON.stringify(viewOf(records.row(id), member, records));
+  return viewIn(ledger.before) !== viewIn(ledger);
 }
 
 /**
@@ -35,10 +37,6 @@ function differs(before, after) {
  */
 export async function changedViews(ledger, members) {
   const ids = await affectedIds(ledger, members);
-  const hasChanged = (id, member) =>
-    ledger.before.row(id)
-      ? differs(viewOf(ledger.before.row(id), member, ledger.before), viewOf(ledger.row(id), member, ledger))
-      : sees(ledger.row(id), member, ledger);
-  const perMember = members.map((member) => [member.id, ids.filter((id) => hasChanged(id, member))]);
+  const perMember = members.map((member) => [member.id, ids.filter((id) => hasChanged(id, member, ledger))]);
   return new Map(perMember.filter(([, changed]) => changed.length > 0));
 }
