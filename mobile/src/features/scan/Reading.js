@@ -1,7 +1,7 @@
 import { countOf, toMinor } from '@household-budget/entities';
 import { StyleSheet, View } from 'react-native';
 import { day, money } from '../../shared/format.js';
-import { Card, Loading, Notice, Stack, Text } from '../../shared/ui/index.js';
+import { Card, Loading, Notice, Stack, Text, useRoom } from '../../shared/ui/index.js';
 import { Photo } from '../photos/Photo.js';
 
 const factsOf = ({ amount, currency, date, shop, lineItems }) => [
@@ -25,13 +25,14 @@ function Verdict({ entry, error }) {
 
 /** The photo beside what was read from it. */
 export function Reading({ photo, entry, error }) {
+  const part = useRoom().isCramped ? styles.whole : styles.half;
   return (
     <>
       <Stack row align="flex-start">
-        <View style={styles.half}>
+        <View style={part}>
           <Photo base64={photo} />
         </View>
-        <Card style={styles.half}>
+        <Card style={part}>
           {entry ? (
             factsOf(entry).map(([label, value]) => (
               <View key={label}>
@@ -58,4 +59,4 @@ export function Reading({ photo, entry, error }) {
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({ half: { flex: 1 }, whole: { width: '100%' } });

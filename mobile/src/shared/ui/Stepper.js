@@ -16,7 +16,7 @@ export function Stepper({ label, unit = 'period', onPrevious, onNext }) {
     />
   );
   return (
-    <Stack row align="center">
+    <Stack row align="center" gap="xs">
       {arrow('left', 'Previous', onPrevious)}
       <View aria-live="polite" style={styles.label}>
         <Text variant="heading" align="center">
