@@ -1,7 +1,5 @@
-import { cardDueDate, cardFiguresOf, fromMinor, lastStatementDate } from '@household-budget/entities';
 import { useState } from 'react';
 import { object, string } from 'yup';
-import { today } from '../../shared/format.js';
 import { newId, put } from '../../shared/store/changes.js';
 import { useStore } from '../../shared/store/hooks.js';
 import {
@@ -15,23 +13,12 @@ import {
   Stack,
   SubmitButton,
 } from '../../shared/ui/index.js';
+import { useLikelyBill } from './hooks.js';
 
-function likelyBill(card) {
-  const { owed } = cardFiguresOf(card);
-  const statementDate = lastStatementDate(card, today());
-  return {
-    id: newId(),
-    accountId: card.id,
-    amount: owed > 0n ? fromMinor(owed, card.currency) : null,
-    statementDate,
-    dueDate: cardDueDate(card, statementDate),
-  };
-}
-
-/** Enters a bill of `card`, or edits `saved`. */
-export function CardBillSheet({ card, saved, onClose }) {
+/** Enters a bill of `card`, starting from the `likely` one, or edits `saved`. */
+export function CardBillSheet({ card, likely, saved, onClose }) {
   const store = useStore();
-  const [bill] = useState(() => saved ?? likelyBill(card));
+  const [bill] = useState(() => saved ?? { ...likely, id: newId() });
   const { currency } = card;
   const schema = object({
     amount: amountSchema(currency),
@@ -64,5 +51,14 @@ export function CardBillSheet({ card, saved, onClose }) {
         <SubmitButton />
       </Form>
     </Sheet>
+  );
+}
+
+export function NewCardBillSheet({ card, onClose }) {
+  const { data, isError } = useLikelyBill(card.id);
+  return (
+    (data || isError) && (
+      <CardBillSheet card={card} likely={data ?? { accountId: card.id }} onClose={onClose} />
+    )
   );
 }

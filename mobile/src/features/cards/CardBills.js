@@ -4,7 +4,7 @@ import { day } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, Card, Loaded, Text } from '../../shared/ui/index.js';
 import { DueRow } from '../due/DueRow.js';
-import { CardBillSheet } from './CardBillSheet.js';
+import { NewCardBillSheet } from './CardBillSheet.js';
 import { dueItemOf } from './dueSource.js';
 import { useBillsOfCard } from './hooks.js';
 
@@ -38,7 +38,7 @@ export function CardBills({ card }) {
       {query.data?.length > shown && (
         <Button variant="link" label="Show earlier" onPress={() => setShown(shown + MORE)} />
       )}
-      {isEntering && <CardBillSheet card={card} onClose={() => setEntering(false)} />}
+      {isEntering && <NewCardBillSheet card={card} onClose={() => setEntering(false)} />}
     </Card>
   );
 }

@@ -1,6 +1,17 @@
-import { isDebt, paymentIdOf } from '@household-budget/entities';
+import {
+  addDays,
+  cardDueDate,
+  cardFiguresOf,
+  fromMinor,
+  isDebt,
+  lastStatementDate,
+  paymentIdOf,
+} from '@household-budget/entities';
 import { put } from '../../shared/store/changes.js';
 import { likeliestAccounts } from '../accounts/choices.js';
+import { effectOn, listEntries } from '../entries/api.js';
+
+const MOST_SINCE_STATEMENT = 5000;
 
 // The link outlives a deleted transfer until the next sync, so the transfer itself is looked for.
 const IS_PAID = `EXISTS (SELECT 1 FROM records paid WHERE paid.id = records.body->>'entryId' AND NOT paid.deleted)`;
@@ -32,6 +43,17 @@ export async function loadCardBill(store, id) {
     bill,
     payments: await store.getMany([...new Set([bill.entryId, ...possibleIds])].filter(Boolean)),
   };
+}
+
+/** The bill of a card's last statement: what was owed on that day, without what came after it. */
+export async function likelyBill(store, accountId, today) {
+  const card = await store.get(accountId);
+  const statementDate = lastStatementDate(card, today);
+  const since = { accountIds: [accountId], from: addDays(statementDate, 1) };
+  const { entries } = await listEntries(store, since, { limit: MOST_SINCE_STATEMENT });
+  const owed = entries.reduce((total, entry) => total + effectOn(card, entry), cardFiguresOf(card).owed);
+  const amount = owed > 0n ? fromMinor(owed, card.currency) : null;
+  return { accountId, amount, statementDate, dueDate: cardDueDate(card, statementDate) };
 }
 
 /** The transfer to offer. The bill's amount is left out where it would be read in another currency. */

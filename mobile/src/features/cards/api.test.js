@@ -5,7 +5,7 @@ import { createFamily, make, startTestServer } from '../../../../server/testing/
 import { remove } from '../../shared/store/changes.js';
 import { openPhone } from '../../shared/testing/phone.js';
 import { sumEntries } from '../entries/api.js';
-import { cardPaymentOf, listUnpaidCardBills, loadCardBill } from './api.js';
+import { cardPaymentOf, likelyBill, listUnpaidCardBills, loadCardBill } from './api.js';
 
 async function setUp(t) {
   const { owner, admin, member } = await createFamily(await startTestServer(t));
@@ -33,6 +33,17 @@ async function setUp(t) {
   const owed = async (store) => cardFiguresOf(await store.get(card.id)).owed;
   return { member, phone, alex, dana, bank, bill, pay, settle, owed };
 }
+
+test('a bill starts from what was owed on the statement day', async (t) => {
+  const { phone, alex, bank } = await setUp(t);
+  const terms = { type: 'card', openingBalance: '-300', statementDay: 25, dueDay: 15 };
+  const card = await phone.save('account', make.account('shared', terms));
+  await phone.save('entry', make.expense(card, { amount: '20', date: '2026-12-25' }));
+  await phone.save('entry', make.expense(card, { amount: '54.30', date: '2026-12-26' }));
+  await phone.save('entry', make.transfer(bank, card, { amount: '100', date: '2027-01-02' }));
+  const { amount, statementDate, dueDate } = await likelyBill(alex, card.id, '2027-01-06');
+  assert.deepEqual([amount, statementDate, dueDate], ['320.00', '2026-12-25', '2027-01-15']);
+});
 
 test('two offline phones pay a card bill once, and the transfer is not spending', async (t) => {
   const { alex, dana, bank, bill, pay, settle, owed } = await setUp(t);

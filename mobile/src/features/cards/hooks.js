@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useStoreQuery } from '../../shared/store/hooks.js';
-import { listBillsOfCard, loadCardBill } from './api.js';
+import { useToday } from '../due/hooks.js';
+import { likelyBill, listBillsOfCard, loadCardBill } from './api.js';
 import { cardBillsDue, listCardBillsDue } from './dueSource.js';
 
 const TYPES = cardBillsDue.types;
@@ -17,6 +18,12 @@ export const useBillsOfCard = (accountId, limit) =>
       placeholderData: keepPreviousData,
     },
   );
+
+export function useLikelyBill(accountId) {
+  const today = useToday();
+  const read = (store) => likelyBill(store, accountId, today);
+  return useStoreQuery(['likely bill', accountId, today], ['account', 'entry'], read);
+}
 
 export const useCardBill = (id) =>
   useStoreQuery(['card bill', id], TYPES, (store) => loadCardBill(store, id));
