@@ -44,7 +44,7 @@ export function BudgetCard({ standing, bills = [], today }) {
       <Text variant="caption" tone="muted">
         {inWords(
           `${amount(spent)} of ${amount(available)}`,
-          progress?.perDay > 0 && `${amount(progress.perDay)} a day`,
+          progress?.perDay > 0 && progress.daysToGo > 1 && `${amount(progress.perDay)} a day`,
           toCome > 0 && `${amount(toCome)} still to come`,
           onlyMine !== 0 && `includes ${amount(onlyMine)} that only you see`,
           others && `and ${others}, not added`,

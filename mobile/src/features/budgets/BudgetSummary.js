@@ -48,7 +48,7 @@ export function BudgetSummary({ standing, bills, today, openEntries }) {
           {inWords(
             warningOf(standing),
             describeDaysToGo(progress.daysToGo),
-            progress.perDay > 0 && `${amount(progress.perDay)} a day`,
+            progress.perDay > 0 && progress.daysToGo > 1 && `${amount(progress.perDay)} a day`,
           )}
         </Text>
       )}

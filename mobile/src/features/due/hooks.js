@@ -12,10 +12,15 @@ const DAYS_AHEAD = 400;
 
 const TYPES = SOURCES.flatMap(({ types }) => types);
 
-/** Today, brought up to date when the app comes back to the front. */
+/** Today, brought up to date at midnight and when the app comes back to the front. */
 export function useToday() {
   const [today, setToday] = useState(currentDay);
   useEffect(() => onWake(() => setToday(currentDay())), []);
+  useEffect(() => {
+    const justAfterMidnight = new Date().setHours(24, 0, 1);
+    const timer = setTimeout(() => setToday(currentDay()), justAfterMidnight - Date.now());
+    return () => clearTimeout(timer);
+  }, [today]);
   return today;
 }
 
