@@ -7,6 +7,7 @@ import { DIMENSIONS } from '../../features/reports/dimensions.js';
 import { FLOWS, reportDocument } from '../../features/reports/document.js';
 import { useReport } from '../../features/reports/hooks.js';
 import { PeriodPicker } from '../../features/reports/PeriodPicker.js';
+import { PrivateNotice } from '../../features/reports/PrivateNotice.js';
 import { ReportFilterSheet } from '../../features/reports/ReportFilterSheet.js';
 import { ExportButton } from '../../shared/export/index.js';
 import { locale, today } from '../../shared/format.js';
@@ -34,7 +35,9 @@ export default function ReportsScreen() {
   const footer = (
     <Stack row gap="sm">
       <Button variant="secondary" label="Filters" onPress={() => setChoosing(true)} />
-      <ExportButton grow variant="primary" disabled={!query.data?.length} getDocument={getDocument} />
+      <ExportButton grow variant="primary" disabled={!query.data?.length} getDocument={getDocument}>
+        <PrivateNotice accountIds={filter.accountIds} onChange={change} />
+      </ExportButton>
     </Stack>
   );
   const partOf = (total) => (
