@@ -5,6 +5,7 @@ import { describeEntry } from '../../features/entries/describe.js';
 import { memberOption } from '../../features/household/labels.js';
 import { usePreview } from '../../features/privacy/hooks.js';
 import { day } from '../../shared/format.js';
+import { including } from '../../shared/store/directory.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, Card, Chips, EmptyState, Loaded, Row, Screen, Text } from '../../shared/ui/index.js';
 
@@ -24,7 +25,7 @@ function Preview({ member }) {
   const [limit, setLimit] = useState(STEP);
   return (
     <Loaded query={usePreview(member, limit)}>
-      {({ accounts, entries, hasMore }) => (
+      {({ accounts, entries, loans, hasMore }) => (
         <>
           <Card icon="🏦" title="Your accounts">
             {accounts.views.map((account) => (
@@ -33,10 +34,11 @@ function Preview({ member }) {
             {accounts.views.length === 0 && <Text tone="muted">None.</Text>}
             <Hidden count={accounts.hidden} nouns={['account']} member={member} />
           </Card>
-          <Card icon="🧾" title="Their latest entries">
+          <Card icon="🧾" title="The latest entries on them">
             <Hidden count={entries.hidden} nouns={['entry', 'entries']} member={member} />
             {entries.views.map((entry) => {
-              const row = describeEntry(entry, directory);
+              const loan = loans.find(({ id }) => id === entry.loanId);
+              const row = describeEntry(entry, including(loan, directory));
               const subtitle = [row.subtitle, entry.notes].filter(Boolean).join(' · ');
               return <Row key={entry.id} {...row} subtitle={subtitle} detail={day(entry.date)} />;
             })}
