@@ -2,6 +2,7 @@ import { isDay } from '@household-budget/entities';
 import EntriesScreen from '../../screens/entries/EntriesScreen.js';
 import EntryFormScreen from '../../screens/entries/EntryFormScreen.js';
 import EntryScreen from '../../screens/entries/EntryScreen.js';
+import { closedToViewers } from '../closedToViewers.js';
 
 const asList = (text) => text.split(',').filter(Boolean);
 
@@ -15,5 +16,5 @@ export const entryRoutes = {
   },
   NewEntry: { path: 'entries/new', screen: EntryFormScreen },
   Entry: { path: 'entries/:id', screen: EntryScreen },
-  EditEntry: { path: 'entries/:id/edit', screen: EntryFormScreen },
+  EditEntry: { path: 'entries/:id/edit', screen: closedToViewers(EntryFormScreen, 'entry') },
 };
