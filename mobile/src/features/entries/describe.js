@@ -12,6 +12,8 @@ function transferTitle({ accountId, toAccountId, otherMemberId }, find) {
   return toAccountId ? 'Transfer' : `Transfer to ${other}`;
 }
 
+const namesOf = (categories) => [...new Set(categories.map(({ name }) => name))].join(', ');
+
 function headingOf(entry, categories, find) {
   const loan = find(entry.loanId);
   if (loan) return { icon: '🤝', title: stepTitle(entry, loan) };
@@ -23,7 +25,7 @@ function headingOf(entry, categories, find) {
   const icon = categories[0] ? categoryIcon(categories[0], find) : fallbackIcon;
   return {
     icon: entry.isRefund ? '↩️' : icon,
-    title: entry.giving?.recipient || entry.shop || categories[0]?.name || fallbackTitle,
+    title: entry.giving?.recipient || entry.shop || namesOf(categories) || fallbackTitle,
   };
 }
 
@@ -53,10 +55,8 @@ export function describeEntry(entry, { find, activeMembers }, fromAccountId) {
     entry.isRefund && 'Refund',
     isGift(entry, find) && '💝 Giving',
     entry.noCash && 'No money moved',
-    categories
-      .map(({ name }) => name)
-      .filter((name) => name !== title && name !== 'Giving')
-      .join(', '),
+    namesOf(categories) !== title &&
+      namesOf(categories.filter(({ name }) => name !== title && name !== 'Giving')),
     (accounts.length > 1 || !fromAccountId) && accounts.map(accountLabel).join(' → '),
     activeMembers.length > 1 && find(entry.memberId)?.displayName,
     entry.attachmentPath && '📎',

@@ -6,6 +6,7 @@ import { EntrySums } from '../../features/entries/EntrySums.js';
 import { activeFilters, FilterChips } from '../../features/entries/FilterChips.js';
 import { FilterSheet } from '../../features/entries/FilterSheet.js';
 import { useEntryPages } from '../../features/entries/hooks.js';
+import { SearchSuggestions } from '../../features/entries/SearchSuggestions.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, EmptyState, Input, Screen, Stack } from '../../shared/ui/index.js';
 
@@ -18,8 +19,14 @@ export default function EntriesScreen({ navigation, route }) {
   const isNarrowed = Boolean(filter.text.trim()) || activeFilters(filter, find).length > 0;
   const add = <Button label="Add entry" onPress={() => navigation.navigate('NewEntry')} />;
 
+  function narrowTo(suggested) {
+    setText('');
+    navigation.setParams(suggested);
+  }
+
   const header = (
     <Stack>
+      <SearchSuggestions text={text} onChoose={narrowTo} />
       <FilterChips filter={filter} onChange={navigation.setParams} />
       {isNarrowed && <EntrySums filter={filter} list={query} />}
     </Stack>
