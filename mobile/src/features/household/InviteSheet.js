@@ -27,8 +27,10 @@ export function InviteSheet({ onClose }) {
   async function send() {
     const steps = `sign up at ${address}, choose “Join with code” and enter ${made.code}`;
     const how = await shareText(`To join ${household.name}, ${steps}. It works once, for 48 hours.`);
-    if (how === 'copied') toast('Copied. Paste it into a message.');
+    // A share sheet may have been dismissed, so the code stays on screen.
+    if (how !== 'copied') return;
     onClose();
+    toast('Copied. Paste it into a message.');
   }
 
   return (
