@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { after } from 'node:test';
-import { AxeBuilder } from '@axe-core/playwright';
+import axe from 'axe-core';
 import { chromium } from 'playwright-core';
 import { WEB_DIR } from '../../scripts/steps/build.js';
 import { findChromium } from '../../scripts/steps/chromium.js';
@@ -47,15 +47,16 @@ export async function openPhone(t, url, options) {
 export const screenshot = (page, name) =>
   page.screenshot({ path: join(ROOT, 'e2e/screenshots', `${name}.png`) });
 
-/** Fails on anything on screen that breaks WCAG 2.1 at level AA. */
-export async function assertAccessible(page) {
-  const { violations } = await new AxeBuilder({ page })
-    // The app has no frames to gather results from, and this mode opens no second page.
-    .setLegacyMode()
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    .analyze();
-  assert.deepEqual(
-    violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
-    [],
-  );
+export const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+
+/** What on screen breaks one of axe's `rules`, given by name or by tag. */
+export async function violationsOn(page, rules) {
+  // Sending axe to the page costs more than running it.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return page.evaluate(async (runOnly) => {
+    const { violations } = await window.axe.run({ runOnly, resultTypes: ['violations'] });
+    return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+  }, rules);
 }
+
+export const assertAccessible = async (page) => assert.deepEqual(await violationsOn(page, WCAG_AA), []);

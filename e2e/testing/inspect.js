@@ -1,25 +1,14 @@
-import { assertAccessible, screenshot } from './browser.js';
+import { screenshot, violationsOn, WCAG_AA } from './browser.js';
 import { lookChanger, LOOKS, misfitsOn, settle, smallTargetsOn } from './layout.js';
 
 // Names and roles are the same in every look, so only the colours are checked twice.
-const RULES = { light: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'], dark: ['color-contrast'] };
-
-const violationsOn = (page, runOnly) =>
-  page.evaluate(
-    async (options) => {
-      const { violations } = await window.axe.run({ ...options, resultTypes: ['violations'] });
-      return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-    },
-    { runOnly },
-  );
+const RULES = { light: WCAG_AA, dark: ['color-contrast'] };
 
 /**
  * `inspect(name)` checks what `page` shows in each of the LOOKS, and adds to `faults` what is inaccessible or
  * does not fit. A screen at fault leaves a screenshot. The page must not be loaded again.
  */
 export async function inspectorOf(page) {
-  // This leaves axe in the page. Sending it again for each screen would cost more than running it.
-  await assertAccessible(page);
   const changeLook = await lookChanger(page);
   const looks = Object.keys(LOOKS);
   const faults = [];
