@@ -13,6 +13,7 @@ import { secrets } from '../src/shared/platform/secrets';
 import { ThemeProvider } from '../src/shared/theme/index.js';
 import { Text, UiProvider } from '../src/shared/ui/index.js';
 import { phone, SecurityLevel } from './fakes/localAuthentication.js';
+import { faultsIn } from './faults.js';
 import { tap, type } from './render.js';
 import { startServer } from './server.js';
 
@@ -95,6 +96,7 @@ test('nothing is drawn before the first unlock, and a return covers the app with
     android: preventScreenCaptureAsync,
   });
   expect(hide).toHaveBeenCalled();
+  expect([screen.toJSON()].flat().flatMap((node) => faultsIn(node))).toEqual([]);
 
   await tap('Unlock');
   await answerPrompt(PASSED, () => goThrough('inactive', 'active'));

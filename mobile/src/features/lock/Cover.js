@@ -46,7 +46,6 @@ export function Cover({ lock }) {
       behavior="padding"
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}
     >
-      {' '}
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
