@@ -76,6 +76,8 @@ test('a receipt is read in the browser, fills the form beside its image, and is 
   assert.equal(await field(page, 'Date').inputValue(), '2026-11-14');
   assert.ok((await button(page, 'Enlarge the photo').boundingBox()).y < 200);
   await screenshot(page, 'scan-form');
+  await tap(page, 'Enlarge the photo');
+  await button(page, 'Shrink the photo').waitFor();
   assert.equal((await owner.pull('entry')).size, 0);
 
   const uploaded = page.waitForResponse(/\/attachments\//);

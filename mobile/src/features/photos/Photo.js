@@ -1,3 +1,4 @@
+import { ImageManipulator } from 'expo-image-manipulator';
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { radius } from '../../shared/theme/index.js';
@@ -9,10 +10,13 @@ const FOLDED = { height: 220 };
 export function Photo({ base64 }) {
   const uri = `data:image/jpeg;base64,${base64}`;
   const [aspectRatio, setAspectRatio] = useState(null);
-  const toggle = () =>
-    aspectRatio
-      ? setAspectRatio(null)
-      : Image.getSize(uri, (width, height) => setAspectRatio(width / height));
+
+  async function enlarge() {
+    // Android's Image.getSize refuses a data address.
+    const { width, height } = await ImageManipulator.manipulate(uri).renderAsync();
+    setAspectRatio(width / height);
+  }
+  const toggle = aspectRatio ? () => setAspectRatio(null) : enlarge;
   return (
     <Touchable aria-label={aspectRatio ? 'Shrink the photo' : 'Enlarge the photo'} onPress={toggle}>
       <Image
