@@ -29,7 +29,7 @@ function PledgeForm({ saved }) {
       title={saved ? 'Edit pledge' : 'New pledge'}
       initialValues={initialValues}
       schema={pledgeSchema}
-      onSubmit={(values) => save('pledge', pledgeOf(values), saved).then(navigation.goBack)}
+      onSubmit={(values) => save('pledge', pledgeOf(values), saved && initialValues).then(navigation.goBack)}
     >
       <PledgeFields saved={saved} />
     </FormScreen>
