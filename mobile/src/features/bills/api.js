@@ -97,6 +97,8 @@ export async function payAsPlanned(store, bill, today) {
 }
 
 export async function skipBill(store, bill) {
+  const { status } = (await loadBill(store, bill.id))?.bill ?? {};
+  if (status !== 'due') throw new Error(`${bill.name} is no longer due.`);
   await store.save(await settling(store, bill.id, 'skipped'), { label: `Skip ${bill.name}`, mayLose: true });
 }
 

@@ -216,3 +216,10 @@ test('what is due and still to come holds repeats, and nothing of another’s on
   assert.deepEqual(await toCome(dana, range), [TODAY, '2027-01-31', '2027-01-20']);
   assert.deepEqual(await toCome(sam, { from: '2026-12-01', to: '2026-12-31', today: TODAY }), []);
 });
+
+test('a bill that was paid while its sheet was open cannot be skipped', async (t) => {
+  const { dana, sam, bill } = await setUp(t);
+  await payAsPlanned(sam, bill, TODAY);
+  await settle(sam, dana);
+  await assert.rejects(skipBill(dana, bill), /no longer due/);
+});
