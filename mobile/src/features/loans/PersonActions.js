@@ -14,7 +14,7 @@ export function PersonActions({ loans }) {
   const [{ counterparty }] = loans;
   // The account of their latest loan, so that someone known only to the reader stays so.
   const account = directory.find(loans.at(-1).accountId);
-  const accountId = account.archived ? null : account.id;
+  const accountId = account?.archived ? null : account?.id;
 
   const payments = groupsOf(payableWith, loans, directory).map((group) => {
     const [{ id, direction, currency }] = group;
