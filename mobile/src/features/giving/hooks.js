@@ -62,20 +62,13 @@ export function useGivingKinds(chosenIds = []) {
 }
 
 /** Only the giving part of the entry, without its date, giver or receipt. */
-function repeatOf({ accountId, currency, minor, parts, inKind, recipient, recipientKey, deductible }) {
+function repeatOf({ currency, minor, parts, inKind, recipient, recipientKey, deductible }) {
   const splits = parts.map((part) => ({
     categoryId: part.kindId === NO_KIND ? null : part.kindId,
     amount: fromMinor(Math.abs(part.minor), currency),
   }));
   const giving = { recipient: recipientKey ? recipient : null, deductible };
-  return {
-    accountId,
-    currency,
-    amount: fromMinor(Math.abs(minor), currency),
-    splits,
-    noCash: inKind,
-    giving,
-  };
+  return { currency, amount: fromMinor(Math.abs(minor), currency), splits, noCash: inKind, giving };
 }
 
 /** `record(entry)` and `again(gift)` open the entry form. Null for a viewer. */
@@ -89,8 +82,11 @@ export function useGive() {
   return {
     record: ({ categoryId = general?.id, ...entry } = {}) => open('Record a gift', { ...entry, categoryId }),
     again(gift) {
-      const isUsable = accountsToRecordOn(directory).some(({ id }) => id === gift.accountId);
-      open('Give again', { ...repeatOf(gift), ...(!isUsable && { accountId: null }) });
+      const alike = accountsToRecordOn(directory).filter(({ currency }) => currency === gift.currency);
+      // An amount in one currency must not be saved as another.
+      const unpriced = alike.length === 0 && { amount: null, splits: [], categoryId: general?.id };
+      const accountId = alike.find(({ id }) => id === gift.accountId)?.id;
+      open('Give again', { ...repeatOf(gift), accountId, ...unpriced });
     },
   };
 }
