@@ -129,6 +129,7 @@ export async function renewPledge(store, pledge) {
 
 export async function markReceiptReceived(store, { id, recipient }, receiptReceived = true) {
   const entry = await store.get(id);
+  if (!entry) throw new Error('This gift has been deleted.');
   const marked = { ...entry, giving: { ...entry.giving, receiptReceived } };
   await store.save([put('entry', marked)], { label: `Receipt from ${recipient}` });
 }

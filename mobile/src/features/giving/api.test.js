@@ -5,7 +5,7 @@ import { createFamily, make, startTestServer } from '../../../../server/testing/
 import { renderDocument } from '../../shared/export/renderDocument.js';
 import { readCsv, readSpreadsheet } from '../../shared/export/testing/readBack.js';
 import { openPhone } from '../../shared/testing/phone.js';
-import { loadGifts, loadGivingYear, loadPledges, renewPledge } from './api.js';
+import { loadGifts, loadGivingYear, loadPledges, markReceiptReceived, renewPledge } from './api.js';
 import { renameRecipient } from './rename.js';
 import { givingStatement } from './statement.js';
 
@@ -178,4 +178,11 @@ test('a renewed pledge leaves this year’s alone, and the server refuses a bad 
   for (const fields of [{ amount: null, percent: '100.5' }, { end: '2026-12-31' }]) {
     assert.equal((await owner.push([owner.change('pledge', make.pledge('shared', fields))])).status, 422);
   }
+});
+
+test('no statement is made from part of the history, and a deleted gift takes no receipt', async (t) => {
+  const { store, give } = await setUp(t);
+  await give('Food bank', '100');
+  await assert.rejects(statementOf({ ...store, isComplete: () => false }), /still arriving/);
+  await assert.rejects(markReceiptReceived(store, { id: 'gone' }), /has been deleted/);
 });

@@ -1,5 +1,6 @@
 import { formatDay, giftsByRecipient, givingTotals } from '@household-budget/entities';
 import { loadDirectory } from '../../shared/store/directory.js';
+import { requireWholeHistory } from '../sync/api.js';
 import { loadGifts } from './api.js';
 import { datesOf, giverName, IN_KIND, kindsOf, rangeName } from './labels.js';
 
@@ -64,6 +65,7 @@ function sectionsOf(gifts, { household, find }) {
 
 /** The statement as an export document. Gifts that only the reader sees need `withPrivate`. */
 export async function givingStatement(store, choices) {
+  requireWholeHistory(store);
   const { range, memberId, deductibleOnly, withPrivate, today, locale } = choices;
   const directory = await loadDirectory(store);
   const { me, household, find } = directory;

@@ -1,13 +1,19 @@
 import { ExportSheet } from '../../shared/export/index.js';
 import { locale, today } from '../../shared/format.js';
 import { shareText } from '../../shared/platform/share';
+import { useStore } from '../../shared/store/hooks.js';
 import { Row, Text, useToast } from '../../shared/ui/index.js';
+import { requireWholeHistory } from '../sync/api.js';
 import { statementDocument, statementText } from './statement.js';
 
 /** Shares the statement of some of one person's `loans`. */
 export function StatementSheet({ loans, history, onClose }) {
-  const toast = useToast();
-  const write = (writer) => writer({ loans, history }, { today: today(), locale });
+  const [store, toast] = [useStore(), useToast()];
+
+  function write(writer) {
+    requireWholeHistory(store);
+    return writer({ loans, history }, { today: today(), locale });
+  }
 
   async function sendText() {
     const way = await shareText(write(statementText));

@@ -3,6 +3,7 @@ import { PDF_ROW_LIMIT } from '../../shared/export/document.js';
 import { loadDirectory } from '../../shared/store/directory.js';
 import { categoryLabel } from '../categories/labels.js';
 import { NO_CATEGORY, wherePostings } from '../entries/filter.js';
+import { requireWholeHistory } from '../sync/api.js';
 import { loadReport } from './api.js';
 import { DIMENSIONS } from './dimensions.js';
 import { readEntryRows } from './entryPages.js';
@@ -60,6 +61,7 @@ async function countParts(store, filter, categories) {
 
 /** A report with the entries behind it, for shared/export. `narrowedTo` names the filters in force. */
 export async function reportDocument(store, { filter, by, narrowedTo = [], format, locale }, options) {
+  requireWholeHistory(store);
   const directory = await loadDirectory(store);
   const summary = summaryOf(await loadReport(store, filter, by), by);
   const count = await countParts(store, filter, directory.categories);

@@ -8,7 +8,6 @@ const PAGE = 500;
  * and leaves the screen free in between. About `count` entries are expected, for `onProgress`.
  */
 export async function readEntryRows(store, filter, rowsOf, { count, ...options }) {
-  if (!store.isComplete()) throw new Error('Your history is still arriving. Export once it is all here.');
   const inBatches = createBatcher(count, options);
   const rows = [];
   let after = null;

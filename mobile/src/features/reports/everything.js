@@ -1,6 +1,7 @@
 // Every record on this phone, which is exactly what the reader may see. The columns come from the
 // record types' declarations, so a new field or type is exported without a change here.
 import { DECLARATIONS, mapLinks } from '@household-budget/entities';
+import { requireWholeHistory } from '../sync/api.js';
 import { readEntryRows } from './entryPages.js';
 
 const LEFT_OUT = ['householdId', 'userId', 'ownerId', 'deleted', 'attachmentPath', 'currency'];
@@ -49,6 +50,7 @@ function tableOf({ type, noun = type, viewFields, fields, currencyOf, readOnly }
 
 /** A document with a section for each type of record that the reader has. Takes `{ onProgress, signal }`. */
 export async function everythingDocument(store, today, options) {
+  requireWholeHistory(store);
   const types = DECLARATIONS.map(({ type }) => type).filter((type) => type !== 'entry');
   const lists = new Map(await Promise.all(types.map(async (type) => [type, await store.all(type)])));
   const byId = new Map([...lists.values()].flat().map((record) => [record.id, record]));

@@ -1,5 +1,6 @@
 import { listEntries } from '../../entries/api.js';
 import { wherePostings } from '../../entries/filter.js';
+import { requireWholeHistory } from '../../sync/api.js';
 import { checkedDay, DAY, figure, named, nameOf, text } from './view.js';
 
 const MOST_ENTRIES = 25;
@@ -41,7 +42,7 @@ export const sumEntries = {
   input: { ...FILTER, groupBy: { type: 'string', enum: Object.keys(GROUPS) } },
   async run(view, input) {
     const { store, directory } = view;
-    if (!store.isComplete()) throw new Error('The history is still arriving, so totals are not known yet.');
+    requireWholeHistory(store);
     const [where, ...params] = wherePostings(filterOf(view, input), directory.categories);
     const sumsBy = (column) =>
       store.select(

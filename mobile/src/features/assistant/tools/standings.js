@@ -10,6 +10,7 @@ import { loadDue } from '../../due/api.js';
 import { SOURCES } from '../../due/sources.js';
 import { loadGifts } from '../../giving/api.js';
 import { loadLoans } from '../../loans/api.js';
+import { requireWholeHistory } from '../../sync/api.js';
 import { checkedDay, DAY, figure } from './view.js';
 
 const MOST_DUE = 60;
@@ -48,6 +49,7 @@ export const getBudgets = {
     'How each budget stands in the period that holds a day, by default today. Below zero, "left" is overspent.',
   input: { day: DAY },
   async run({ store, today, isSent, includesPrivate }, input) {
+    requireWholeHistory(store);
     const day = checkedDay(input.day) ?? today;
     async function describe(standing) {
       const { budget, period } = standing;
@@ -84,6 +86,7 @@ export const getGiving = {
   input: { from: DAY, to: DAY },
   required: ['from', 'to'],
   async run({ store, sendsAccount }, input) {
+    requireWholeHistory(store);
     const gifts = await loadGifts(store, { from: checkedDay(input.from), to: checkedDay(input.to) });
     return summarizeGiving(gifts.filter(({ accountId }) => sendsAccount(accountId))).map(
       ({ currency, byRecipient, ...total }) => {
@@ -112,7 +115,7 @@ export const getDue = {
     );
     const describe = ({ day, title, minor, currency, isIncoming }) => ({
       ...{ day, title, isIncoming },
-      amount: minor == null ? 'varies' : figure(minor, currency),
+      amount: figure(minor, currency),
     });
     return { due: due.slice(0, MOST_DUE).map(describe), areMore: due.length > MOST_DUE };
   },
