@@ -1,5 +1,5 @@
 import { balanceOf, cardFiguresOf, isDebt, isOpen } from '@household-budget/entities';
-import { money } from '../../shared/format.js';
+import { dotted, money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Figure, Figures, HeroCard, Notice, Stack } from '../../shared/ui/index.js';
 import { ACCOUNT_KINDS, VISIBILITY_LEVELS } from './labels.js';
@@ -30,7 +30,7 @@ export function AccountSummary({ account }) {
       <HeroCard
         label={isOwing ? 'Owed' : 'Balance'}
         value={money(isOwing ? -balance : balance, currency, { style: 'code' })}
-        detail={[ACCOUNT_KINDS[type].label, `${owner}’s`, archived && 'Archived'].filter(Boolean).join(' · ')}
+        detail={dotted(ACCOUNT_KINDS[type].label, `${owner}’s`, archived && 'Archived')}
       />
       {type === 'card' && isOpen(account, me) && <CardFigures card={account} />}
       <Notice

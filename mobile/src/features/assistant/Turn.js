@@ -1,6 +1,6 @@
 import { isViewer, toMinor } from '@household-budget/entities';
 import { StyleSheet, View } from 'react-native';
-import { day, money } from '../../shared/format.js';
+import { day, dotted, money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { radius, space, useTheme } from '../../shared/theme/index.js';
 import { Button, Card, Notice, Stack, Text } from '../../shared/ui/index.js';
@@ -14,11 +14,11 @@ function Proposal({ entry }) {
   const openForm = useOpenEntryForm();
   const { kind, amount, currency, accountId, toAccountId, categoryId, shop, date } = entry;
   const accounts = [find(accountId)?.name, toAccountId && `to ${find(toAccountId)?.name}`].filter(Boolean);
-  const facts = [shop, find(categoryId)?.name, accounts.join(' '), day(date)];
+  const facts = dotted(shop, find(categoryId)?.name, accounts.join(' '), day(date));
   return (
     <Card icon="📝" title={TITLES[kind]} value={money(toMinor(amount, currency), currency)}>
       <Text variant="caption" tone="muted">
-        {facts.filter(Boolean).join(' · ')}
+        {facts}
       </Text>
       <Button variant="secondary" label="Open form" onPress={() => openForm({ entry })} />
     </Card>

@@ -1,5 +1,5 @@
 import { countOf } from '@household-budget/entities';
-import { day } from '../../shared/format.js';
+import { plainDay } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Stack, Text } from '../../shared/ui/index.js';
 import { accountLabel } from '../accounts/labels.js';
@@ -10,7 +10,7 @@ const labelOf = (account) => account && accountLabel(account);
 export function BillFacts({ bill }) {
   const { find } = useDirectory();
   const facts = {
-    'Due date': day(bill.dueDate, { relative: false }),
+    'Due date': plainDay(bill.dueDate),
     Repeats: REPEATS[bill.repeat],
     From: labelOf(find(bill.accountId)),
     To: labelOf(find(bill.toAccountId)) ?? bill.giving?.recipient ?? bill.shop,

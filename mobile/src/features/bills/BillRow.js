@@ -1,4 +1,4 @@
-import { day } from '../../shared/format.js';
+import { plainDay } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, useRoom } from '../../shared/ui/index.js';
 import { DueRow } from '../due/DueRow.js';
@@ -25,7 +25,7 @@ export function BillRow({ bill }) {
 
   const item = dueItemOf({ bill }, find);
   if (bill.status !== 'due') {
-    const subtitle = `${STATUSES[bill.status]} · due ${day(bill.dueDate, { relative: false })}`;
+    const subtitle = `${STATUSES[bill.status]} · due ${plainDay(bill.dueDate)}`;
     return <DueRow item={item} subtitle={subtitle} subtitleTone="muted" valueTone="muted" />;
   }
   const pay = actions && (

@@ -1,6 +1,6 @@
 import { periodProgress, sum } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
-import { money } from '../../shared/format.js';
+import { dotted, money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Text } from '../../shared/ui/index.js';
 import { BudgetBar } from './BudgetBar.js';
@@ -10,7 +10,6 @@ import {
   describeDaysToGo,
   describeLeft,
   describePeriod,
-  inWords,
   toneOf,
   warningOf,
 } from './describe.js';
@@ -32,7 +31,7 @@ export function BudgetCard({ standing, bills = [], today }) {
       onPress={() => navigation.navigate('Budget', { id: budget.id })}
     >
       <Text variant="caption" tone="muted">
-        {inWords(
+        {dotted(
           describePeriod(period),
           budget.archived && 'Archived',
           today < period.from && 'Not started',
@@ -42,7 +41,7 @@ export function BudgetCard({ standing, bills = [], today }) {
       </Text>
       <BudgetBar standing={standing} progress={progress} />
       <Text variant="caption" tone="muted">
-        {inWords(
+        {dotted(
           `${amount(spent)} of ${amount(available)}`,
           progress?.perDay > 0 && progress.daysToGo > 1 && `${amount(progress.perDay)} a day`,
           toCome > 0 && `${amount(toCome)} still to come`,

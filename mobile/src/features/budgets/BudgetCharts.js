@@ -1,13 +1,11 @@
 import { paceOf, sum } from '@household-budget/entities';
-import { day, money } from '../../shared/format.js';
+import { money, plainDay } from '../../shared/format.js';
 import { BarChart, LineChart } from '../../shared/ui/charts/index.js';
 import { Card, Text } from '../../shared/ui/index.js';
 import { describeLeft, describePeriod, shortPeriod } from './describe.js';
 
 // More would not show at a phone's width.
 const MOST_POINTS = 120;
-
-const plainDay = (value) => day(value, { relative: false });
 
 function outlookOf({ budget: { currency }, available, left }, { heading, runsOutOn }) {
   const ending = (minor) => `${minor < 0 ? '' : 'with '}${describeLeft(minor, currency)}`;

@@ -1,8 +1,8 @@
 import { periodProgress, sum } from '@household-budget/entities';
-import { money } from '../../shared/format.js';
+import { dotted, money } from '../../shared/format.js';
 import { Figure, Figures, Notice, Text } from '../../shared/ui/index.js';
 import { BudgetBar } from './BudgetBar.js';
-import { describeDaysToGo, describeLeft, inWords, toneOf, warningOf } from './describe.js';
+import { describeDaysToGo, describeLeft, toneOf, warningOf } from './describe.js';
 
 /** "$560.00 limit + $40.00 carried over − $456.50 spent = $143.50 left". */
 function arithmeticOf({ budget: { currency }, limit, moved, carried, spent, left }) {
@@ -45,7 +45,7 @@ export function BudgetSummary({ standing, bills, today, openEntries }) {
       </Text>
       {progress && (
         <Text variant="label" align="center">
-          {inWords(
+          {dotted(
             warningOf(standing),
             describeDaysToGo(progress.daysToGo),
             progress.perDay > 0 && progress.daysToGo > 1 && `${amount(progress.perDay)} a day`,

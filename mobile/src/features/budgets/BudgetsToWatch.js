@@ -1,17 +1,10 @@
 import { budgetLevel, periodProgress } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
+import { dotted } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Row } from '../../shared/ui/index.js';
 import { useToday } from '../due/hooks.js';
-import {
-  budgetIcon,
-  budgetTitle,
-  describeDaysToGo,
-  describeLeft,
-  inWords,
-  toneOf,
-  warningOf,
-} from './describe.js';
+import { budgetIcon, budgetTitle, describeDaysToGo, describeLeft, toneOf, warningOf } from './describe.js';
 import { useBudgets } from './hooks.js';
 
 const SHOWN = 3;
@@ -41,7 +34,7 @@ export function BudgetsToWatch() {
           key={standing.budget.id}
           icon={budgetIcon(standing.budget, find)}
           title={budgetTitle(standing.budget)}
-          subtitle={inWords(
+          subtitle={dotted(
             warningOf(standing),
             describeDaysToGo(periodProgress(standing, today).daysToGo),
             standing.onlyMine !== 0 && '🔒 With what only you see',

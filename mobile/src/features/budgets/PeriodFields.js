@@ -1,5 +1,5 @@
 import { budgetSuccession, redrawsPast } from '@household-budget/entities';
-import { day } from '../../shared/format.js';
+import { plainDay } from '../../shared/format.js';
 import { DateField, SegmentedField, Stack, SwitchField, useForm } from '../../shared/ui/index.js';
 import { hasValidDates, usualDates } from './values.js';
 
@@ -33,7 +33,7 @@ export function PeriodDates({ saved, today }) {
   function describeChange() {
     if (values.redraw) return 'Every period is worked out again from the first day above.';
     const { start } = budgetSuccession(saved, values, today).successor;
-    return `This budget keeps its past, and a new one takes over on ${day(start, { relative: false })}.`;
+    return `This budget keeps its past, and a new one takes over on ${plainDay(start)}.`;
   }
 
   return (

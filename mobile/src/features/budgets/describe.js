@@ -1,5 +1,5 @@
 import { budgetLevel, formatMonth, formatRange, partsOf } from '@household-budget/entities';
-import { day, locale, money, today } from '../../shared/format.js';
+import { day, dotted, locale, money, today } from '../../shared/format.js';
 import { categoryIcon } from '../categories/labels.js';
 
 const TONES = { fine: 'positive', near: 'warning', usedUp: 'warning', over: 'negative' };
@@ -9,8 +9,6 @@ export const toneOf = (standing) => TONES[budgetLevel(standing)];
 
 /** What the tone says that "left" or "over" does not. */
 export const warningOf = (standing) => WARNINGS[budgetLevel(standing)];
-
-export const inWords = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const describeLeft = (left, currency) =>
   `${money(Math.abs(left), currency)} ${left < 0 ? 'over' : 'left'}`;
@@ -49,7 +47,7 @@ export function alertOf(standing) {
   return {
     id: `budget-${budget.id}`,
     title: `${budget.name}: ${warningOf(standing) ?? 'Over the limit'}`,
-    body: inWords(describeLeft(left, budget.currency), describePeriod(period)),
+    body: dotted(describeLeft(left, budget.currency), describePeriod(period)),
     path: `/budgets/${budget.id}`,
   };
 }

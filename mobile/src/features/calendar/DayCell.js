@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { day } from '../../shared/format.js';
+import { plainDay } from '../../shared/format.js';
 import { radius, useTheme } from '../../shared/theme/index.js';
 import { Text, Touchable } from '../../shared/ui/index.js';
 
@@ -16,7 +16,7 @@ export function DayCell({ date, state, marking = {}, onPress }) {
   const { isChosen = false, hasEntries, hasDue } = marking;
   const isToday = state === 'today';
   const label = [
-    day(date.dateString, { relative: false }),
+    plainDay(date.dateString),
     isToday && 'today',
     hasEntries && 'has entries',
     hasDue && 'something is due',

@@ -1,6 +1,6 @@
 import { amountToText, localDayOf, multiply, toMinor } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
-import { day, locale, money } from '../../shared/format.js';
+import { day, locale, money, plainDay } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Row, Text } from '../../shared/ui/index.js';
 import { accountIcon, accountLabel } from '../accounts/labels.js';
@@ -90,7 +90,7 @@ export function EntryAuthors({ entry: { createdBy, updatedBy, updatedAt } }) {
   const { find } = useDirectory();
   if (!updatedAt) return null;
   const nameOf = (id) => find(id)?.displayName ?? 'a former member';
-  const when = day(localDayOf(new Date(updatedAt)), { relative: false });
+  const when = plainDay(localDayOf(new Date(updatedAt)));
   const editor = updatedBy === createdBy ? '' : ` by ${nameOf(updatedBy)}`;
   return (
     <Text variant="caption" tone="muted" align="center">

@@ -1,6 +1,6 @@
 import { countOf, formatMonth, monthsWithin } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
-import { locale, money } from '../../shared/format.js';
+import { dotted, locale, money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { BarChart } from '../../shared/ui/charts/index.js';
 import { Card, Disclosure, Row, Text } from '../../shared/ui/index.js';
@@ -14,7 +14,7 @@ const RECIPIENTS_SHOWN = 8;
 
 export function describeGroup({ count, inKindMinor }, currency) {
   const inKind = inKindMinor !== 0 && `plus ${money(inKindMinor, currency)} in goods or payroll`;
-  return [countOf(count, 'gift'), inKind].filter(Boolean).join(' · ');
+  return dotted(countOf(count, 'gift'), inKind);
 }
 
 export function MonthsCard({ total: { currency, byMonth }, range }) {

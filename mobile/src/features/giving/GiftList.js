@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlatList, StyleSheet } from 'react-native';
-import { day, money } from '../../shared/format.js';
+import { day, dotted, money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { space } from '../../shared/theme/index.js';
 import { Row } from '../../shared/ui/index.js';
@@ -10,18 +10,18 @@ import { giverName, IN_KIND, kindsOf } from './labels.js';
 export function GiftRow({ gift, ...props }) {
   const navigation = useNavigation();
   const { find, members } = useDirectory();
-  const facts = [
+  const facts = dotted(
     gift.isRefund && 'Refund',
     kindsOf(gift, find),
     gift.inKind && IN_KIND,
     members.length > 1 && giverName(gift.memberId, find),
     gift.isPrivate && '🔒 Only you',
-  ];
+  );
   return (
     <Row
       initial={gift.recipient}
       title={gift.recipient}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={facts}
       value={money(gift.minor, gift.currency)}
       valueTone={gift.inKind ? 'muted' : undefined}
       detail={day(gift.date)}

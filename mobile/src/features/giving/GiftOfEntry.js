@@ -1,6 +1,6 @@
 import { giftOf, isGift } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
-import { money } from '../../shared/format.js';
+import { dotted, money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Row } from '../../shared/ui/index.js';
 import { useGive } from './hooks.js';
@@ -19,9 +19,7 @@ export function GiftOfEntry({ entry }) {
       <Row
         initial={gift.recipient}
         title={gift.recipient}
-        subtitle={[gift.deductible && 'Marked deductible', gift.inKind && IN_KIND]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={dotted(gift.deductible && 'Marked deductible', gift.inKind && IN_KIND)}
         value={money(gift.minor, gift.currency)}
         chevron
         onPress={() => navigation.push('Recipient', { id: gift.id })}

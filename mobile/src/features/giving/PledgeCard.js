@@ -1,6 +1,6 @@
 import { formatPercent, formatRange } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
-import { locale, money } from '../../shared/format.js';
+import { dotted, locale, money } from '../../shared/format.js';
 import { Card, ProgressBar, Text } from '../../shared/ui/index.js';
 
 function standingOf({ pledge, target, remaining, ahead, stage }) {
@@ -27,11 +27,11 @@ export function PledgeCard({ progress, still }) {
   const format = (minor) => money(minor, pledge.currency);
   const shareOf = (minor) => (target > 0 ? Math.min(1, Math.max(0, minor / target)) : 0);
   const isShared = pledge.visibility === 'shared';
-  const facts = [
+  const facts = dotted(
     target > 0 ? `${format(given)} of ${format(target)}` : `${format(given)} given`,
     formatRange(pledge.start, pledge.end, { locale }),
     paceOf(progress),
-  ];
+  );
   const onlyYours = [
     privateMinor !== 0 && `${format(privateMinor)} of gifts`,
     privateIncome !== 0 && `${format(privateIncome)} of income`,
@@ -51,7 +51,7 @@ export function PledgeCard({ progress, still }) {
         marker={stage === 'running' && !pledge.percent ? shareOf(expected) : undefined}
       />
       <Text variant="caption" tone="muted">
-        {facts.filter(Boolean).join(' · ')}
+        {facts}
       </Text>
       {isShared && onlyYours.length > 0 && (
         <Text

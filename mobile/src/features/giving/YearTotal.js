@@ -1,6 +1,6 @@
 import { countOf, formatPercent, minorIn, moneyGifts } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
-import { locale, money, today } from '../../shared/format.js';
+import { dotted, locale, money, today } from '../../shared/format.js';
 import { Figure, Figures, HeroCard, Text } from '../../shared/ui/index.js';
 import { useRangeName } from './hooks.js';
 import { IN_KIND } from './labels.js';
@@ -21,11 +21,11 @@ export function YearTotal({ total, others, range, onRange }) {
 
   const privateMinor = minorIn(moneyGifts(total.gifts).filter(({ isPrivate }) => isPrivate));
   const opens = (narrowing) => () => navigation.push('Gifts', { ...range, currency, ...narrowing });
-  const facts = [
+  const facts = dotted(
     countOf(total.count, 'gift'),
     income > 0 && minor > 0 && `${formatPercent((100 * minor) / income, { locale, decimals: 1 })} of income`,
     comparison(total, range, nameOf),
-  ];
+  );
   const hasBefore = Boolean(before?.whole);
 
   return (
@@ -33,7 +33,7 @@ export function YearTotal({ total, others, range, onRange }) {
       <HeroCard
         label={`Given in ${nameOf(range)}`}
         value={money(minor, currency, { style: 'code' })}
-        detail={facts.filter(Boolean).join(' · ')}
+        detail={facts}
         onPress={opens()}
       >
         {privateMinor !== 0 && (

@@ -1,5 +1,5 @@
 import { countOf, instalmentsOf, occurrence, REPEAT_STEPS } from '@household-budget/entities';
-import { day, money } from '../../shared/format.js';
+import { money, plainDay } from '../../shared/format.js';
 import { AmountField, ChipsField, DateField, Stack, Text } from '../../shared/ui/index.js';
 import { REPEATS } from './labels.js';
 
@@ -15,7 +15,7 @@ function PlanLine({ loan }) {
   if (!isReady) return null;
   const { count, at } = instalmentsOf({ ...loan, repaid: '0' });
   const last = at(count - 1);
-  const ending = `${money(last.minor, currency)} on ${day(last.day, { relative: false })}`;
+  const ending = `${money(last.minor, currency)} on ${plainDay(last.day)}`;
   return (
     <Text variant="caption" tone="muted">
       {`${countOf(count, 'instalment')}, ending with ${ending}.`}

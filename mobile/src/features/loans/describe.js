@@ -1,14 +1,10 @@
 // Loans, people and steps as Rows' props.
 import { countOf, isAdvance, isOpenLoan, listOf, loanStepOf, sum, toMinor } from '@household-budget/entities';
-import { day, money } from '../../shared/format.js';
+import { day, dotted, money, plainDay } from '../../shared/format.js';
 import { accountLabel } from '../accounts/labels.js';
 import { describeDueDay } from '../due/describe.js';
 import { isSharedLoan } from './changes.js';
 import { SIDES } from './labels.js';
-
-const joined = (facts) => facts.filter(Boolean).join(' · ');
-
-const plainDay = (value) => day(value, { relative: false });
 
 const lockOf = (loans, find) => (loans.every((loan) => isSharedLoan(loan, find)) ? '' : '🔒 ');
 
@@ -53,7 +49,7 @@ export function describePerson(person, { find }, today) {
   return {
     initial: name,
     title: name,
-    subtitle: lockOf(loans, find) + joined([subtitle, (loans.length > 1 || !subtitle) && about]),
+    subtitle: lockOf(loans, find) + dotted(subtitle, (loans.length > 1 || !subtitle) && about),
     subtitleTone,
     ...(first ?? describeSettled(loans)),
     ...(others.length > 0 && {
@@ -70,7 +66,7 @@ export function describeLoan(loan, { find }, today) {
   return {
     icon: direction === 'lent' ? '↗️' : '↙️',
     title: loanLabel(loan, find),
-    subtitle: joined([subtitle, loan.notes]),
+    subtitle: dotted(subtitle, loan.notes),
     subtitleTone,
     ...(isOpenLoan(loan)
       ? {
@@ -110,7 +106,7 @@ export function describeStep(step, { find }, isAmongOthers) {
       };
   return {
     ...headingOf(step),
-    subtitle: joined([
+    subtitle: dotted(
       day(entry.date),
       sourceOf(entry, find),
       entry.currency !== currency && money(toMinor(entry.amount, entry.currency), entry.currency),
@@ -119,7 +115,7 @@ export function describeStep(step, { find }, isAmongOthers) {
         `${lockOf([loan], find)}loan of ${plainDay(loan.date)}`,
       entry.notes,
       entry.attachmentPath && '📎',
-    ]),
+    ),
     ...figure,
     detail: `${money(Math.abs(owed), currency)} ${owed < 0 ? 'overpaid' : 'left'}`,
   };
@@ -129,9 +125,9 @@ export function describeStep(step, { find }, isAmongOthers) {
 export function progressLine({ principal, repaid, currency, instalment }, history) {
   const format = (amount) => money(toMinor(amount, currency), currency);
   const forgiven = sum(history.map(({ entry, minor }) => (entry.forgiven ? minor : 0)));
-  return joined([
+  return dotted(
     `${money(toMinor(repaid, currency) - forgiven, currency)} of ${format(principal)} repaid`,
     forgiven > 0 && `${money(forgiven, currency)} forgiven`,
     instalment && `${format(instalment.amount)} ${instalment.repeat}`,
-  ]);
+  );
 }

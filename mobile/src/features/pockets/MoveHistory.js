@@ -1,7 +1,7 @@
 import { mayChange, toBigMinor } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { day, money } from '../../shared/format.js';
+import { day, dotted, money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, Card, Gradually, Row } from '../../shared/ui/index.js';
 
@@ -28,7 +28,7 @@ export function MoveHistory({ pocket, moves, currency, onEdit }) {
       <Row
         key={move.id}
         {...aboutMove(move, isWithdrawal)}
-        subtitle={[day(move.date), find(move.createdBy)?.displayName].filter(Boolean).join(' · ')}
+        subtitle={dotted(day(move.date), find(move.createdBy)?.displayName)}
         value={money(minor, currency, { sign: true })}
         valueTone={isWithdrawal ? undefined : 'positive'}
         onPress={move.entryId ? () => navigation.push('Entry', { id: move.entryId }) : edit}

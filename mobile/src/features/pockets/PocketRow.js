@@ -1,12 +1,12 @@
 import { toBigMinor } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
-import { day, money } from '../../shared/format.js';
+import { money, plainDay } from '../../shared/format.js';
 import { ProgressBar, Row, Stack } from '../../shared/ui/index.js';
 
 /** A pocket's money, and with a goal how far along it is: `share` from 0 to 1, and `goal` and `progress` in words. */
 export function describePocket({ allocated, target, targetDate }, currency) {
   const held = toBigMinor(allocated, currency);
-  const by = targetDate && `by ${day(targetDate, { relative: false })}`;
+  const by = targetDate && `by ${plainDay(targetDate)}`;
   if (!target) return { held, goal: by && `Wanted ${by}` };
   const wanted = toBigMinor(target, currency);
   const isReached = held >= wanted;

@@ -1,5 +1,5 @@
 import { amountToText, convert, sum } from '@household-budget/entities';
-import { day, locale, money, today } from '../../shared/format.js';
+import { locale, money, plainDay, today } from '../../shared/format.js';
 import { Card, Loaded, Row, Text } from '../../shared/ui/index.js';
 import { useRates } from './hooks.js';
 
@@ -27,7 +27,7 @@ export function ConvertedTotal({ totals, currency }) {
             title={money(total.minor, total.currency, { style: 'code' })}
             subtitle={
               rate
-                ? `× ${amountToText(rate.rate, locale)} · ${rate.source} · ${day(rate.date, { relative: false })}`
+                ? `× ${amountToText(rate.rate, locale)} · ${rate.source} · ${plainDay(rate.date)}`
                 : 'No reference rate, so not included'
             }
             subtitleTone={rate ? undefined : 'warning'}

@@ -4,7 +4,7 @@ import { describeAccount } from '../../features/accounts/describe.js';
 import { describeEntry } from '../../features/entries/describe.js';
 import { memberOption } from '../../features/household/labels.js';
 import { usePreview } from '../../features/privacy/hooks.js';
-import { day } from '../../shared/format.js';
+import { day, dotted } from '../../shared/format.js';
 import { including } from '../../shared/store/directory.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, Card, Chips, EmptyState, Loaded, Row, Screen, Text } from '../../shared/ui/index.js';
@@ -39,7 +39,7 @@ function Preview({ member }) {
             {entries.views.map((entry) => {
               const loan = loans.find(({ id }) => id === entry.loanId);
               const row = describeEntry(entry, including(loan, directory));
-              const subtitle = [row.subtitle, entry.notes].filter(Boolean).join(' · ');
+              const subtitle = dotted(row.subtitle, entry.notes);
               return <Row key={entry.id} {...row} subtitle={subtitle} detail={day(entry.date)} />;
             })}
             {entries.views.length === 0 && <Text tone="muted">None.</Text>}

@@ -5,11 +5,12 @@ import { BudgetBreakdown } from '../../features/budgets/BudgetBreakdown.js';
 import { PaceCard, PastPeriodsCard } from '../../features/budgets/BudgetCharts.js';
 import { BudgetMoves } from '../../features/budgets/BudgetMoves.js';
 import { BudgetSummary } from '../../features/budgets/BudgetSummary.js';
-import { budgetTitle, describeCoverage, describePeriod, inWords } from '../../features/budgets/describe.js';
+import { budgetTitle, describeCoverage, describePeriod } from '../../features/budgets/describe.js';
 import { useBillsToCome, useBudget, useMayKeep } from '../../features/budgets/hooks.js';
 import { entriesBehind } from '../../features/budgets/sums.js';
 import { useToday } from '../../features/due/hooks.js';
 import { LatestEntries } from '../../features/entries/LatestEntries.js';
+import { dotted } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, Found, Gradually, HeaderButton, Screen, Stepper, Text } from '../../shared/ui/index.js';
 
@@ -43,7 +44,7 @@ function BudgetPeriod({ navigation, standing, today, showDay }) {
         <LatestEntries filter={filter} empty="Nothing was spent in this period." />
       </Gradually>
       <Text variant="caption" tone="muted" align="center">
-        {inWords(describeCoverage(budget, find), budget.archived && 'Archived')}
+        {dotted(describeCoverage(budget, find), budget.archived && 'Archived')}
       </Text>
     </Screen>
   );

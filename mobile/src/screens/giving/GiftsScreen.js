@@ -2,7 +2,7 @@ import { GiftList } from '../../features/giving/GiftList.js';
 import { GivingFigures } from '../../features/giving/GivingFigures.js';
 import { useGifts, useGivingRange } from '../../features/giving/hooks.js';
 import { datesOf, giverName, kindName } from '../../features/giving/labels.js';
-import { locale } from '../../shared/format.js';
+import { dotted, locale } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { EmptyState, Loaded, Screen, Stack, Text } from '../../shared/ui/index.js';
 
@@ -11,15 +11,15 @@ export default function GiftsScreen({ route: { params = {} } }) {
   const { find } = useDirectory();
   const range = useGivingRange(params);
   const { kindId, memberId } = params;
-  const about = [
+  const about = dotted(
     kindId && kindName(kindId, find),
     memberId && giverName(memberId, find),
     datesOf(range, locale),
-  ];
+  );
   const headerOf = (gifts) => (
     <Stack>
       <Text tone="muted" align="center">
-        {about.filter(Boolean).join(' · ')}
+        {about}
       </Text>
       <GivingFigures gifts={gifts} />
     </Stack>

@@ -6,7 +6,7 @@ import { useMoves, useMoveToAccount, usePockets } from '../../features/pockets/h
 import { MoveHistory } from '../../features/pockets/MoveHistory.js';
 import { MoveSheet } from '../../features/pockets/MoveSheet.js';
 import { describePocket } from '../../features/pockets/PocketRow.js';
-import { money } from '../../shared/format.js';
+import { dotted, money } from '../../shared/format.js';
 import { useDirectory, usePermissions } from '../../shared/store/hooks.js';
 import { useDelete } from '../../shared/store/useDelete.js';
 import {
@@ -64,7 +64,7 @@ function Pocket({ pocket, account, free }) {
       <HeroCard
         label={`In ${accountLabel(account)}`}
         value={money(held, currency, { style: 'code' })}
-        detail={[goal, progress].filter(Boolean).join(' · ')}
+        detail={dotted(goal, progress)}
       />
       {pocket.target && <ProgressBar label={pocket.name} value={share} tone={tone} />}
       <Loaded query={useMoves(pocket.id)}>
