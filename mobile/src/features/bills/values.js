@@ -1,7 +1,7 @@
 // Between a planned payment and its form's values.
 import { mayManageAccount } from '@household-budget/entities';
-import { object, string } from 'yup';
-import { amountSchema, amountText, readAmount } from '../../shared/ui/index.js';
+import { lazy, object, string } from 'yup';
+import { amountSchema, amountText, choiceRule, readAmount } from '../../shared/ui/index.js';
 import { likeliestAccounts } from '../accounts/choices.js';
 
 export const accountsToPlanOn = (directory, chosenId) =>
@@ -30,14 +30,17 @@ export function billOf({ kind, isGift, recipient, ...values }, base, find) {
 }
 
 export const schemaOf = (find) =>
-  object({
-    name: string().trim().required('Enter a name, such as Rent.'),
-    amount: amountSchema((values) => find(values.accountId)?.currency),
-    dueDate: string().required('Choose the day that it is due.'),
-    toAccountId: string()
-      .nullable()
-      .when('kind', {
-        is: 'transfer',
-        then: (rule) => rule.required('Choose the account that the money goes to.'),
-      }),
-  });
+  lazy(({ accountId }) =>
+    object({
+      name: string().trim().required('Enter a name, such as Rent.'),
+      accountId: choiceRule(find, 'Choose an account.'),
+      ...(find(accountId) && { amount: amountSchema(find(accountId).currency) }),
+      dueDate: string().required('Choose the day that it is due.'),
+      toAccountId: string()
+        .nullable()
+        .when('kind', {
+          is: 'transfer',
+          then: (rule) => rule.required('Choose the account that the money goes to.'),
+        }),
+    }),
+  );

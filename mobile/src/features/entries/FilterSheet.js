@@ -1,5 +1,14 @@
-import { object, string } from 'yup';
-import { ChipsField, DateField, Form, Sheet, Stack, SubmitButton, TextField } from '../../shared/ui/index.js';
+import { object } from 'yup';
+import {
+  ChipsField,
+  DateField,
+  endRule,
+  Form,
+  Sheet,
+  Stack,
+  SubmitButton,
+  TextField,
+} from '../../shared/ui/index.js';
 import { useHabits } from '../entryForm/hooks.js';
 import { WhoseFields } from './WhoseFields.js';
 
@@ -12,11 +21,7 @@ export const KIND_OPTIONS = [
 
 const BLANK = { kind: null, accountIds: [], memberId: null, categoryIds: [], tag: '', from: null, to: null };
 
-const schema = object({
-  to: string()
-    .nullable()
-    .test('order', 'The end cannot be before the start.', (to, { parent }) => !to || !(to < parent.from)),
-});
+const schema = object({ to: endRule('from') });
 
 export function FilterSheet({ filter, onChange, onClose }) {
   const tags = useHabits().data?.tags;

@@ -11,7 +11,7 @@ import {
 import { array, lazy, object, string } from 'yup';
 import { locale } from '../../shared/format.js';
 import { newId } from '../../shared/store/changes.js';
-import { amountSchema, amountText, readAmount } from '../../shared/ui/index.js';
+import { amountSchema, amountText, choiceRule, dateRule, readAmount } from '../../shared/ui/index.js';
 import { conversionRules, conversionValues, readConversion } from '../rates/conversion.js';
 
 const NO_GIVING = { recipient: '', deductible: false, receiptReceived: false, reference: '' };
@@ -133,8 +133,8 @@ export const schemaOf = (find) =>
   lazy((values) => {
     const { kind, accountId, toAccountId } = values;
     const [from, to] = [accountId, toAccountId].map((id) => find(id)?.currency);
-    if (!from) return object({ accountId: string().test('gone', 'Choose an account.', () => false) });
-    const common = { amount: amountSchema(from), date: string().required('Choose a date.') };
+    if (!from) return object({ accountId: choiceRule(find, 'Choose an account.') });
+    const common = { amount: amountSchema(from), date: dateRule };
     if (kind !== 'transfer') {
       const parts = readSplits(values, readAmount(values.amount, from), from);
       const optional = parts.every(({ amount }) => amount);

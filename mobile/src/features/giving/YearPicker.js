@@ -1,11 +1,13 @@
 import { givingYearOf, isManager, stepGivingYear } from '@household-budget/entities';
 import { useState } from 'react';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { locale, today } from '../../shared/format.js';
 import { useDirectory, useStoreAction } from '../../shared/store/hooks.js';
 import {
   Button,
   DateField,
+  dateRule,
+  endRule,
   Form,
   FormError,
   Sheet,
@@ -16,12 +18,10 @@ import {
 import { editHousehold } from '../household/api.js';
 import { useRangeName } from './hooks.js';
 import { datesOf } from './labels.js';
-import { endRule } from './pledgeValues.js';
 
-const day = string().required('Choose a date.');
-const RANGE_SCHEMA = object({ from: day, to: endRule('from') });
+const RANGE_SCHEMA = object({ from: dateRule, to: endRule('from').concat(dateRule) });
 const START_SCHEMA = object({
-  start: day.test('yearly', 'Choose a day that every year has.', (start) => !start?.endsWith('02-29')),
+  start: dateRule.test('yearly', 'Choose a day that every year has.', (start) => !start?.endsWith('02-29')),
 });
 
 function RangeForm({ range, onRange }) {

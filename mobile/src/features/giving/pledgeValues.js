@@ -2,7 +2,14 @@
 import { parseDecimal } from '@household-budget/entities';
 import { lazy, object, string } from 'yup';
 import { locale } from '../../shared/format.js';
-import { amountSchema, amountText, readAmount } from '../../shared/ui/index.js';
+import {
+  amountSchema,
+  amountText,
+  dateRule,
+  endRule,
+  percentRule,
+  readAmount,
+} from '../../shared/ui/index.js';
 
 export const pledgeValuesOf = (pledge) => ({
   ...pledge,
@@ -19,22 +26,11 @@ export function pledgeOf({ basis, ...values }) {
   return { ...values, amount, percent: null, incomeCategoryIds: [] };
 }
 
-export const endRule = (startField) =>
-  string()
-    .required('Choose a date.')
-    .test('order', 'The end cannot be before the start.', (end, { parent }) => !(end < parent[startField]));
-
-const percentRule = string().test('percent', (text, { createError }) => {
-  const { value, error } = parseDecimal(text, { locale });
-  if (!error && Number(value) > 0 && Number(value) <= 100) return true;
-  return createError({ message: () => error ?? 'Enter a percentage above 0 and up to 100.' });
-});
-
 export const pledgeSchema = lazy(({ basis, currency }) =>
   object({
     name: string().trim().required('Name the pledge.'),
-    start: string().required('Choose a date.'),
-    end: endRule('start'),
+    start: dateRule,
+    end: endRule('start').concat(dateRule),
     ...(basis === 'percent' ? { percent: percentRule } : { amount: amountSchema(currency) }),
   }),
 );

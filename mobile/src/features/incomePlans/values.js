@@ -3,7 +3,7 @@ import { parseDecimal, targetCurrencyOf } from '@household-budget/entities';
 import { array, lazy, object, string } from 'yup';
 import { locale } from '../../shared/format.js';
 import { newId } from '../../shared/store/changes.js';
-import { amountSchema, amountText, readAmount } from '../../shared/ui/index.js';
+import { amountSchema, amountText, choiceRule, percentRule, readAmount } from '../../shared/ui/index.js';
 
 export const ANY_ACCOUNT = 'any';
 
@@ -38,21 +38,10 @@ export const planOf = ({ id, name, accountId, rules }, find) => ({
   rules: rules.map((rule) => ruleOf(rule, find)),
 });
 
-const percentSchema = string().test('percent', (text, { createError }) => {
-  const { value, error } = parseDecimal(text, { locale });
-  const problem = error ?? ((Number(value) === 0 || Number(value) > 100) && 'Enter more than 0, up to 100.');
-  return !problem || createError({ message: () => problem });
-});
-
 function ruleSchema(rule, find) {
-  if (!find(rule.targetId))
-    return object({
-      targetId: string()
-        .nullable()
-        .test('gone', 'Choose a pocket or budget.', () => false),
-    });
+  if (!find(rule.targetId)) return object({ targetId: choiceRule(find, 'Choose a pocket or budget.') });
   return object({
-    value: rule.type === 'percent' ? percentSchema : amountSchema(targetCurrencyOf(rule, find)),
+    value: rule.type === 'percent' ? percentRule : amountSchema(targetCurrencyOf(rule, find)),
   });
 }
 

@@ -7,11 +7,11 @@ import {
   amountSchema,
   amountText,
   DateField,
+  dateRule,
   FormScreen,
   readAmount,
 } from '../../shared/ui/index.js';
 import { offsetParts, putParts } from './changes.js';
-import { dateRule } from './loanValues.js';
 import { MixedCaution, PartsCard } from './PartsCard.js';
 import { useSaveAndClose } from './useSaveAndClose.js';
 

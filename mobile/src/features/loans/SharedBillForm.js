@@ -8,6 +8,7 @@ import {
   amountText,
   ChipsField,
   DateField,
+  dateRule,
   Disclosure,
   FormScreen,
   readAmount,
@@ -21,7 +22,7 @@ import { PhotoField } from '../photos/PhotoField.js';
 import { payForOthers } from './changes.js';
 import { AccountField } from './fields.js';
 import { LoanAudience } from './LoanAudience.js';
-import { currencyOfAccount, dateRule, personRule, startingAccount } from './loanValues.js';
+import { currencyOfAccount, personRule, startingAccount } from './loanValues.js';
 import { blankOther, ShareFields } from './ShareFields.js';
 import { useSaveAndClose } from './useSaveAndClose.js';
 

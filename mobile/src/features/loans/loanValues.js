@@ -1,7 +1,7 @@
 // Between a loan and its form's values, which hold amounts as typed.
 import { lazy, object, string } from 'yup';
 import { today } from '../../shared/format.js';
-import { amountSchema, amountText, readAmount } from '../../shared/ui/index.js';
+import { amountSchema, amountText, dateRule, readAmount } from '../../shared/ui/index.js';
 import { likeliestAccounts } from '../accounts/choices.js';
 
 /** The account that was named, or the likeliest in the currency that was. */
@@ -46,8 +46,6 @@ export const advanceOf = ({ amount, date, noCash, memberId }, currency) => ({
 });
 
 export const personRule = string().trim().required('Enter the other person’s name.');
-
-export const dateRule = string().required('Choose a date.');
 
 const instalmentRules = (currency, dueDate) =>
   object({

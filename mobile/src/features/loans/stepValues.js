@@ -4,9 +4,9 @@ import { fromMinor, loanEntry, spreadRepayment, totalOwedOn } from '@household-b
 import { array, lazy, object } from 'yup';
 import { today } from '../../shared/format.js';
 import { newId } from '../../shared/store/changes.js';
-import { amountSchema, amountText, readAmount } from '../../shared/ui/index.js';
+import { amountSchema, amountText, dateRule, readAmount } from '../../shared/ui/index.js';
 import { conversionRules, conversionValues, readConversion } from '../rates/conversion.js';
-import { dateRule, startingAccount } from './loanValues.js';
+import { startingAccount } from './loanValues.js';
 
 /** Moves to another account, keeping what the step counts for on the loan. */
 export function withAccount(values, account, loanCurrency) {

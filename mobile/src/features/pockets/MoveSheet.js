@@ -1,4 +1,4 @@
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { money, today } from '../../shared/format.js';
 import { newId } from '../../shared/store/changes.js';
 import { useStore } from '../../shared/store/hooks.js';
@@ -8,6 +8,7 @@ import {
   amountSchema,
   amountText,
   DateField,
+  dateRule,
   Form,
   readAmount,
   Sheet,
@@ -38,7 +39,7 @@ export function MoveSheet({ pocket, currency, saved, isWithdrawal, hint, onClose
           amount: amountText(saved?.amount.replace('-', '')),
           date: saved?.date ?? today(),
         }}
-        schema={object({ amount: amountSchema(currency), date: string().required('Choose a date.') })}
+        schema={object({ amount: amountSchema(currency), date: dateRule })}
         onSubmit={submit}
         confirmLeave={false}
       >

@@ -1,13 +1,11 @@
 import { object, string } from 'yup';
-import { DateField, Form, Sheet, Stack, SubmitButton, TextField } from '../../shared/ui/index.js';
+import { DateField, endRule, Form, Sheet, Stack, SubmitButton, TextField } from '../../shared/ui/index.js';
 import { WhoseFields } from '../entries/WhoseFields.js';
 import { useHabits } from '../entryForm/hooks.js';
 
 const schema = object({
   from: string().required('Choose the first day.'),
-  to: string()
-    .required('Choose the last day.')
-    .test('order', 'The end cannot be before the start.', (to, { parent }) => !(to < parent.from)),
+  to: endRule('from').required('Choose the last day.'),
 });
 
 export function ReportFilterSheet({ filter, onChange, onClose }) {

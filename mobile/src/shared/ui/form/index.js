@@ -1,4 +1,5 @@
 export * from './amounts.js';
+export * from './rules.js';
 export { AmountField } from './AmountField.js';
 export { ChipsField } from './ChipsField.js';
 export { CurrencyField } from './CurrencyField.js';
