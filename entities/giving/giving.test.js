@@ -170,3 +170,10 @@ test('renewing keeps a calendar year, a lunar year and a season', () => {
     assert.deepEqual(Object.values(giving.renewedDates({ start, end })), next);
   }
 });
+
+test('the months of a range are cut to it, and end even on the last day that a calendar offers', () => {
+  assert.deepEqual(giving.monthsWithin({ from: '9999-11-30', to: '9999-12-31' }), [
+    { from: '9999-11-30', to: '9999-11-30' },
+    { from: '9999-12-01', to: '9999-12-31' },
+  ]);
+});

@@ -34,6 +34,8 @@ export function monthsWithin({ from, to }) {
   for (let day = from; day <= to; day = addDays(monthOf(day).to, 1)) {
     const end = monthOf(day).to;
     months.push({ from: day, to: end < to ? end : to });
+    // The day after 31 December 9999 would sort before it.
+    if (end >= to) break;
   }
   return months;
 }
