@@ -1,4 +1,5 @@
 import { isDebt, isViewer } from '@household-budget/entities';
+import { currenciesOf } from '../../shared/storage/dayTotals.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import {
   AmountField,
@@ -26,12 +27,7 @@ export function AccountFields({ saved }) {
     <>
       <TextField name="name" label="Name" autoFocus={!saved} />
       <ChipsField name="type" label="Type" options={types} onChange={saved && keepOpeningBalance} />
-      {!saved && (
-        <CurrencyField
-          hint="It cannot be changed later."
-          preferred={accounts.map((account) => account.currency)}
-        />
-      )}
+      {!saved && <CurrencyField hint="It cannot be changed later." preferred={currenciesOf(accounts)} />}
       <AmountField
         name="openingBalance"
         label={isDebt(type) ? 'Owed at the start' : 'Opening balance'}

@@ -1,9 +1,8 @@
-import { countOf } from '@household-budget/entities';
 import { plainDay } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Stack, Text } from '../../shared/ui/index.js';
 import { accountLabel } from '../accounts/labels.js';
-import { BILL_TYPES, REPEATS } from './labels.js';
+import { BILL_TYPES, reminderLabel, REPEATS } from './labels.js';
 
 const labelOf = (account) => account && accountLabel(account);
 
@@ -16,7 +15,7 @@ export function BillFacts({ bill }) {
     To: labelOf(find(bill.toAccountId)) ?? bill.giving?.recipient ?? bill.shop,
     Category: find(bill.categoryId)?.name,
     'Bill type': bill.billType !== 'other' && BILL_TYPES[bill.billType],
-    Reminder: bill.remindDaysBefore ? `${countOf(bill.remindDaysBefore, 'day')} before` : 'On the day',
+    Reminder: reminderLabel(bill.remindDaysBefore),
   };
   return (
     <Card>

@@ -1,4 +1,3 @@
-import { countOf } from '@household-budget/entities';
 import { useDirectory } from '../../shared/store/hooks.js';
 import {
   AmountField,
@@ -14,9 +13,8 @@ import {
 } from '../../shared/ui/index.js';
 import { accountsToSendTo } from '../accounts/choices.js';
 import { accountOption } from '../accounts/labels.js';
-import { categoryOption, offeredCategories } from '../categories/labels.js';
-import { likeliestFirst } from '../entryForm/CategoryFields.js';
-import { BILL_TYPES, REPEATS } from './labels.js';
+import { likeliestCategoryOptions } from '../categories/labels.js';
+import { BILL_TYPES, reminderLabel, REPEATS } from './labels.js';
 import { accountsToPlanOn } from './values.js';
 
 const optionsOf = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
@@ -26,10 +24,7 @@ const KINDS = optionsOf({ expense: 'Expense', transfer: 'Transfer' });
 const OFTEN_BILLED = ['Rent', 'Utilities', 'Education', 'Transport'];
 
 const reminderOptions = (chosen) =>
-  [...new Set([0, 1, 2, 3, 5, 7, 14, 30, chosen])].map((value) => ({
-    value,
-    label: value ? `${countOf(value, 'day')} before` : 'On the day',
-  }));
+  [...new Set([0, 1, 2, 3, 5, 7, 14, 30, chosen])].map((value) => ({ value, label: reminderLabel(value) }));
 
 function TargetField({ account }) {
   const directory = useDirectory();
@@ -48,14 +43,13 @@ function TargetField({ account }) {
 function ExpenseFields() {
   const directory = useDirectory();
   const { values } = useForm();
-  const offered = offeredCategories(directory, 'expense', [values.categoryId]);
-  const categories = likeliestFirst(offered, OFTEN_BILLED);
+
   return (
     <>
       <ChipsField
         name="categoryId"
         label="Category"
-        options={categories.map((category) => categoryOption(category, directory.find))}
+        options={likeliestCategoryOptions(directory, 'expense', [values.categoryId], OFTEN_BILLED)}
         optional
         limit={4}
       />

@@ -4,6 +4,7 @@ import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Row } from '../../shared/ui/index.js';
 import { categoryIcon, categoryLabel } from '../categories/labels.js';
 import { NO_CATEGORY } from '../entries/filter.js';
+import { memberName } from '../household/labels.js';
 
 /** Where a period's spending went, and who spent it. A card that would only repeat the scope is left out. */
 export function BudgetBreakdown({ standing, openEntries }) {
@@ -38,7 +39,7 @@ export function BudgetBreakdown({ standing, openEntries }) {
       {isNews(byMember) && (
         <Card icon="👥" title="By member">
           {byMember.map(({ id, minor }) => {
-            const name = find(id)?.displayName ?? 'A former member';
+            const name = memberName(id, find);
             return (
               <Row
                 key={String(id)}

@@ -11,8 +11,8 @@ import {
   TextField,
   useForm,
 } from '../../shared/ui/index.js';
-import { categoryOption, offeredCategories } from '../categories/labels.js';
-import { likeliestFirst } from '../entryForm/CategoryFields.js';
+import { likeliestCategoryOptions } from '../categories/labels.js';
+import { offeredMembers } from '../household/labels.js';
 import { useMayKeep } from './hooks.js';
 import { ReachField } from './LimitSheet.js';
 import { PeriodDates, PeriodField } from './PeriodFields.js';
@@ -69,13 +69,11 @@ export function BudgetFields({ saved, today }) {
   const { scope, scopeId, categoryIds, exceptCategoryIds } = values;
   const mayShare = useMayKeep()({ visibility: 'shared' });
 
-  const offered = offeredCategories(directory, 'expense', [scopeId, ...categoryIds, ...exceptCategoryIds]);
-  const allOptions = likeliestFirst(offered, []).map((category) => categoryOption(category, find));
+  const chosenIds = [scopeId, ...categoryIds, ...exceptCategoryIds];
+  const allOptions = likeliestCategoryOptions(directory, 'expense', chosenIds);
   const childIds = scope === 'category' && (scopeId ? withChildren([scopeId], categories).slice(1) : []);
   const narrowing = allOptions.filter(({ value }) => !childIds || childIds.includes(value));
-  const people = members
-    .filter(({ id, leftAt }) => !leftAt || id === scopeId)
-    .map(({ id, displayName }) => ({ value: id, label: displayName }));
+
   const dates = <PeriodDates saved={saved} today={today} />;
   const leadsWithDates = Boolean(saved) || values.period === 'custom';
 
@@ -91,7 +89,9 @@ export function BudgetFields({ saved, today }) {
           onChange={clearNarrowing}
         />
       )}
-      {scope === 'member' && <ChipsField name="scopeId" label="Member" options={people} />}
+      {scope === 'member' && (
+        <ChipsField name="scopeId" label="Member" options={offeredMembers(members, scopeId)} />
+      )}
       <AmountField
         name="limit"
         label="Amount"

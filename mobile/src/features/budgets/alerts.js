@@ -5,6 +5,7 @@ import { notifyNow } from '../../shared/reminders/index.js';
 import { usePersonal } from '../../shared/store/hooks.js';
 import { Switch } from '../../shared/ui/index.js';
 import { useToday } from '../due/hooks.js';
+import { useLockPreference } from '../lock/hooks.js';
 import { useSyncStatus } from '../sync/hooks.js';
 import { alertOf } from './describe.js';
 import { useBudgets } from './hooks.js';
@@ -16,7 +17,7 @@ export function useBudgetAlerts() {
   const { data: standings, isFetching } = useBudgets(useToday());
   const { isComplete } = useSyncStatus();
   const [isOn, , isChoiceKnown] = useAlertsPreference();
-  const [discreet, , isLockKnown] = usePreference('appLock', false);
+  const [discreet, , isLockKnown] = useLockPreference();
   const [told, setTold, isToldKnown] = usePersonal('budgetsTold', null);
   const isReady = standings && !isFetching && isComplete && isChoiceKnown && isLockKnown && isToldKnown;
 

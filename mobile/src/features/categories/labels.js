@@ -18,3 +18,14 @@ export const offeredCategories = ({ categories, find }, kind, chosenIds = []) =>
       chosenIds.includes(category.id) ||
       (category.kind === kind && !category.archived && !find(category.parentId)?.archived),
   );
+
+const EVERYDAY = ['Groceries', 'Eating out', 'Fuel', 'Health', 'Gifts', 'Salary'];
+
+/** The same as options: those with an id or name in `leading`, then the starter ones that people need most. */
+export function likeliestCategoryOptions(directory, kind, chosenIds, leading = []) {
+  const ranks = new Map([...leading, ...EVERYDAY].map((key, rank) => [key, rank]));
+  const rankOf = ({ id, name }) => ranks.get(id) ?? ranks.get(name) ?? ranks.size;
+  return offeredCategories(directory, kind, chosenIds)
+    .sort((a, b) => rankOf(a) - rankOf(b))
+    .map((category) => categoryOption(category, directory.find));
+}

@@ -11,5 +11,4 @@ export async function loadDue(store, sources, range) {
 }
 
 /** Overdue, due within a week, or already reminded of. */
-export const isDueSoon = ({ day, remindOn }, today) =>
-  day <= addDays(today, SOON_DAYS) || (Boolean(remindOn) && remindOn <= today);
+export const isDueSoon = ({ day, remindOn }, today) => day <= addDays(today, SOON_DAYS) || remindOn <= today;

@@ -1,4 +1,4 @@
-import { daysBetween } from '@household-budget/entities';
+import { countOf, daysBetween } from '@household-budget/entities';
 import { day, money } from '../../shared/format.js';
 
 const NEAR = ['Due today', 'Due tomorrow'];
@@ -6,8 +6,7 @@ const NEAR = ['Due today', 'Due tomorrow'];
 /** How near a due day is, as a Row's subtitle. */
 export function describeDueDay(dueDay, today) {
   const days = daysBetween(today, dueDay);
-  if (days < 0)
-    return { subtitle: `${-days} ${days === -1 ? 'day' : 'days'} overdue`, subtitleTone: 'negative' };
+  if (days < 0) return { subtitle: `${countOf(-days, 'day')} overdue`, subtitleTone: 'negative' };
   return { subtitle: NEAR[days] ?? `Due ${day(dueDay)}`, subtitleTone: days <= 3 ? 'warning' : undefined };
 }
 

@@ -9,6 +9,6 @@ import { loansDue } from '../loans/dueSource.js';
  * changes. It gives what is unpaid and due on or before `to`, overdue included, and may leave out
  * repeats before `from`. An item is
  * `{ id, day, title, icon, minor, currency, isIncoming, accountId, path, remindOn }`, where `path` is
- * a web path such as `/bills/…`, and `remindOn` is a day or null.
+ * a web path such as `/bills/…`, and `remindOn` is a day.
  */
 export const SOURCES = [billsDue, cardBillsDue, loansDue];

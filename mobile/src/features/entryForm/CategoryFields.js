@@ -15,17 +15,8 @@ import {
   useForm,
   useFormField,
 } from '../../shared/ui/index.js';
-import { categoryOption, offeredCategories } from '../categories/labels.js';
+import { likeliestCategoryOptions } from '../categories/labels.js';
 import { blankSplit, unsplitOf } from './values.js';
-
-const EVERYDAY = ['Groceries', 'Eating out', 'Fuel', 'Health', 'Gifts', 'Salary'];
-
-/** Those with an id or name in `leading`, then the starter categories that people need most. */
-export function likeliestFirst(categories, leading) {
-  const ranks = new Map([...leading, ...EVERYDAY].map((key, rank) => [key, rank]));
-  const rankOf = ({ id, name }) => ranks.get(id) ?? ranks.get(name) ?? ranks.size;
-  return categories.sort((a, b) => rankOf(a) - rankOf(b));
-}
 
 function Remainder({ minor, currency }) {
   if (minor === 0) return <Text tone="positive">✓ The parts add up.</Text>;
@@ -108,9 +99,7 @@ export function CategoryFields({ entry, usedIds }) {
   const directory = useDirectory();
   const { values, setFieldValue } = useForm();
   const chosenIds = [values.categoryId, ...values.splits.map(({ categoryId }) => categoryId)];
-  const options = likeliestFirst(offeredCategories(directory, values.kind, chosenIds), usedIds).map(
-    (category) => categoryOption(category, directory.find),
-  );
+  const options = likeliestCategoryOptions(directory, values.kind, chosenIds, usedIds);
 
   if (values.splits.length > 0) return <Splits entry={entry} options={options} />;
   const split = () => setFieldValue('splits', [blankSplit(values.categoryId), blankSplit()]);

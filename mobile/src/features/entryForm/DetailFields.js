@@ -11,7 +11,7 @@ import {
 } from '../../shared/ui/index.js';
 import { WHO } from '../entries/describe.js';
 import { GivingSwitch } from '../giving/GivingFields.js';
-import { memberOption } from '../household/labels.js';
+import { offeredMembers } from '../household/labels.js';
 import { PhotoField } from '../photos/PhotoField.js';
 import { ItemFields } from './ItemFields.js';
 
@@ -41,7 +41,7 @@ export function DetailFields({ entry, saved, knownTags }) {
   const { members, find } = useDirectory();
   const { values } = useForm();
   const { kind } = entry;
-  const people = members.filter(({ id, leftAt }) => !leftAt || id === entry.memberId);
+  const people = offeredMembers(members, entry.memberId);
   const asksWho = people.length > 1 && find(entry.accountId)?.visibility === 'shared';
   const who = isGift(entry, find) ? 'Who gave' : WHO[kind];
   const topics = [
@@ -60,7 +60,7 @@ export function DetailFields({ entry, saved, knownTags }) {
       label={topics.filter(Boolean).join(', ')}
       initiallyOpen={isInUse || Boolean(saved?.attachmentPath)}
     >
-      {asksWho && <ChipsField name="memberId" label={who} options={people.map(memberOption)} />}
+      {asksWho && <ChipsField name="memberId" label={who} options={people} />}
       <TextField name="notes" label="Notes" multiline />
       <TagsField chosen={entry.tags} known={knownTags} />
       {kind !== 'transfer' && <ItemFields currency={entry.currency} />}

@@ -1,3 +1,4 @@
+import { isViewer } from '@household-budget/entities';
 import { useState } from 'react';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Chip, ChipsField, Field, Notice, Stack, useForm } from '../../shared/ui/index.js';
@@ -14,7 +15,7 @@ function GiveChips({ entry }) {
   const { setFieldValue } = useForm();
   const [unreachable, setUnreachable] = useState(null);
   const others = directory.activeMembers.filter(({ id }) => id !== directory.me.id);
-  if (others.length === 0 || directory.me.role === 'viewer') return null;
+  if (others.length === 0 || isViewer(directory.me)) return null;
 
   const accountOf = (member) => accountForGift(directory, member, entry.currency);
   function giveTo(member) {

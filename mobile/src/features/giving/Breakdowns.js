@@ -5,8 +5,9 @@ import { useDirectory } from '../../shared/store/hooks.js';
 import { BarChart } from '../../shared/ui/charts/index.js';
 import { Card, Disclosure, Row, Text } from '../../shared/ui/index.js';
 import { categoryIcon } from '../categories/labels.js';
+import { memberName } from '../household/labels.js';
 import { Shares } from '../reports/Shares.js';
-import { giverName, kindName } from './labels.js';
+import { kindName } from './labels.js';
 
 // A year that starts in the middle of a month touches thirteen.
 const MOST_BARS = 13;
@@ -95,7 +96,7 @@ export function KindsAndGivers({ total: { currency, byKind, byGiver }, range }) 
   }));
   const givers = byGiver.map((group) => ({
     ...rowOf(group, { memberId: group.key }),
-    title: giverName(group.key, find),
+    title: memberName(group.key, find),
   }));
   return (
     <>

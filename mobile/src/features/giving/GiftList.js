@@ -4,7 +4,8 @@ import { day, dotted, money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { space } from '../../shared/theme/index.js';
 import { Row } from '../../shared/ui/index.js';
-import { giverName, IN_KIND, kindsOf } from './labels.js';
+import { memberName } from '../household/labels.js';
+import { IN_KIND, kindsOf } from './labels.js';
 
 /** Shows only the giving part of its entry, and opens the entry. */
 export function GiftRow({ gift, ...props }) {
@@ -14,7 +15,7 @@ export function GiftRow({ gift, ...props }) {
     gift.isRefund && 'Refund',
     kindsOf(gift, find),
     gift.inKind && IN_KIND,
-    members.length > 1 && giverName(gift.memberId, find),
+    members.length > 1 && memberName(gift.memberId, find),
     gift.isPrivate && '🔒 Only you',
   );
   return (

@@ -7,8 +7,6 @@ export const kindName = (kindId, find) => find(kindId)?.name ?? 'No kind';
 export const kindsOf = ({ parts }, find) =>
   [...new Set(parts.map(({ kindId }) => kindName(kindId, find)))].join(', ');
 
-export const giverName = (memberId, find) => find(memberId)?.displayName ?? 'A former member';
-
 /** Both ends in full, even for a calendar year. */
 export const datesOf = ({ from, to }, locale) =>
   `${formatDay(from, { locale })} – ${formatDay(to, { locale })}`;

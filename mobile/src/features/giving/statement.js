@@ -1,8 +1,9 @@
 import { formatDay, giftsByRecipient, givingTotals } from '@household-budget/entities';
 import { loadDirectory } from '../../shared/store/directory.js';
+import { memberName } from '../household/labels.js';
 import { requireWholeHistory } from '../sync/api.js';
 import { loadGifts } from './api.js';
-import { datesOf, giverName, IN_KIND, kindsOf, rangeName } from './labels.js';
+import { datesOf, IN_KIND, kindsOf, rangeName } from './labels.js';
 
 const GIFT_COLUMNS = [
   { label: 'Date', type: 'date' },
@@ -35,7 +36,7 @@ function sectionsOf(gifts, { household, find }) {
     const amounts = inKind ? [null, { currency, minor }] : [{ currency, minor }, null];
     return [
       date,
-      giverName(gift.memberId, find),
+      memberName(gift.memberId, find),
       `${kindsOf(gift, find)}${isRefund ? ' (refund)' : ''}`,
       yesOrNo(gift.deductible),
       isRefund ? null : yesOrNo(gift.receiptReceived),
@@ -78,7 +79,7 @@ export async function givingStatement(store, choices) {
   const scope = [deductibleOnly && 'deductible', withPrivate ? 'with private gifts' : 'shared accounts'];
   return {
     title: `Giving ${rangeName(range, household, locale)} (${scope.filter(Boolean).join(', ')})`,
-    subtitle: memberId ? giverName(memberId, find) : household.name,
+    subtitle: memberId ? memberName(memberId, find) : household.name,
     notes: [
       `${deductibleOnly ? 'Gifts marked deductible' : 'All gifts'}, ${datesOf(range, locale)}.`,
       withPrivate

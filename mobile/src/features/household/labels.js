@@ -11,3 +11,9 @@ export const ROLE_LABELS = {
 export const GRANTABLE_ROLES = ['admin', 'member', 'viewer'];
 
 export const memberOption = ({ id, displayName }) => ({ value: id, label: displayName });
+
+/** Those who have not left, and `chosenId` even so. */
+export const offeredMembers = (members, chosenId) =>
+  members.filter(({ id, leftAt }) => !leftAt || id === chosenId).map(memberOption);
+
+export const memberName = (id, find) => find(id)?.displayName ?? 'A former member';

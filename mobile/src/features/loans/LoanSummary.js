@@ -1,6 +1,7 @@
 import { toMinor } from '@household-budget/entities';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Money, ProgressBar, Stack, Text } from '../../shared/ui/index.js';
+import { memberName } from '../household/labels.js';
 import { isSharedLoan } from './changes.js';
 import { partyOf, progressLine } from './describe.js';
 import { SIDES } from './labels.js';
@@ -16,7 +17,7 @@ export function LoanSummary({ loan, history }) {
   const { find } = useDirectory();
   const { owed, currency } = loan;
   const [label, tone] = headingOf(loan, find);
-  const whose = find(loan.memberId)?.displayName ?? 'A former member';
+  const whose = memberName(loan.memberId, find);
   return (
     <Card>
       <Stack gap="xs" align="center">

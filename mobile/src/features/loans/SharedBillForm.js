@@ -15,8 +15,7 @@ import {
   Stack,
   TextField,
 } from '../../shared/ui/index.js';
-import { categoryOption, offeredCategories } from '../categories/labels.js';
-import { likeliestFirst } from '../entryForm/CategoryFields.js';
+import { likeliestCategoryOptions } from '../categories/labels.js';
 import { useHabits } from '../entryForm/hooks.js';
 import { PhotoField } from '../photos/PhotoField.js';
 import { payForOthers } from './changes.js';
@@ -59,8 +58,8 @@ const schemaOf = (directory) =>
 
 function Fields({ bill }) {
   const directory = useDirectory();
-  const usedIds = useHabits().data?.categoryIds ?? [];
-  const categories = likeliestFirst(offeredCategories(directory, 'expense', [bill.categoryId]), usedIds);
+  const usedIds = useHabits().data?.categoryIds;
+
   return (
     <>
       <AmountField large currency={bill.currency} hint="The whole bill." />
@@ -68,7 +67,7 @@ function Fields({ bill }) {
       <ChipsField
         name="categoryId"
         label="Category of my share"
-        options={categories.map((category) => categoryOption(category, directory.find))}
+        options={likeliestCategoryOptions(directory, 'expense', [bill.categoryId], usedIds)}
         optional
         limit={4}
       />

@@ -2,6 +2,7 @@ import { mayChange, toBigMinor } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { day, dotted, money } from '../../shared/format.js';
+import { including } from '../../shared/store/directory.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, Card, Gradually, Row } from '../../shared/ui/index.js';
 
@@ -15,15 +16,13 @@ function aboutMove({ entryId }, isWithdrawal) {
 /** A move that belongs to an income or a transfer leads there. Any other goes to `onEdit`. */
 export function MoveHistory({ pocket, moves, currency, onEdit }) {
   const navigation = useNavigation();
-  const directory = useDirectory();
   const [count, setCount] = useState(PAGE);
-  const find = (id) => (id === pocket.id ? pocket : directory.find(id));
+  const { me, find } = including(pocket, useDirectory());
 
   function rowOf(move) {
     const minor = toBigMinor(move.amount, currency);
     const isWithdrawal = minor < 0n;
-    const edit =
-      mayChange('pocketMove', move, directory.me, find) && (() => onEdit({ saved: move, isWithdrawal }));
+    const edit = mayChange('pocketMove', move, me, find) && (() => onEdit({ saved: move, isWithdrawal }));
     return (
       <Row
         key={move.id}

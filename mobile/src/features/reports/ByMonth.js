@@ -1,10 +1,9 @@
-import { formatMonth, monthOf } from '@household-budget/entities';
+import { formatMonth, monthOf, monthsWithin } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
 import { locale, money } from '../../shared/format.js';
 import { BarChart } from '../../shared/ui/charts/index.js';
 import { Card, Loaded } from '../../shared/ui/index.js';
 import { useMonthlySums } from './hooks.js';
-import { monthsOf } from './periods.js';
 
 const [FEWEST, MOST] = [3, 13];
 
@@ -36,6 +35,6 @@ function Bars({ title, filter, months }) {
 
 /** A bar for each month of the period, when it has a few. `filter` names one currency. */
 export function ByMonth({ title, filter }) {
-  const months = monthsOf(filter, MOST);
-  return months.length >= FEWEST && <Bars {...{ title, filter, months }} />;
+  const months = monthsWithin(filter);
+  return months.length >= FEWEST && months.length <= MOST && <Bars {...{ title, filter, months }} />;
 }

@@ -4,6 +4,7 @@ import { ENTRY_KEY } from '../../shared/storage/indexes.js';
 import { accountIcon, accountLabel } from '../accounts/labels.js';
 import { categoryIcon, categoryLabel } from '../categories/labels.js';
 import { NO_CATEGORY } from '../entries/filter.js';
+import { memberName } from '../household/labels.js';
 
 /** Children are added to their parent, until a filter on categories asks for the detail. */
 function describeCategory({ key }, { categories, find }, filter) {
@@ -31,7 +32,7 @@ export const DIMENSIONS = {
     key: 'p.member_id',
     describe: ({ key }, { find }) => ({
       id: key,
-      title: find(key)?.displayName ?? 'A former member',
+      title: memberName(key, find),
       narrowing: { memberId: key },
     }),
   },

@@ -21,11 +21,3 @@ export function shiftPeriod({ from, to }, count) {
   const days = (daysBetween(from, to) + 1) * count;
   return { from: addDays(from, days), to: addDays(to, days) };
 }
-
-/** The months that a range touches, each cut to it. Empty when there are more than `most`. */
-export function monthsOf({ from, to }, most) {
-  const months = Array.from({ length: most + 1 }, (_, index) => monthOf(addMonths(from, index)))
-    .filter((month) => month.from <= to)
-    .map((month) => ({ from: month.from < from ? from : month.from, to: month.to > to ? to : month.to }));
-  return months.length > most ? [] : months;
-}

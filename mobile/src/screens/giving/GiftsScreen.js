@@ -1,7 +1,8 @@
 import { GiftList } from '../../features/giving/GiftList.js';
 import { GivingFigures } from '../../features/giving/GivingFigures.js';
 import { useGifts, useGivingRange } from '../../features/giving/hooks.js';
-import { datesOf, giverName, kindName } from '../../features/giving/labels.js';
+import { datesOf, kindName } from '../../features/giving/labels.js';
+import { memberName } from '../../features/household/labels.js';
 import { dotted, locale } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { EmptyState, Loaded, Screen, Stack, Text } from '../../shared/ui/index.js';
@@ -13,7 +14,7 @@ export default function GiftsScreen({ route: { params = {} } }) {
   const { kindId, memberId } = params;
   const about = dotted(
     kindId && kindName(kindId, find),
-    memberId && giverName(memberId, find),
+    memberId && memberName(memberId, find),
     datesOf(range, locale),
   );
   const headerOf = (gifts) => (
