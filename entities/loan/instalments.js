@@ -4,7 +4,7 @@ import { addDays, dayOf } from '../dates/days.js';
 import { occurrence, occurrenceIndex, REPEAT_STEPS } from '../dates/repeats.js';
 import { LIMITS } from '../limits.js';
 import { toMinor } from '../money/amounts.js';
-import { owedOn } from './history.js';
+import { isAdvance, owedOn } from './history.js';
 
 const LAST_DAY = dayOf(LIMITS.lastYear, 12, 31);
 
@@ -13,6 +13,7 @@ const clamp = (number, least, most) => Math.max(least, Math.min(number, most));
 /**
  * Null for a loan with no dates. Instalments are worked out when asked for, as there can be thousands:
  * `at(index)` gives `{ index, day, minor, left }`, and `before(day)` the `count` and `left` of all before a day.
+ * `forgivenOf(index, history)` is how much of one was forgiven, going by the loan's history.
  */
 export function instalmentsOf({ principal, repaid, currency, dueDate, instalment }) {
   const [whole, paid] = [toMinor(principal, currency), toMinor(repaid, currency)];
@@ -36,6 +37,15 @@ export function instalmentsOf({ principal, repaid, currency, dueDate, instalment
         minor,
         left: clamp(sumOfFirst(index + 1) - paid, 0, minor),
       };
+    },
+    forgivenOf(index, history) {
+      const within = (minor) => clamp(minor, sumOfFirst(index), sumOfFirst(index + 1));
+      let [covered, forgiven] = [0, 0];
+      for (const { entry, minor } of history.filter((step) => !isAdvance(step.entry))) {
+        if (entry.forgiven) forgiven += within(covered + minor) - within(covered);
+        covered += minor;
+      }
+      return forgiven;
     },
     before(day) {
       const passed = day > end ? count : Math.min(repeatsBefore(day), count);

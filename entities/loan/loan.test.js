@@ -43,6 +43,16 @@ test('instalments keep to the month’s end, are covered oldest first, and the l
   ]);
 });
 
+test('forgiving covers the instalments that were next at the time', () => {
+  const plan = instalmentsOf(loan({ instalment: monthly('100', '2027-01-31'), repaid: '250.00' }));
+  const step = (kind, minor, forgiven) => ({ entry: { kind, forgiven }, minor });
+  const history = [step('loanOut', 25000), step('repayment', 13000), step('repayment', 12000, true)];
+  assert.deepEqual(
+    [0, 1, 2].map((index) => plan.forgivenOf(index, history)),
+    [0, 7000, 5000],
+  );
+});
+
 test('whatever remains falls on the due date at the latest', () => {
   assert.deepEqual(planOf({ dueDate: '2027-05-01', repaid: '50.00' }), [['2027-05-01', 25000, 20000]]);
   assert.deepEqual(planOf({ instalment: monthly('50', '2027-01-10'), dueDate: '2027-02-20' }), [

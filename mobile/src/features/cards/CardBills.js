@@ -5,12 +5,11 @@ import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, Card, Loaded, Text } from '../../shared/ui/index.js';
 import { DueRow } from '../due/DueRow.js';
 import { NewCardBillSheet } from './CardBillSheet.js';
+import { describePayment } from './describe.js';
 import { dueItemOf } from './dueSource.js';
 import { useBillsOfCard } from './hooks.js';
 
 const [AT_FIRST, MORE] = [3, 12];
-
-const PAID = { subtitle: 'Paid', subtitleTone: 'positive', valueTone: 'muted' };
 
 /** A credit card's bills, for its account's screen. */
 export function CardBills({ card }) {
@@ -25,7 +24,7 @@ export function CardBills({ card }) {
       key={bill.id}
       item={dueItemOf(bill, card)}
       title={`Statement of ${day(bill.statementDate, { relative: false })}`}
-      {...(bill.isPaid && PAID)}
+      {...(bill.isPaid && describePayment(bill, card))}
     />
   );
   return (

@@ -1,5 +1,6 @@
 import {
   addDays,
+  amountReceived,
   cardDueDate,
   cardFiguresOf,
   fromMinor,
@@ -14,22 +15,27 @@ import { effectOn, listEntries } from '../entries/api.js';
 const MOST_SINCE_STATEMENT = 5000;
 
 // The link outlives a deleted transfer until the next sync, so the transfer itself is looked for.
-const IS_PAID = `EXISTS (SELECT 1 FROM records paid WHERE paid.id = records.body->>'entryId' AND NOT paid.deleted)`;
+const PAYMENT = `(SELECT paid.body FROM records paid WHERE paid.id = records.body->>'entryId' AND NOT paid.deleted)`;
 
 async function selectBills(store, rest, params) {
   const rows = await store.select(
-    `SELECT body, ${IS_PAID} AS is_paid FROM records
+    `SELECT body, ${PAYMENT} AS payment FROM records
      WHERE type = 'cardBill' AND type != 'entry' AND NOT deleted AND ${rest}`,
     params,
   );
-  return rows.map((row) => ({ ...JSON.parse(row.body), isPaid: Boolean(row.is_paid) }));
+  return rows.map(({ body, payment }) => ({
+    ...JSON.parse(body),
+    isPaid: Boolean(payment),
+    paidAmount: payment && amountReceived(JSON.parse(payment)),
+  }));
 }
 
-export const listUnpaidCardBills = (store) => selectBills(store, `NOT ${IS_PAID} ORDER BY body->>'dueDate'`);
+export const listUnpaidCardBills = (store) =>
+  selectBills(store, `${PAYMENT} IS NULL ORDER BY body->>'dueDate'`);
 
 /** A card's bills: unpaid ones first, then the latest. */
 export const listBillsOfCard = (store, accountId, limit) =>
-  selectBills(store, `body->>'accountId' = ? ORDER BY is_paid, body->>'dueDate' DESC LIMIT ?`, [
+  selectBills(store, `body->>'accountId' = ? ORDER BY payment NOT NULL, body->>'dueDate' DESC LIMIT ?`, [
     accountId,
     limit,
   ]);

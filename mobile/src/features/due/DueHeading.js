@@ -3,7 +3,7 @@ import { Stack, Text } from '../../shared/ui/index.js';
 import { describeDue } from './describe.js';
 import { useToday } from './hooks.js';
 
-/** The head of a screen about one due item. `settled` says what became of it, in place of how near it is. */
+/** The head of a screen about one due item. `settled`, a `subtitle` and its tone, says what became of it, in place of how near it is. */
 export function DueHeading({ item, settled }) {
   const {
     icon,
@@ -11,13 +11,13 @@ export function DueHeading({ item, settled }) {
     value,
     subtitle,
     subtitleTone = 'muted',
-  } = describeDue(item, useDirectory(), useToday());
+  } = { ...describeDue(item, useDirectory(), useToday()), ...settled };
   return (
     <Stack gap="xs" align="center">
       <Text variant="heading" align="center">{`${icon} ${title}`}</Text>
       <Text variant="display">{value}</Text>
-      <Text variant="strong" tone={settled ? 'positive' : subtitleTone}>
-        {settled || subtitle}
+      <Text variant="strong" tone={subtitleTone} align="center">
+        {subtitle}
       </Text>
     </Stack>
   );

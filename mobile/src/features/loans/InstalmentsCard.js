@@ -12,9 +12,16 @@ const plainDay = (value) => day(value, { relative: false });
 
 const indexesFrom = (start, end) => Array.from({ length: end - start }, (_, offset) => start + offset);
 
-function InstalmentRow({ instalment: { day: dueDay, minor, left }, currency, today }) {
+function outcomeOf(minor, forgiven, currency) {
+  if (forgiven === 0) return 'Paid';
+  if (forgiven === minor) return 'Forgiven';
+  return `${money(minor - forgiven, currency)} paid, the rest forgiven`;
+}
+
+function InstalmentRow({ instalment: { day: dueDay, minor, left }, forgiven, currency, today }) {
   const common = { title: plainDay(dueDay), value: money(left || minor, currency) };
-  if (left === 0) return <Row {...common} icon="✅" subtitle="Paid" valueTone="muted" />;
+  if (left === 0)
+    return <Row {...common} icon="✅" subtitle={outcomeOf(minor, forgiven, currency)} valueTone="muted" />;
   const { subtitle, subtitleTone } = describeDueDay(dueDay, today);
   return (
     <Row
@@ -28,7 +35,7 @@ function InstalmentRow({ instalment: { day: dueDay, minor, left }, currency, tod
 }
 
 /** What is overdue and what comes next, or on request every instalment. */
-export function InstalmentsCard({ loan }) {
+export function InstalmentsCard({ loan, history }) {
   const today = useToday();
   const [showsAll, setShowsAll] = useState(false);
   const plan = instalmentsOf(loan);
@@ -50,7 +57,13 @@ export function InstalmentsCard({ loan }) {
     >
       <FirstOf items={showsAll ? indexesFrom(0, count) : indexesFrom(start, end)}>
         {(index) => (
-          <InstalmentRow key={index} instalment={plan.at(index)} currency={loan.currency} today={today} />
+          <InstalmentRow
+            key={index}
+            instalment={plan.at(index)}
+            forgiven={plan.forgivenOf(index, history)}
+            currency={loan.currency}
+            today={today}
+          />
         )}
       </FirstOf>
       {!showsAll && end < count && (

@@ -78,7 +78,10 @@ function Bill({ bill, payments, next }) {
   if (!find(bill.accountId)) return <Missing noun="planned payment" />;
   return (
     <Screen title="Planned payment" footer={actions && <Footer {...{ bill, payments, actions }} />}>
-      <DueHeading item={dueItemOf({ bill }, find)} settled={bill.status !== 'due' && STATUSES[bill.status]} />
+      <DueHeading
+        item={dueItemOf({ bill }, find)}
+        settled={bill.status !== 'due' && { subtitle: STATUSES[bill.status], subtitleTone: 'positive' }}
+      />
       <Payments payments={payments} />
       <BillFacts bill={bill} />
       {next && (

@@ -4,6 +4,7 @@ import { describeAccount } from '../../features/accounts/describe.js';
 import { Payments } from '../../features/bills/Payments.js';
 import { cardPaymentOf, likelyTransfer } from '../../features/cards/api.js';
 import { CardBillSheet } from '../../features/cards/CardBillSheet.js';
+import { describePayment } from '../../features/cards/describe.js';
 import { dueItemOf } from '../../features/cards/dueSource.js';
 import { useCardBill } from '../../features/cards/hooks.js';
 import { DueHeading } from '../../features/due/DueHeading.js';
@@ -68,7 +69,7 @@ function CardBill({ bill, payments }) {
   const [statement, due] = [bill.statementDate, bill.dueDate].map((date) => day(date, { relative: false }));
   return (
     <Screen title="Card bill" footer={mayChange && <Footer bill={bill} card={card} />}>
-      <DueHeading item={dueItemOf(bill, card)} settled={bill.isPaid && 'Paid'} />
+      <DueHeading item={dueItemOf(bill, card)} settled={bill.isPaid && describePayment(bill, card)} />
       <Payments payments={payments} />
       <Card>
         <Row

@@ -20,7 +20,7 @@ function Loan({ loan, loans, history: allHistory }) {
   return (
     <Screen title={loanTitle(loan)} headerRight={statement.button} footer={footer}>
       <LoanSummary loan={loan} history={history} />
-      <InstalmentsCard loan={loan} />
+      <InstalmentsCard loan={loan} history={history} />
       {Boolean(loan.notes) && (
         <Card icon="📝" title="Notes">
           <Text selectable>{loan.notes}</Text>
