@@ -17,9 +17,10 @@ function sidesOf(accountIds = []) {
 /** A page of entries, newest first, as `{ entries, next }`. Pass `next` as `after` for the page that follows. */
 export async function listEntries(store, filter, { after, limit = PAGE_SIZE } = {}) {
   const categories = await store.all('category');
+  const loans = filter.text && filter.byPerson ? await store.all('loan') : [];
   const older = after && ['(e.day, e.updated_at, e.id) < (?, ?, ?)', ...after];
   const runs = sidesOf(filter.accountIds).map((side) =>
-    allOf([side, older, whereEntries(filter, categories)]),
+    allOf([side, older, whereEntries(filter, categories, loans)]),
   );
   const rows = await store.select(
     `SELECT page.*, body FROM (

@@ -44,6 +44,18 @@ test('search covers shop, notes, tags, items and amount, whatever the case, acce
   assert.deepEqual(await found({ tag: 'stra' }), []);
 });
 
+test('search finds a loan’s entries by its person, unless the loan is hidden from the reader', async (t) => {
+  const { admin, phone, store, bank } = await setUp(t);
+  const own = await phone.save('account', make.account('private'));
+  const loan = await phone.save('loan', make.loan(own, { counterparty: 'Inês' }));
+  await phone.save('entry', make.lending(own, loan));
+  await phone.save('entry', make.repayment(bank, loan));
+  await store.sync();
+  const count = async (reader, text) => (await listEntries(reader, { text, byPerson: true })).entries.length;
+  const dana = (await openPhone(admin)).store;
+  assert.deepEqual([await count(store, 'INES'), await count(dana, 'ines'), await count(dana, '')], [2, 0, 1]);
+});
+
 test('only the matching part of a split counts, with child categories, and none of it once deleted', async (t) => {
   const { phone, store, bank, food, home, spent } = await setUp(t);
   const fruit = await phone.save('category', { name: 'Fruit', parentId: food.id });

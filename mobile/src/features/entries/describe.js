@@ -4,6 +4,7 @@ import { accountLabel } from '../accounts/labels.js';
 import { categoryIcon } from '../categories/labels.js';
 import { stepTitle } from '../loans/labels.js';
 
+const LONGEST_GIST = 40;
 const LOAN_TITLES = { loanOut: 'Money lent', loanIn: 'Money borrowed', repayment: 'Loan repayment' };
 
 function transferTitle({ accountId, toAccountId, otherMemberId }, find) {
@@ -13,6 +14,12 @@ function transferTitle({ accountId, toAccountId, otherMemberId }, find) {
 }
 
 const namesOf = (categories) => [...new Set(categories.map(({ name }) => name))].join(', ');
+
+/** The first line of the notes, if it is short enough to serve as a name. */
+function gistOf({ notes }) {
+  const line = notes?.trim().split('\n')[0];
+  return line?.length <= LONGEST_GIST && line;
+}
 
 function headingOf(entry, categories, find) {
   const loan = find(entry.loanId);
@@ -25,7 +32,7 @@ function headingOf(entry, categories, find) {
   const icon = categories[0] ? categoryIcon(categories[0], find) : fallbackIcon;
   return {
     icon: entry.isRefund ? '↩️' : icon,
-    title: entry.giving?.recipient || entry.shop || namesOf(categories) || fallbackTitle,
+    title: entry.giving?.recipient || entry.shop || namesOf(categories) || gistOf(entry) || fallbackTitle,
   };
 }
 

@@ -1,6 +1,7 @@
 // One filter serves lists and sums, so that a figure and the entries behind it always agree.
 //
 // On the entry: text, kind, accountIds, tag, shop, withoutShop, ids.
+// With byPerson, text also finds a loan's entries by the loan's person.
 // On both: memberId, currency, from, to.
 // On its postings: flow ('spent', 'earned', 'inKind'), categoryIds and exceptCategoryIds (with their
 // children; NO_CATEGORY stands for uncategorised money), givingOnly.
@@ -9,6 +10,7 @@ import {
   givingCategoryIds,
   LOAN_KINDS,
   parseDecimal,
+  personKeyOf,
   withChildren,
 } from '@household-budget/entities';
 import { JSON_LIST } from '../../shared/storage/connection.js';
@@ -18,19 +20,26 @@ export const NO_CATEGORY = 'none';
 
 const CATEGORY = `ifnull(p.category_id, '${NO_CATEGORY}')`;
 
-/** Joins `[sql, ...params]` conditions, skipping any that is not a list. */
-export function allOf(conditions) {
+function joined(operator, conditions) {
   const used = conditions.filter(Array.isArray);
-  return [used.map(([sql]) => sql).join(' AND ') || 'TRUE', ...used.flatMap(([, ...params]) => params)];
+  return [used.map(([sql]) => sql).join(operator) || 'TRUE', ...used.flatMap(([, ...params]) => params)];
 }
+
+/** Joins `[sql, ...params]` conditions, skipping any that is not a list. */
+export const allOf = (conditions) => joined(' AND ', conditions);
 
 const among = (column, values) => values?.length > 0 && [`${column} IN ${JSON_LIST}`, JSON.stringify(values)];
 
-/** A word matches as text, or as the number that it spells: "12,50" finds 12.50. */
-function matching(word, locale) {
+/** A word matches as text, as the number that it spells ("12,50" finds 12.50), or as the person on a loan. */
+function matching(word, locale, loans) {
   const number = parseDecimal(word, { locale }).value;
-  if (!number || number === word) return ['instr(e.search, ?)', word];
-  return ['(instr(e.search, ?) OR instr(e.search, ?))', word, number];
+  const loanIds = loans.filter((loan) => personKeyOf(loan).includes(word)).map(({ id }) => id);
+  const [sql, ...params] = joined(' OR ', [
+    ['instr(e.search, ?)', word],
+    number && number !== word && ['instr(e.search, ?)', number],
+    among('e.loan_id', loanIds),
+  ]);
+  return [`(${sql})`, ...params];
 }
 
 const sharedConditions = (table, { memberId, currency, from, to }) => [
@@ -40,8 +49,8 @@ const sharedConditions = (table, { memberId, currency, from, to }) => [
   to && [`${table}.day <= ?`, to],
 ];
 
-const entryConditions = ({ text = '', locale, kind, tag, shop, withoutShop, ids }) => [
-  ...(foldText(text).match(/\S+/g) ?? []).slice(0, 20).map((word) => matching(word, locale)),
+const entryConditions = ({ text = '', locale, kind, tag, shop, withoutShop, ids }, loans = []) => [
+  ...(foldText(text).match(/\S+/g) ?? []).slice(0, 20).map((word) => matching(word, locale, loans)),
   kind && among('e.kind', kind === 'loan' ? LOAN_KINDS : [kind]),
   tag && ['EXISTS (SELECT 1 FROM json_each(e.tag_keys) WHERE value = ?)', foldText(tag)],
   shop && ['e.shop_key = ?', foldText(shop)],
@@ -73,10 +82,10 @@ function wrapped(template, conditions) {
 }
 
 /** `[sql, ...params]` that picks from `entries e`. The caller deals with `accountIds`, which has two sides. */
-export const whereEntries = (filter, categories) =>
+export const whereEntries = (filter, categories, loans) =>
   allOf([
     ...sharedConditions('e', filter),
-    ...entryConditions(filter),
+    ...entryConditions(filter, loans),
     wrapped(
       // The plus keeps these conditions off the indexes: an entry's own postings are the fewest to read.
       (sql) => `EXISTS (SELECT 1 FROM postings p WHERE ${keyIn('p')} = ${keyIn('e')} AND +(${sql}))`,

@@ -13,13 +13,14 @@ export function useEntryPages(filter) {
   const store = useStore();
   return useInfiniteQuery({
     queryKey: [STORE_KEY, 'entry pages', filter],
-    queryFn: ({ pageParam }) => listEntries(store, { ...filter, locale }, { after: pageParam }),
+    queryFn: ({ pageParam }) =>
+      listEntries(store, { ...filter, locale, byPerson: true }, { after: pageParam }),
     initialPageParam: null,
     getNextPageParam: ({ next }) => next,
     select: allEntries,
     placeholderData: keepPreviousData,
     gcTime: 0,
-    meta: { types: TYPES },
+    meta: { types: [...TYPES, 'loan'] },
   });
 }
 
