@@ -46,6 +46,7 @@ export function Chat({ setup, onEditSetup }) {
           onChangeText={setDraft}
           onSubmitEditing={send}
           submitBehavior="submit"
+          autoCapitalize="none"
           enterKeyHint="send"
           maxLength={2000}
           style={styles.draft}

@@ -1,5 +1,5 @@
 import { apportion, fromMinor, LIMITS, toMinor } from '@household-budget/entities';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { size, space } from '../../shared/theme/index.js';
@@ -54,29 +54,32 @@ function Splits({ entry, options }) {
   return (
     <Field error={error}>
       {splits.map(({ id }, index) => (
-        <Stack key={id} row gap="sm" align="flex-start">
-          <PickerField
-            grow
-            name={`splits.${index}.categoryId`}
-            label={`Category ${index + 1}`}
-            options={options}
-            placeholder="None"
-          />
-          <AmountField
-            grow
-            name={`splits.${index}.amount`}
-            label={`Part ${index + 1}`}
-            currency={currency}
-            placeholder={amountText(entry.splits.find((part) => part.id === id)?.amount) || '0'}
-          />
-          <Button
-            variant="link"
-            icon="close"
-            iconOnly
-            label={`Remove part ${index + 1}`}
-            onPress={() => drop(index)}
-            style={styles.remove}
-          />
+        <Stack key={id} row wrap gap="sm" align="flex-start">
+          <View style={styles.category}>
+            <PickerField
+              name={`splits.${index}.categoryId`}
+              label={`Category ${index + 1}`}
+              options={options}
+              placeholder="None"
+            />
+          </View>
+          <Stack row gap="sm" align="flex-start" style={styles.part}>
+            <AmountField
+              grow
+              name={`splits.${index}.amount`}
+              label={`Part ${index + 1}`}
+              currency={currency}
+              placeholder={amountText(entry.splits.find((part) => part.id === id)?.amount) || '0'}
+            />
+            <Button
+              variant="link"
+              icon="close"
+              iconOnly
+              label={`Remove part ${index + 1}`}
+              onPress={() => drop(index)}
+              style={styles.remove}
+            />
+          </Stack>
         </Stack>
       ))}
       <Remainder minor={remainder} currency={currency} />
@@ -116,5 +119,10 @@ export function CategoryFields({ entry, usedIds }) {
   );
 }
 
-// Level with the boxes, beneath their labels.
-const styles = StyleSheet.create({ remove: { marginTop: space.xl, width: size.target } });
+const styles = StyleSheet.create({
+  // On a narrow phone the two do not fit one line, so the category's name keeps its room.
+  category: { flexBasis: 170, flexGrow: 2 },
+  part: { flexBasis: 155, flexGrow: 1 },
+  // Level with the boxes, beneath their labels.
+  remove: { marginTop: space.xl, width: size.target },
+});

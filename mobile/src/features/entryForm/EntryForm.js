@@ -46,6 +46,8 @@ export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
     return draft ? { ...fresh, values: { ...fresh.values, ...draft }, isDraft: true } : fresh;
   });
 
+  const isFilled = !saved && Boolean(start.values.amount || start.values.photo);
+
   async function startOver(entry) {
     await forgetDraft(store, draftKey);
     setStart(begin(entry));
@@ -90,7 +92,7 @@ export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
         const entry = entryOf(values, start.base, find);
         return (
           <>
-            {draftKey && <DraftKeeper draftKey={draftKey} isResumed={start.isDraft} />}
+            {draftKey && <DraftKeeper draftKey={draftKey} isResumed={start.isDraft} isFilled={isFilled} />}
             {start.isDraft && (
               <Notice icon="📝" action={{ label: 'Start over', onPress: () => startOver(saved ?? {}) }}>
                 This is where you left off.

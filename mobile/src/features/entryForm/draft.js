@@ -25,8 +25,8 @@ export const forgetDraft = ({ vault }, key) => Promise.all([vault.remove(key), v
 // A draft that cannot be kept is no reason to stop someone typing. Save reports a full phone.
 const keep = (vault, key, value) => vault.set(key, value).catch(() => {});
 
-/** Keeps the form's values under `draftKey` until the person saves or leaves. */
-export function DraftKeeper({ draftKey, isResumed }) {
+/** Keeps the form's values under `draftKey` until the person saves or leaves. `isFilled` keeps them before any change. */
+export function DraftKeeper({ draftKey, isResumed, isFilled }) {
   const store = useStore();
   const navigation = useNavigation();
   const { values, dirty, setValues } = useForm();
@@ -39,10 +39,10 @@ export function DraftKeeper({ draftKey, isResumed }) {
 
   useEffect(() => {
     isLeaving.current = false;
-    if (!dirty) return undefined;
+    if (!dirty && !isFilled) return undefined;
     const timer = setTimeout(() => keep(store.vault, draftKey, { ...values, photo: undefined }), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [store, draftKey, values, dirty]);
+  }, [store, draftKey, values, dirty, isFilled]);
 
   useEffect(() => {
     if (values.photo) keep(store.vault, photoKey(draftKey), { photo: values.photo });

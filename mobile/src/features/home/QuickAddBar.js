@@ -23,6 +23,8 @@ export function QuickAddBar() {
         onChangeText={setSentence}
         onSubmitEditing={open}
         maxLength={500}
+        // A capital marks the name of a shop, so only the person may put one.
+        autoCapitalize="none"
         enterKeyHint="go"
         style={styles.sentence}
       />
