@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits.js';
-import { plainTyping } from '../text/typing.js';
+import { plainTyping, withoutMyriads } from '../text/typing.js';
 import { asFraction, divideRounded, fromMinor, tenTo } from './amounts.js';
 import { decimalsOf } from './currencies.js';
 import { marksOf, symbolOf } from './notation.js';
@@ -17,7 +17,7 @@ const NO_CENTS = /(\d)[.,:/]-{1,2}(?! ?\d)/g;
 // A dot after a letter belongs to the sign ("Rs.500"), not to the number.
 const OPERAND = /^([^\d.,٫]*(?:\p{L}\.[^\d.,٫]*)*?) ?([.,٫]?\d(?:[\d.,'٫٬ ]*[\d.,٫])?)(\D*)$/u;
 
-const tidy = (text) => plainTyping(text).replace(/(\d) ?([.,]) ?(?=\d)/g, '$1$2');
+const tidy = (text) => withoutMyriads(plainTyping(text)).replace(/(\d) ?([.,]) ?(?=\d)/g, '$1$2');
 
 function signError(sign, { currency, locale }) {
   const meanings = currenciesOfSign(sign);

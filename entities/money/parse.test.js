@@ -18,6 +18,11 @@ const READINGS = {
     ['1200.00', 'JPY', 'en-US', '1200'],
     ['9999999999999.99', 'USD', 'en-US', '9999999999999.99'],
   ],
+  'Japanese thousands': [
+    ['８万円', 'JPY', 'ja-JP', '80000'],
+    ['3万5千', 'JPY', 'ja-JP', '35000'],
+    ['12万0500', 'JPY', 'ja-JP', '120500'],
+  ],
   'a separator with one reading, in any locale': [
     ['12,50', 'USD', 'en-US', '12.50'],
     ['12, 50', 'USD', 'en-US', '12.50'],

@@ -40,6 +40,16 @@ test('what fills no field is kept as notes and tags', () => {
   assert.equal(parseSentence('45 fuel from cash', SMALL_HOUSEHOLD).notes, null);
 });
 
+test('an amount is found in a sentence that has no spaces', () => {
+  const read = (sentence) =>
+    parseSentence(sentence, { currency: 'JPY', locale: 'ja-JP', today: '2027-01-06' });
+  const sentences = ['コンビニ５８０円', '家賃8万円', '1,200円ランチ', '1月3日ランチ900円'];
+  assert.deepEqual(
+    sentences.map((sentence) => read(sentence).amount),
+    ['580', '80000', '1200', '900'],
+  );
+});
+
 test('a loan is never taken for spending or income', () => {
   const cases = [
     ['lent 50 to Sam from cash', { direction: 'lent', counterparty: 'Sam' }],

@@ -2,7 +2,7 @@
 // `role`, so that no word fills two fields.
 import { memoize } from '../memoize.js';
 import { foldText } from '../text/index.js';
-import { plainTyping } from '../text/typing.js';
+import { plainTyping, withoutMyriads } from '../text/typing.js';
 
 const MAX_PHRASE = 5;
 
@@ -16,7 +16,10 @@ const stemOf = (text) =>
     .replace(/(ch|sh|x|ss|o)e$/, '$1');
 
 export function wordsOf(sentence) {
-  const spaced = plainTyping(sentence)
+  const spaced = withoutMyriads(plainTyping(sentence))
+    // Japanese and Chinese are written without spaces.
+    .replace(/(?![十百千万億])([\u3040-\u9fff])([¥￥]?\d)/g, '$1 $2')
+    .replace(/\d[円元]/g, '$& ')
     .replace(/->|=>|→|>/g, ' to ')
     .replace(/(^| )@/g, ' at ')
     .replace(/(\d) ([ap]m)\b/gi, '$1$2')

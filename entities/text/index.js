@@ -1,5 +1,7 @@
 import { INVISIBLE } from './typing.js';
 
+export * from './direction.js';
+
 // Letters that Unicode does not split into a base letter and an accent.
 const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ', '’': "'" };
 

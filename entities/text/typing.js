@@ -24,3 +24,12 @@ export const plainTyping = (text) =>
     .replace(/。/g, '.')
     .replace(/\s+/g, ' ')
     .trim();
+
+/** Plain text with the thousands of Japanese and Chinese spelt out: "3万5千" gives "35000". */
+export const withoutMyriads = (text) =>
+  text
+    .replace(/(^|[^\d.,])(\d)千(?![\d百万])/g, (_, before, thousands) => `${before}${thousands}000`)
+    .replace(
+      /(^|[^\d.,億])(\d+)万(\d{4})?(?![\d千百])/g,
+      (_, before, myriads, rest = '0000') => before + myriads + rest,
+    );

@@ -1,5 +1,9 @@
+import { currencyOfCountry } from '@household-budget/entities';
+
 // Chromium on Linux can report "en-US@posix", which Intl refuses.
 export const locale = navigator.language.split('@')[0];
 
-/** Browsers do not tell. */
-export const localCurrency = null;
+const { region = 'US' } = new Intl.Locale(locale).maximize();
+
+/** Browsers do not tell, so it is that of the locale's country. */
+export const localCurrency = currencyOfCountry(new Intl.DisplayNames('en', { type: 'region' }).of(region));

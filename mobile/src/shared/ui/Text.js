@@ -1,11 +1,11 @@
-import { memoize } from '@household-budget/entities';
+import { inWrittenOrder, memoize } from '@household-budget/entities';
 import { createContext, useContext } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { typography, useTheme } from '../theme/index.js';
 import { useRoom, useScaledText } from './Room.js';
 
 // A number in groups or with decimals, and the sign and currency that hold on to it.
-const FIGURE = /[^ ]{0,5}\d[.,’\u00a0\u202f]\d[\d.,’\u00a0\u202f]*[^ ]{0,4}/g;
+const FIGURE = /[^ ]{0,5}\p{Nd}[.,’٫٬\u00a0\u202f]\p{Nd}[\p{Nd}.,’٫٬\u00a0\u202f]*[^ ]{0,4}/gu;
 // The margins of the page and of a card, with a little to spare.
 const MARGINS = 72;
 // Text that starts large needs less enlarging, as in the phones' own type scales.
@@ -28,8 +28,14 @@ export function useToneColor(tone) {
 // The web compiles a style sheet once, but an inline style at each render of each text.
 const inkOf = memoize((color, textAlign) => StyleSheet.create({ ink: { color, textAlign } }).ink);
 
-function PlainText({ style, ...props }) {
-  return <NativeText {...props} {...useScaledText(style, props)} />;
+function PlainText({ style, children, ...props }) {
+  // What can be selected is the person's own writing, which keeps its own direction.
+  const shown = typeof children === 'string' && !props.selectable ? inWrittenOrder(children) : children;
+  return (
+    <NativeText {...props} {...useScaledText(style, props)}>
+      {shown}
+    </NativeText>
+  );
 }
 
 /** Half a figure reads as another, so text that holds one is never cut, and grows only while the figure fits a line. */
@@ -42,7 +48,8 @@ function TextWithFigure({ length, style, ...props }) {
   return <PlainText {...props} {...(fits ? { style } : fitted)} numberOfLines={undefined} />;
 }
 
-export function Text({ variant = 'body', tone, align, style, ...rest }) {
+/** Without `align`, a name in Arabic or Hebrew would go to the far side of its row. */
+export function Text({ variant = 'body', tone, align = 'left', style, ...rest }) {
   const props = variant === 'display' ? { maxFontSizeMultiplier: LARGEST_DISPLAY, ...rest } : rest;
   const color = useToneColor(tone);
   const styled = [styles.text, styles[variant], inkOf(color, align), style];
