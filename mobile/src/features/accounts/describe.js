@@ -2,10 +2,13 @@ import { balanceOf, cardFiguresOf, isDebt, isOpen } from '@household-budget/enti
 import { money } from '../../shared/format.js';
 import { ACCOUNT_KINDS, accountIcon } from './labels.js';
 
+const ordinalOf = (day) =>
+  `${day}${(Math.floor(day / 10) !== 1 && ['', 'st', 'nd', 'rd'][day % 10]) || 'th'}`;
+
 function subtitleOf(account, { me, find }) {
   if (!isOpen(account, me)) return `Only ${find(account.ownerMemberId)?.displayName} sees the entries`;
   if (account.visibility === 'private') return 'Hidden from everyone else';
-  return account.dueDay ? `Due on day ${account.dueDay}` : ACCOUNT_KINDS[account.type].label;
+  return account.dueDay ? `Due on the ${ordinalOf(account.dueDay)}` : ACCOUNT_KINDS[account.type].label;
 }
 
 /** An account, or the card of a balance-only one, as a Row's props. */

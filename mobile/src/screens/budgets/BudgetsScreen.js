@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { BudgetList, FinishedBudgets } from '../../features/budgets/BudgetList.js';
 import { useMayKeep } from '../../features/budgets/hooks.js';
-import { Button, Chips, Disclosure, Screen } from '../../shared/ui/index.js';
+import { Button, Disclosure, Screen, Segmented } from '../../shared/ui/index.js';
 
 const SCOPES = [
   { value: null, label: 'All' },
@@ -16,7 +16,7 @@ export default function BudgetsScreen({ navigation }) {
   const add = <Button label="Add budget" onPress={() => navigation.navigate('NewBudget')} />;
   return (
     <Screen title="Budgets" footer={mayAdd && add}>
-      <Chips label="Scope" options={SCOPES} value={scope} onChange={setScope} />
+      <Segmented label="Scope" options={SCOPES} value={scope} onChange={setScope} />
       <BudgetList scope={scope} />
       <Disclosure label="Ended and archived">
         <FinishedBudgets scope={scope} />
