@@ -121,8 +121,8 @@ export function CategoryFields({ entry, usedIds }) {
 
 const styles = StyleSheet.create({
   // On a narrow phone the two do not fit one line, so the category's name keeps its room.
-  category: { flexBasis: 170, flexGrow: 2 },
-  part: { flexBasis: 155, flexGrow: 1 },
+  category: { flexBasis: 160, flexGrow: 1 },
+  part: { flexBasis: 188, flexGrow: 1 },
   // Level with the boxes, beneath their labels.
   remove: { marginTop: space.xl, width: size.target },
 });

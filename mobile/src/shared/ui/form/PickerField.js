@@ -36,7 +36,7 @@ export function PickerField({
         style={[box, styles.box]}
       >
         {Boolean(chosen?.icon) && <Icon name={chosen.icon} />}
-        <Text tone={chosen ? undefined : 'muted'} numberOfLines={1} style={styles.value}>
+        <Text tone={chosen ? undefined : 'muted'} numberOfLines={2} style={styles.value}>
           {shown}
         </Text>
         <Icon name="down" size={16} tone="muted" />
