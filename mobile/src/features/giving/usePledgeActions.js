@@ -2,15 +2,15 @@ import { formatRange } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
 import { locale } from '../../shared/format.js';
 import { usePermissions, useStoreAction } from '../../shared/store/hooks.js';
-import { useDelete } from '../../shared/store/useDelete.js';
+import { useDeleteAction } from '../../shared/store/useDelete.js';
 import { useToast } from '../../shared/ui/index.js';
 import { renewPledge } from './api.js';
 
 /** `renew`, and `others` for an action sheet, as far as the reader may. */
 export function usePledgeActions({ pledge, isRenewed }) {
-  const [navigation, toast, deleteWithUndo] = [useNavigation(), useToast(), useDelete()];
+  const [navigation, toast, deletion] = [useNavigation(), useToast(), useDeleteAction('pledge', pledge)];
   const saveRenewal = useStoreAction(renewPledge);
-  const { id, name } = pledge;
+  const { id } = pledge;
   const { mayChange } = usePermissions('pledge', id);
   if (!mayChange) return { others: [] };
 
@@ -20,12 +20,12 @@ export function usePledgeActions({ pledge, isRenewed }) {
       action: { label: 'Open', onPress: () => navigation.push('Pledge', { id: next.id }) },
     });
   }
-  const remove = () => deleteWithUndo(name, [['pledge', pledge]]).then(navigation.goBack);
+
   return {
     renew: !isRenewed && renew,
     others: [
       { label: 'Edit', icon: '✏️', onPress: () => navigation.navigate('EditPledge', { id }) },
-      { label: 'Delete', icon: '🗑️', danger: true, onPress: remove },
+      deletion,
     ],
   };
 }

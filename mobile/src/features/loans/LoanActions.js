@@ -1,15 +1,14 @@
 import { isOpenLoan } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
 import { useDirectory, usePermissions } from '../../shared/store/hooks.js';
-import { Button, Stack, useActionSheet } from '../../shared/ui/index.js';
+import { MainAndMore } from '../../shared/ui/index.js';
 import { offsettableWith } from './groups.js';
 import { loanTitle, SIDES } from './labels.js';
 import { useDeleteLoan } from './useDeleteLoan.js';
 
 /** The footer of a loan's page. `loans` are all with the same person. */
 export function LoanActions({ loan, loans }) {
-  const [directory, navigation] = [useDirectory(), useNavigation()];
-  const [showActions, deleteLoan] = [useActionSheet(), useDeleteLoan()];
+  const [directory, navigation, deleteLoan] = [useDirectory(), useNavigation(), useDeleteLoan()];
   const { mayChange, mayDelete } = usePermissions('loan', loan.id);
   const isOpen = isOpenLoan(loan);
   const go = (route, params) => () => navigation.navigate(route, { id: loan.id, ...params });
@@ -39,14 +38,5 @@ export function LoanActions({ loan, loans }) {
     mayDelete && { label: 'Delete', icon: '🗑️', danger: true, onPress: () => deleteLoan(loan) },
   ];
 
-  return (
-    <Stack row gap="sm">
-      <Button
-        variant="secondary"
-        label="More"
-        onPress={() => showActions({ title: loanTitle(loan), actions })}
-      />
-      <Button grow {...(isOpen ? repay : advance)} />
-    </Stack>
-  );
+  return <MainAndMore title={loanTitle(loan)} main={isOpen ? repay : advance} actions={actions} />;
 }

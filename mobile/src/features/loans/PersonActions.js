@@ -2,7 +2,7 @@ import { totalOwedOn } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
 import { money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
-import { Button, Stack, useActionSheet } from '../../shared/ui/index.js';
+import { Button, MainAndMore, useActionSheet } from '../../shared/ui/index.js';
 import { useHandoff } from '../entryForm/handoff.js';
 import { groupsOf, offsettableWith, payableWith } from './groups.js';
 import { SIDES } from './labels.js';
@@ -40,14 +40,9 @@ export function PersonActions({ loans }) {
   const offer = (actions) => () => showActions({ title: counterparty, actions });
 
   if (payments.length === 0) return <Button label="New loan" onPress={offer(starts)} />;
-  return (
-    <Stack row gap="sm">
-      <Button variant="secondary" label="More" onPress={offer([...offsets, ...starts])} />
-      <Button
-        grow
-        label="Record repayment"
-        onPress={payments.length > 1 ? offer(payments) : payments[0].onPress}
-      />
-    </Stack>
-  );
+  const repay = {
+    label: 'Record repayment',
+    onPress: payments.length > 1 ? offer(payments) : payments[0].onPress,
+  };
+  return <MainAndMore title={counterparty} main={repay} actions={[...offsets, ...starts]} />;
 }

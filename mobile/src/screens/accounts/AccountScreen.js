@@ -12,7 +12,7 @@ import { AccountPockets } from '../../features/pockets/AccountPockets.js';
 import { useSyncStatus } from '../../features/sync/hooks.js';
 import { money } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
-import { Button, EmptyState, Missing, Screen, Stack, useActionSheet } from '../../shared/ui/index.js';
+import { Button, EmptyState, MainAndMore, Missing, Screen, Stack } from '../../shared/ui/index.js';
 
 function BalanceOnly({ account }) {
   const { me } = useDirectory();
@@ -41,26 +41,15 @@ const Overview = memo(function Overview({ account }) {
 function OpenAccount({ account }) {
   const { me } = useDirectory();
   const { isComplete } = useSyncStatus();
-  const [openForm, showActions] = [useOpenEntryForm(), useActionSheet()];
+  const openForm = useOpenEntryForm();
   const [isCorrecting, setCorrecting] = useState(false);
   const actions = useAccountActions(account, { onCorrect: () => setCorrecting(true) });
   const query = useEntryPages({ accountIds: [account.id] });
   const balances = useMemo(() => runningBalances(account, query.data ?? []), [account, query.data]);
   const mayAdd = mayRecordOn(account, me) && !account.archived;
 
-  const footer = (
-    <Stack row gap="sm">
-      <Button
-        variant="secondary"
-        grow={!mayAdd}
-        label="More"
-        onPress={() => showActions({ title: account.name, actions })}
-      />
-      {mayAdd && (
-        <Button grow label="Add entry" onPress={() => openForm({ entry: { accountId: account.id } })} />
-      )}
-    </Stack>
-  );
+  const add = { label: 'Add entry', onPress: () => openForm({ entry: { accountId: account.id } }) };
+  const footer = <MainAndMore title={account.name} main={mayAdd && add} actions={actions} />;
 
   return (
     <Screen title={account.name} scroll={false} footer={footer}>

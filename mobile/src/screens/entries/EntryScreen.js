@@ -11,7 +11,7 @@ import { EntryPhoto } from '../../features/photos/EntryPhoto.js';
 import { AudienceNotice } from '../../features/privacy/AudienceNotice.js';
 import { day } from '../../shared/format.js';
 import { useRecord } from '../../shared/store/hooks.js';
-import { Button, Card, Found, Screen, Stack, Text, useActionSheet } from '../../shared/ui/index.js';
+import { Card, Found, MainAndMore, Screen, Stack, Text } from '../../shared/ui/index.js';
 
 function Entry({ entry }) {
   const { icon, title, value, valueTone } = describeEntry(entry, useDirectoryFor(entry));
@@ -19,21 +19,10 @@ function Entry({ entry }) {
   const purchase = useRecord('entry', entry.refundOf).data;
   const loan = useRecord('loan', entry.loanId).data;
   const { edit, others } = useEntryActions(entry, refunds);
-  const showActions = useActionSheet();
   const related = purchase ? [purchase] : refunds;
 
   const footer = (edit || others.length > 0) && (
-    <Stack row gap="sm">
-      {others.length > 0 && (
-        <Button
-          variant="secondary"
-          grow={!edit}
-          label="More"
-          onPress={() => showActions({ title, actions: others })}
-        />
-      )}
-      {edit && <Button grow label="Edit" onPress={edit} />}
-    </Stack>
+    <MainAndMore title={title} main={edit && { label: 'Edit', onPress: edit }} actions={others} />
   );
 
   return (

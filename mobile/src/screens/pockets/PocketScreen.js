@@ -8,33 +8,26 @@ import { MoveSheet } from '../../features/pockets/MoveSheet.js';
 import { describePocket } from '../../features/pockets/PocketRow.js';
 import { dotted, money } from '../../shared/format.js';
 import { useDirectory, usePermissions } from '../../shared/store/hooks.js';
-import { useDelete } from '../../shared/store/useDelete.js';
+import { useDeleteAction } from '../../shared/store/useDelete.js';
 import {
-  Button,
   EmptyState,
   Found,
   HeroCard,
   Loaded,
+  MainAndMore,
   Missing,
   ProgressBar,
   Screen,
-  Stack,
-  useActionSheet,
 } from '../../shared/ui/index.js';
 
 function Pocket({ pocket, account, free }) {
   const { me } = useDirectory();
-  const [navigation, showActions, deleteWithUndo] = [useNavigation(), useActionSheet(), useDelete()];
+  const [navigation, deletion] = [useNavigation(), useDeleteAction('pocket', pocket)];
   const { mayChange } = usePermissions('pocket', pocket.id);
   const moveToAccount = useMoveToAccount(pocket);
   const [sheet, setSheet] = useState(null);
   const { currency } = account;
   const { held, goal, progress, share, tone } = describePocket(pocket, currency);
-
-  async function deletePocket() {
-    await deleteWithUndo(pocket.name, [['pocket', pocket]]);
-    navigation.goBack();
-  }
 
   const actions = [
     held > 0n && { label: 'Withdraw', icon: '↗️', onPress: () => setSheet({ isWithdrawal: true }) },
@@ -44,20 +37,10 @@ function Pocket({ pocket, account, free }) {
       icon: '✏️',
       onPress: () => navigation.navigate('EditPocket', { id: pocket.id }),
     },
-    mayChange && { label: 'Delete', icon: '🗑️', danger: true, onPress: deletePocket },
-  ].filter(Boolean);
-  const footer = mayRecordOn(account, me) && (
-    <Stack row gap="sm">
-      {actions.length > 0 && (
-        <Button
-          variant="secondary"
-          label="More"
-          onPress={() => showActions({ title: pocket.name, actions })}
-        />
-      )}
-      <Button grow label="Add money" onPress={() => setSheet({})} />
-    </Stack>
-  );
+    mayChange && deletion,
+  ];
+  const add = { label: 'Add money', onPress: () => setSheet({}) };
+  const footer = mayRecordOn(account, me) && <MainAndMore title={pocket.name} main={add} actions={actions} />;
 
   return (
     <Screen title={pocket.name} footer={footer}>

@@ -7,20 +7,11 @@ import { ItemRow } from '../../features/shopping/ItemRow.js';
 import { LIST_VISIBILITIES } from '../../features/shopping/labels.js';
 import { money } from '../../shared/format.js';
 import { useDirectory, useRecord } from '../../shared/store/hooks.js';
-import { useDelete } from '../../shared/store/useDelete.js';
-import {
-  Button,
-  Card,
-  EmptyState,
-  Found,
-  Loaded,
-  Screen,
-  Stack,
-  useActionSheet,
-} from '../../shared/ui/index.js';
+import { useDeleteAction } from '../../shared/store/useDelete.js';
+import { Card, EmptyState, Found, Loaded, MainAndMore, Screen } from '../../shared/ui/index.js';
 
 function ShoppingList({ list }) {
-  const [navigation, showActions, deleteWithUndo] = [useNavigation(), useActionSheet(), useDelete()];
+  const navigation = useNavigation();
   const mayWrite = !isViewer(useDirectory().me);
   const { query, toggle } = useItems(list.id);
   const finish = useFinish(list);
@@ -28,21 +19,12 @@ function ShoppingList({ list }) {
   const { id, name, currency } = list;
   const bought = query.data?.filter(({ checked }) => checked) ?? [];
 
-  async function deleteList() {
-    await deleteWithUndo(name, [['shoppingList', list]]);
-    navigation.goBack();
-  }
-
   const actions = [
     { label: 'Edit', icon: '✏️', onPress: () => navigation.navigate('EditShoppingList', { id }) },
-    { label: 'Delete', icon: '🗑️', danger: true, onPress: deleteList },
+    useDeleteAction('shoppingList', list),
   ];
-  const footer = mayWrite && (
-    <Stack row gap="sm">
-      <Button variant="secondary" label="More" onPress={() => showActions({ title: name, actions })} />
-      <Button grow label="Finish" disabled={bought.length === 0} onPress={() => finish(bought)} />
-    </Stack>
-  );
+  const main = { label: 'Finish', disabled: bought.length === 0, onPress: () => finish(bought) };
+  const footer = mayWrite && <MainAndMore title={name} main={main} actions={actions} />;
   const cardOf = (items) => (
     <Card
       icon={LIST_VISIBILITIES[list.visibility].icon}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useToast } from '../ui/index.js';
 import { put, remove } from './changes.js';
 import { useStore } from './hooks.js';
@@ -20,4 +21,11 @@ export function useDelete() {
     const undo = () => store.save(restorations, { label: `Bring back ${name}` });
     toast(`Deleted ${name}`, { action: { label: 'Undo', onPress: undo } });
   };
+}
+
+/** For the action sheet of a screen about one record: deletes it with Undo, and leaves. */
+export function useDeleteAction(type, record, name = record.name) {
+  const [navigation, deleteWithUndo] = [useNavigation(), useDelete()];
+  const onPress = () => deleteWithUndo(name, [[type, record]]).then(navigation.goBack);
+  return { label: 'Delete', icon: '🗑️', danger: true, onPress };
 }

@@ -15,6 +15,7 @@ export { Input } from './Input.js';
 export { Interlude } from './Interlude.js';
 export { Loaded } from './Loaded.js';
 export { Loading } from './Loading.js';
+export { MainAndMore } from './MainAndMore.js';
 export { Money } from './Money.js';
 export { Notice } from './Notice.js';
 export { PickerSheet } from './PickerSheet.js';
