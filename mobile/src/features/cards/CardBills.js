@@ -1,6 +1,6 @@
 import { mayRecordOn } from '@household-budget/entities';
 import { useState } from 'react';
-import { day } from '../../shared/format.js';
+import { plainDay } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, Card, Loaded, Text } from '../../shared/ui/index.js';
 import { DueRow } from '../due/DueRow.js';
@@ -23,7 +23,7 @@ export function CardBills({ card }) {
     <DueRow
       key={bill.id}
       item={dueItemOf(bill, card)}
-      title={`Statement of ${day(bill.statementDate, { relative: false })}`}
+      title={`Statement of ${plainDay(bill.statementDate)}`}
       {...(bill.isPaid && describePayment(bill, card))}
     />
   );

@@ -1,5 +1,5 @@
 import { amountReceived, isGift, isInflow, isLoanEntry, toMinor } from '@household-budget/entities';
-import { money } from '../../shared/format.js';
+import { dotted, money } from '../../shared/format.js';
 import { accountLabel } from '../accounts/labels.js';
 import { categoryIcon } from '../categories/labels.js';
 import { stepTitle } from '../loans/labels.js';
@@ -71,7 +71,7 @@ export function describeEntry(entry, { find, activeMembers }, fromAccountId) {
   return {
     icon,
     title,
-    subtitle: [...new Set(facts)].filter(Boolean).join(' · '),
+    subtitle: dotted(...new Set(facts)),
     ...figureOf(entry, find, fromAccountId),
   };
 }

@@ -1,14 +1,12 @@
 import { instalmentsOf } from '@household-budget/entities';
 import { useState } from 'react';
-import { day, money } from '../../shared/format.js';
+import { money, plainDay } from '../../shared/format.js';
 import { Card, Row, Text } from '../../shared/ui/index.js';
 import { describeDueDay } from '../due/describe.js';
 import { useToday } from '../due/hooks.js';
 import { FirstOf } from './FirstOf.js';
 
 const MOST_OVERDUE_SHOWN = 3;
-
-const plainDay = (value) => day(value, { relative: false });
 
 const indexesFrom = (start, end) => Array.from({ length: end - start }, (_, offset) => start + offset);
 

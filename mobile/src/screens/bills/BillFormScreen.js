@@ -5,8 +5,9 @@ import { BillFields } from '../../features/bills/BillFields.js';
 import { accountsToPlanOn, billOf, schemaOf, valuesOf } from '../../features/bills/values.js';
 import { today } from '../../shared/format.js';
 import { newId } from '../../shared/store/changes.js';
-import { useDirectory, useRecord, useStoreAction } from '../../shared/store/hooks.js';
-import { FormScreen, Found, Interlude } from '../../shared/ui/index.js';
+import { useDirectory, useStoreAction } from '../../shared/store/hooks.js';
+import { NewOrSaved } from '../../shared/store/NewOrSaved.js';
+import { FormScreen, Interlude } from '../../shared/ui/index.js';
 
 function BillForm({ saved }) {
   const [navigation, directory, save] = [useNavigation(), useDirectory(), useStoreAction(saveBill)];
@@ -43,12 +44,9 @@ function BillForm({ saved }) {
 }
 
 export default function BillFormScreen({ route }) {
-  const id = route.params?.id;
-  const query = useRecord('plannedPayment', id);
-  if (!id) return <BillForm />;
   return (
-    <Found query={query} noun="planned payment">
+    <NewOrSaved type="plannedPayment" id={route.params?.id} noun="planned payment">
       {(saved) => <BillForm saved={saved} />}
-    </Found>
+    </NewOrSaved>
   );
 }

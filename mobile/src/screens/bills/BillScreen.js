@@ -8,27 +8,13 @@ import { Payments } from '../../features/bills/Payments.js';
 import { useBillActions } from '../../features/bills/useBillActions.js';
 import { DueHeading } from '../../features/due/DueHeading.js';
 import { useDirectory, usePermissions } from '../../shared/store/hooks.js';
-import { useDelete } from '../../shared/store/useDelete.js';
-import {
-  Button,
-  Card,
-  Found,
-  Missing,
-  Screen,
-  Stack,
-  useActionSheet,
-  useConfirm,
-} from '../../shared/ui/index.js';
+import { useDeleteAction } from '../../shared/store/useDelete.js';
+import { Button, Card, Found, MainAndMore, Missing, Screen, useConfirm } from '../../shared/ui/index.js';
 
 function Footer({ bill, payments, actions }) {
-  const [navigation, showActions, confirm] = [useNavigation(), useActionSheet(), useConfirm()];
-  const deleteWithUndo = useDelete();
+  const [navigation, confirm] = [useNavigation(), useConfirm()];
+  const deletion = useDeleteAction('plannedPayment', bill);
   const { mayChange, mayDelete } = usePermissions('plannedPayment', bill.id);
-
-  async function remove() {
-    await deleteWithUndo(bill.name, [['plannedPayment', bill]]);
-    navigation.goBack();
-  }
 
   async function reopen() {
     const question = { title: 'Mark as not paid?', message: 'Its payment is deleted.', danger: true };
@@ -53,23 +39,9 @@ function Footer({ bill, payments, actions }) {
       icon: '✏️',
       onPress: () => navigation.navigate('EditBill', { id: bill.id }),
     },
-    mayDelete && {
-      label: bill.repeat === 'none' ? 'Delete' : 'Delete and stop repeating',
-      icon: '🗑️',
-      danger: true,
-      onPress: remove,
-    },
+    mayDelete && { ...deletion, label: bill.repeat === 'none' ? 'Delete' : 'Delete and stop repeating' },
   ];
-  return (
-    <Stack row gap="sm">
-      <Button
-        variant="secondary"
-        label="More"
-        onPress={() => showActions({ title: bill.name, actions: others })}
-      />
-      <Button grow label="Pay" onPress={actions.pay} />
-    </Stack>
-  );
+  return <MainAndMore title={bill.name} main={{ label: 'Pay', onPress: actions.pay }} actions={others} />;
 }
 
 function Bill({ bill, payments, next }) {

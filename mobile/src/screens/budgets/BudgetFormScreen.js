@@ -1,15 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { BudgetFields } from '../../features/budgets/BudgetFields.js';
-import { useBudget, useMayKeep } from '../../features/budgets/hooks.js';
+import { useMayKeep } from '../../features/budgets/hooks.js';
 import { useSaveBudget } from '../../features/budgets/useSaveBudget.js';
 import { blankBudget, budgetSchema, valuesOf } from '../../features/budgets/values.js';
 import { useToday } from '../../features/due/hooks.js';
 import { newId } from '../../shared/store/changes.js';
 import { useDirectory } from '../../shared/store/hooks.js';
-import { FormScreen, Found, Interlude } from '../../shared/ui/index.js';
+import { NewOrSaved } from '../../shared/store/NewOrSaved.js';
+import { FormScreen, Interlude } from '../../shared/ui/index.js';
 
-function BudgetForm({ navigation, saved }) {
-  const { household } = useDirectory();
+function BudgetForm({ saved }) {
+  const [navigation, { household }] = [useNavigation(), useDirectory()];
   const [today, mayKeep] = [useToday(), useMayKeep()];
   const save = useSaveBudget(saved, today);
   const [initialValues] = useState(() => {
@@ -47,15 +49,10 @@ function BudgetForm({ navigation, saved }) {
   );
 }
 
-function EditBudget({ navigation, id }) {
+export default function BudgetFormScreen({ route }) {
   return (
-    <Found query={useBudget(id, useToday())} noun="budget">
-      {({ budget }) => <BudgetForm navigation={navigation} saved={budget} />}
-    </Found>
+    <NewOrSaved type="budget" id={route.params?.id} noun="budget">
+      {(saved) => <BudgetForm saved={saved} />}
+    </NewOrSaved>
   );
-}
-
-export default function BudgetFormScreen({ navigation, route }) {
-  const id = route.params?.id;
-  return id ? <EditBudget {...{ navigation, id }} /> : <BudgetForm navigation={navigation} />;
 }

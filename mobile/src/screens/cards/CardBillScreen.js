@@ -9,25 +9,17 @@ import { dueItemOf } from '../../features/cards/dueSource.js';
 import { useCardBill } from '../../features/cards/hooks.js';
 import { DueHeading } from '../../features/due/DueHeading.js';
 import { useOpenEntryForm } from '../../features/entryForm/handoff.js';
-import { day } from '../../shared/format.js';
+import { plainDay } from '../../shared/format.js';
 import { useDirectory, usePermissions, useStoreAction } from '../../shared/store/hooks.js';
-import { useDelete } from '../../shared/store/useDelete.js';
-import {
-  Button,
-  Card,
-  Found,
-  Missing,
-  Row,
-  Screen,
-  Stack,
-  Text,
-  useActionSheet,
-} from '../../shared/ui/index.js';
+import { useDeleteAction } from '../../shared/store/useDelete.js';
+import { Card, Found, MainAndMore, Missing, Row, Screen, Text } from '../../shared/ui/index.js';
 
 function Footer({ bill, card }) {
-  const [navigation, showActions, openForm] = [useNavigation(), useActionSheet(), useOpenEntryForm()];
-  const [deleteWithUndo, paymentOf] = [useDelete(), useStoreAction(cardPaymentOf)];
-  const directory = useDirectory();
+  const [directory, openForm, paymentOf] = [
+    useDirectory(),
+    useOpenEntryForm(),
+    useStoreAction(cardPaymentOf),
+  ];
   const [isEditing, setEditing] = useState(false);
   const title = `${card.name} bill`;
 
@@ -38,26 +30,18 @@ function Footer({ bill, card }) {
       prepare: (entry) => paymentOf(bill, entry),
     });
 
-  async function remove() {
-    await deleteWithUndo(title, [['cardBill', bill]]);
-    navigation.goBack();
-  }
-
   const actions = [
     { label: 'Edit', icon: '✏️', onPress: () => setEditing(true) },
-    { label: 'Delete', icon: '🗑️', danger: true, onPress: remove },
+    useDeleteAction('cardBill', bill, title),
   ];
   return (
-    <Stack row gap="sm">
-      <Button
-        variant="secondary"
-        grow={bill.isPaid}
-        label="More"
-        onPress={() => showActions({ title, actions })}
-      />
-      {!bill.isPaid && <Button grow label="Mark paid" onPress={markPaid} />}
+    <MainAndMore
+      title={title}
+      main={!bill.isPaid && { label: 'Mark paid', onPress: markPaid }}
+      actions={actions}
+    >
       {isEditing && <CardBillSheet card={card} saved={bill} onClose={() => setEditing(false)} />}
-    </Stack>
+    </MainAndMore>
   );
 }
 
@@ -66,7 +50,7 @@ function CardBill({ bill, payments }) {
   const { mayChange } = usePermissions('cardBill', bill.id);
   const card = directory.find(bill.accountId);
   if (!card) return <Missing noun="card bill" />;
-  const [statement, due] = [bill.statementDate, bill.dueDate].map((date) => day(date, { relative: false }));
+  const [statement, due] = [bill.statementDate, bill.dueDate].map(plainDay);
   return (
     <Screen title="Card bill" footer={mayChange && <Footer bill={bill} card={card} />}>
       <DueHeading item={dueItemOf(bill, card)} settled={bill.isPaid && describePayment(bill, card)} />

@@ -5,8 +5,9 @@ import { useGivingRange } from '../../features/giving/hooks.js';
 import { PledgeFields } from '../../features/giving/PledgeFields.js';
 import { pledgeOf, pledgeSchema, pledgeValuesOf } from '../../features/giving/pledgeValues.js';
 import { newId, saveWithVisibility } from '../../shared/store/changes.js';
-import { useDirectory, useRecord, useStoreAction } from '../../shared/store/hooks.js';
-import { FormScreen, Found, Interlude } from '../../shared/ui/index.js';
+import { useDirectory, useStoreAction } from '../../shared/store/hooks.js';
+import { NewOrSaved } from '../../shared/store/NewOrSaved.js';
+import { FormScreen, Interlude } from '../../shared/ui/index.js';
 
 const blankPledge = ({ me, household }, year) => ({
   id: newId(),
@@ -37,12 +38,9 @@ function PledgeForm({ saved }) {
 }
 
 export default function PledgeFormScreen({ route }) {
-  const id = route.params?.id;
-  const query = useRecord('pledge', id);
-  if (!id) return <PledgeForm />;
   return (
-    <Found query={query} noun="pledge">
+    <NewOrSaved type="pledge" id={route.params?.id} noun="pledge">
       {(saved) => <PledgeForm saved={saved} />}
-    </Found>
+    </NewOrSaved>
   );
 }

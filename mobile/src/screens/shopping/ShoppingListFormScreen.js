@@ -3,15 +3,9 @@ import { useState } from 'react';
 import { object, string } from 'yup';
 import { LIST_VISIBILITIES } from '../../features/shopping/labels.js';
 import { newId, saveWithVisibility } from '../../shared/store/changes.js';
-import { useDirectory, useRecord, useStore } from '../../shared/store/hooks.js';
-import {
-  CurrencyField,
-  FormScreen,
-  Found,
-  Notice,
-  SegmentedField,
-  TextField,
-} from '../../shared/ui/index.js';
+import { useDirectory, useStore } from '../../shared/store/hooks.js';
+import { NewOrSaved } from '../../shared/store/NewOrSaved.js';
+import { CurrencyField, FormScreen, Notice, SegmentedField, TextField } from '../../shared/ui/index.js';
 
 const schema = object({ name: string().trim().required('Enter a name.') });
 
@@ -47,12 +41,9 @@ function ListForm({ saved }) {
 }
 
 export default function ShoppingListFormScreen({ route }) {
-  const id = route.params?.id;
-  const query = useRecord('shoppingList', id);
-  if (!id) return <ListForm />;
   return (
-    <Found query={query} noun="list">
+    <NewOrSaved type="shoppingList" id={route.params?.id} noun="list">
       {(saved) => <ListForm saved={saved} />}
-    </Found>
+    </NewOrSaved>
   );
 }
