@@ -2,6 +2,7 @@ import { foldText, giftOf, mayChange } from '@household-budget/entities';
 import { put } from '../../shared/store/changes.js';
 import { loadDirectory } from '../../shared/store/directory.js';
 import { splitIntoSaves } from '../../shared/store/writes.js';
+import { requireWholeHistory } from '../sync/api.js';
 import { selectGiftEntries } from './api.js';
 
 /** Pledges and unpaid planned gifts follow the name, or they would stop matching its gifts. */
@@ -44,6 +45,7 @@ async function undoRename(store, former) {
  * name merges the two. Gives the `renamedIds`, how many gifts and plans were `left` alone, and `undo`.
  */
 export async function renameRecipient(store, key, name) {
+  requireWholeHistory(store);
   const { me, categories, find } = await loadDirectory(store);
   const gifts = (await selectGiftEntries(store, {}, categories))
     .filter((entry) => giftOf(entry, find).recipientKey === key)

@@ -1,4 +1,4 @@
-/** For a figure that leaves the app, where no banner can say that it is too small. */
+/** For work whose result outlasts the banner that says that entries are still missing. */
 export function requireWholeHistory(store) {
   if (!store.isComplete()) throw new Error('The history is still arriving. Try again once it is all here.');
 }
