@@ -35,7 +35,7 @@ export default function ReportsScreen() {
   const footer = (
     <Stack row gap="sm">
       <Button variant="secondary" label="Filters" onPress={() => setChoosing(true)} />
-      <ExportButton grow variant="primary" disabled={!query.data?.length} getDocument={getDocument}>
+      <ExportButton disabled={!query.data?.length} getDocument={getDocument}>
         <PrivateNotice accountIds={filter.accountIds} onChange={change} />
       </ExportButton>
     </Stack>
