@@ -18,7 +18,7 @@ export function partyOf(loans, find) {
 export const loanLabel = (loan, find) =>
   `${lockOf([loan], find)}${loan.direction === 'lent' ? 'Lent' : 'Borrowed'} ${plainDay(loan.date)}`;
 
-export function describeNet({ currency, net }, { us, we }) {
+function describeNet({ currency, net }, { us, we }) {
   const value = money(Math.abs(net), currency);
   if (net === 0) return { value, detail: 'evens out' };
   return net > 0
