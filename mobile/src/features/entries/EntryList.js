@@ -1,8 +1,9 @@
 import { FlatList, StyleSheet } from 'react-native';
 import { day } from '../../shared/format.js';
 import { space } from '../../shared/theme/index.js';
-import { Loaded, Text } from '../../shared/ui/index.js';
+import { Loaded, Text, useIsPainted } from '../../shared/ui/index.js';
 import { EntryRow } from './EntryRow.js';
+import { isAnswered } from './hooks.js';
 
 const NONE = [];
 
@@ -12,8 +13,9 @@ const FIRST_ROWS = 9;
 /** The entries of a `useEntryPages` query by day, loading more as it scrolls. `detailOf(entry)` goes under an amount. */
 export function EntryList({ query, header, empty, fromAccountId, detailOf, firstRows = FIRST_ROWS }) {
   const loaded = query.isError ? NONE : (query.data ?? NONE);
-  // While another filter loads the list shrinks, or it would draw as many new rows at once as it had before.
-  const entries = query.isPlaceholderData ? loaded.slice(0, firstRows) : loaded;
+  // Each filter's list starts short, or it would draw as many new rows at once as the last one had.
+  const isPainted = useIsPainted(isAnswered(query));
+  const entries = isPainted ? loaded : loaded.slice(0, firstRows);
 
   const renderItem = ({ item, index }) => (
     <>
@@ -32,10 +34,10 @@ export function EntryList({ query, header, empty, fromAccountId, detailOf, first
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      onEndReached={() => isPainted && query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       onEndReachedThreshold={3}
       initialNumToRender={firstRows}
-      windowSize={9}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.list}

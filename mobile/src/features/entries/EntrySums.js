@@ -1,6 +1,6 @@
 import { money } from '../../shared/format.js';
 import { Figure, Figures, Loaded } from '../../shared/ui/index.js';
-import { useEntrySums } from './hooks.js';
+import { isAnswered, useEntrySums } from './hooks.js';
 
 const FLOWS = {
   spent: { label: 'Spent', tone: 'neutral' },
@@ -10,9 +10,8 @@ const FLOWS = {
 
 /** Sums read all that matches, so they wait for `list`, the query for its first page. */
 export function EntrySums({ filter, list }) {
-  const enabled = !list.isPending && !list.isPlaceholderData;
   return (
-    <Loaded query={useEntrySums(filter, { enabled })}>
+    <Loaded query={useEntrySums(filter, { enabled: isAnswered(list) })}>
       {(sums) => (
         <Figures>
           {sums.map(({ flow, currency, minor }) => (

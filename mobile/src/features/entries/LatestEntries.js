@@ -19,7 +19,7 @@ export function LatestEntries({
       <Loaded query={query}>
         {(entries) =>
           entries.length > 0 ? (
-            <Gradually first={4}>
+            <Gradually first={3}>
               {entries.map((entry) => (
                 <EntryRow key={entry.id} entry={entry} dated />
               ))}

@@ -24,6 +24,9 @@ export function useEntryPages(filter) {
   });
 }
 
+/** Whether a `useEntryPages` query shows its own filter's entries, and no longer the last one's. */
+export const isAnswered = (query) => !query.isPending && !query.isPlaceholderData;
+
 export const useLatestEntries = (filter, limit) =>
   useStoreQuery(
     ['latest entries', filter, limit],

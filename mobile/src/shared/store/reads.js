@@ -27,6 +27,7 @@ export function createReads({ api, connection, outbox, replica }) {
 
   /** In the order asked for, leaving out those that this reader does not have. */
   async function getMany(ids) {
+    if (ids.length === 0) return [];
     const records = (await liveRows((source) => source.byIds(ids))).map(recordOf);
     const byId = new Map(records.map((record) => [record.id, record]));
     return ids.map((id) => byId.get(id)).filter(Boolean);

@@ -7,7 +7,7 @@ export { Disclosure } from './Disclosure.js';
 export { EmptyState } from './EmptyState.js';
 export { ErrorBoundary } from './ErrorBoundary.js';
 export { Found, Missing } from './Found.js';
-export { Gradually } from './Gradually.js';
+export { Gradually, useIsPainted } from './Gradually.js';
 export { HeaderButton } from './HeaderButton.js';
 export { HeroCard } from './HeroCard.js';
 export { Icon } from './Icon.js';
