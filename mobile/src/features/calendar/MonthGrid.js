@@ -1,4 +1,4 @@
-import { addDays, addMonths, formatMonth, monthOf } from '@household-budget/entities';
+import { addDays, addMonths, formatMonth, memoize, monthOf } from '@household-budget/entities';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 // The package's index would also bundle its agenda, timeline and list views.
@@ -13,8 +13,10 @@ const [MONDAY, A_MONDAY] = [1, '2024-01-01'];
 // The cells take their colours from the app's theme. The library would keep its first theme for good.
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
+const weekdayFormat = memoize(() => new Intl.DateTimeFormat(locale, { weekday: 'short', timeZone: 'UTC' }));
+
 function Weekdays() {
-  const { format } = new Intl.DateTimeFormat(locale, { weekday: 'short', timeZone: 'UTC' });
+  const { format } = weekdayFormat();
   return (
     <View style={styles.weekdays} aria-hidden>
       {Array.from({ length: 7 }, (_, index) => (
