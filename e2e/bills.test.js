@@ -91,6 +91,7 @@ test('a viewer’s report opens its entries and exports, without anyone’s only
   await tap(kim, /Bakery/);
   await sees(kim, '−$12.50');
   await seesNo(kim, '−$20.00');
+  assert.doesNotMatch(kim.url(), /bakery/i);
   await goBack(kim);
 
   async function download(opener) {

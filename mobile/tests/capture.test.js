@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { UpdateNotice } from '../src/features/updates/UpdateNotice.js';
 import AssistantScreen from '../src/screens/assistant/AssistantScreen.js';
 import ScanScreen from '../src/screens/scan/ScanScreen.js';
@@ -27,7 +27,7 @@ jest.mock('expo-camera', () => {
     useEffect(onCameraReady, [onCameraReady]);
     return null;
   }
-  return { CameraView, useCameraPermissions: () => [null, mockCamera.request] };
+  return { CameraView, useCameraPermissions: () => [null, mockCamera.request, mockCamera.request] };
 });
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: async () => ({
@@ -102,6 +102,16 @@ test('without the camera the gallery is offered, and a picture with no text stil
   await tap('From gallery');
   await sees(/Nothing could be read/);
   expect(screen.getByRole('button', { name: 'Open form' })).toBeEnabled();
+});
+
+test('the camera starts once it has been allowed in the settings', async () => {
+  mockCamera.granted = false;
+  show(ScanScreen);
+  await sees('The camera is not allowed');
+  mockCamera.granted = true;
+  const [, wake] = AppState.addEventListener.mock.lastCall;
+  await act(() => wake('active'));
+  expect(screen.queryByText('The camera is not allowed')).toBeNull();
 });
 
 test('the key goes to secure storage, answers are spoken only in spoken mode, and the next person has no key', async () => {

@@ -1,6 +1,6 @@
 import { addDays } from '@household-budget/entities';
 
-let fake, phone, scheduleReminders, notifyNow, clearReminders, onReminderOpened;
+let fake, phone, areRemindersBlocked, scheduleReminders, notifyNow, clearReminders, onReminderOpened;
 
 const TODAY = '2027-03-10';
 
@@ -22,6 +22,7 @@ beforeEach(() => {
   fake = require('./fakes/notifications.js');
   ({ phone } = fake);
   ({
+    areRemindersBlocked,
     scheduleReminders,
     notifyNow,
     clearReminders,
@@ -100,19 +101,19 @@ test('permission is asked when there is first something to remind of', async () 
   expect(await notifyNow(rent(), { ask: false })).toBe(false);
   expect(phone.questions).toBe(0);
 
-  expect(await scheduleReminders([rent()])).toEqual({ blocked: false });
+  await scheduleReminders([rent()]);
   expect([phone.questions, pendingIds()]).toEqual([1, ['rent']]);
 });
 
 test('a refusal is reported and not asked about again, and a later yes is noticed', async () => {
   Object.assign(phone, { status: 'undetermined', answer: 'denied' });
   await scheduleReminders([rent()]);
-  expect(await scheduleReminders([rent()])).toEqual({ blocked: true });
-  expect([phone.questions, pendingIds()]).toEqual([1, []]);
+  await scheduleReminders([rent()]);
+  expect([phone.questions, pendingIds(), areRemindersBlocked.get()]).toEqual([1, [], true]);
 
   phone.status = 'granted';
   await scheduleReminders([rent()]);
-  expect(pendingIds()).toEqual(['rent']);
+  expect([pendingIds(), areRemindersBlocked.get()]).toEqual([['rent'], false]);
 });
 
 test('overlapping calls end as the last one says, even after a failure', async () => {

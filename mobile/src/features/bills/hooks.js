@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useStoreQuery } from '../../shared/store/hooks.js';
-import { useToday } from '../due/hooks.js';
+import { useToday } from '../../shared/useToday.js';
 import { listSettled, listUnpaid, listUpcomingSpending, loadBill } from './api.js';
 
 const TYPES = ['plannedPayment', 'entry'];

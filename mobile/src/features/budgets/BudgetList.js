@@ -1,5 +1,5 @@
 import { EmptyState, Gradually, Loaded, Text } from '../../shared/ui/index.js';
-import { useToday } from '../due/hooks.js';
+import { useToday } from '../../shared/useToday.js';
 import { BudgetCard } from './BudgetCard.js';
 import { useBillsToCome, useBudgets } from './hooks.js';
 

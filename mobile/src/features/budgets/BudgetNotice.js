@@ -1,6 +1,6 @@
 import { isInPeriod, standingsAfter } from '@household-budget/entities';
 import { Notice } from '../../shared/ui/index.js';
-import { useToday } from '../due/hooks.js';
+import { useToday } from '../../shared/useToday.js';
 import { describeLeft, describePeriod, toneOf } from './describe.js';
 import { useBudgets } from './hooks.js';
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { dotted } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Row } from '../../shared/ui/index.js';
-import { useToday } from '../due/hooks.js';
+import { useToday } from '../../shared/useToday.js';
 import { budgetIcon, budgetTitle, describeDaysToGo, describeLeft, toneOf, warningOf } from './describe.js';
 import { useBudgets } from './hooks.js';
 

@@ -4,7 +4,7 @@ import { usePreference } from '../../shared/config/preferences.js';
 import { notifyNow } from '../../shared/reminders/index.js';
 import { usePersonal } from '../../shared/store/hooks.js';
 import { Switch } from '../../shared/ui/index.js';
-import { useToday } from '../due/hooks.js';
+import { useToday } from '../../shared/useToday.js';
 import { useLockPreference } from '../lock/hooks.js';
 import { useSyncStatus } from '../sync/hooks.js';
 import { alertOf } from './describe.js';

@@ -1,8 +1,8 @@
 import { countedIn, mayCreate } from '@household-budget/entities';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useDirectory, useStoreQuery } from '../../shared/store/hooks.js';
+import { useToday } from '../../shared/useToday.js';
 import { useUpcomingSpending } from '../bills/hooks.js';
-import { useToday } from '../due/hooks.js';
 import { listBudgets, loadBudget, lookBack, spanOf } from './api.js';
 
 const TYPES = ['budget', 'budgetMove', 'entry', 'category', 'account'];

@@ -1,7 +1,7 @@
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Stack, Text } from '../../shared/ui/index.js';
+import { useToday } from '../../shared/useToday.js';
 import { describeDue } from './describe.js';
-import { useToday } from './hooks.js';
 
 /** The head of a screen about one due item. `settled`, a `subtitle` and its tone, says what became of it, in place of how near it is. */
 export function DueHeading({ item, settled }) {

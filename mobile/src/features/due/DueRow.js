@@ -1,8 +1,8 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Row } from '../../shared/ui/index.js';
+import { useToday } from '../../shared/useToday.js';
 import { describeDue } from './describe.js';
-import { useToday } from './hooks.js';
 
 export function DueRow({ item, ...props }) {
   const linkTo = useLinkTo();

@@ -1,7 +1,8 @@
 import { Card, Disclosure, Loaded } from '../../shared/ui/index.js';
+import { useToday } from '../../shared/useToday.js';
 import { isDueSoon } from './api.js';
 import { DueRow } from './DueRow.js';
-import { useDueAhead, useToday } from './hooks.js';
+import { useDueAhead } from './hooks.js';
 
 const SHOWN = 4;
 

@@ -2,8 +2,8 @@ import { instalmentsOf } from '@household-budget/entities';
 import { useState } from 'react';
 import { money, plainDay } from '../../shared/format.js';
 import { Card, Row, Text } from '../../shared/ui/index.js';
+import { useToday } from '../../shared/useToday.js';
 import { describeDueDay } from '../due/describe.js';
-import { useToday } from '../due/hooks.js';
 import { FirstOf } from './FirstOf.js';
 
 const MOST_OVERDUE_SHOWN = 3;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Row } from '../../shared/ui/index.js';
-import { useToday } from '../due/hooks.js';
+import { useToday } from '../../shared/useToday.js';
 import { describeLoan } from './describe.js';
 import { useDealings } from './hooks.js';
 import { loanTitle } from './labels.js';

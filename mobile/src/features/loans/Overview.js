@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Chips, EmptyState, Input, Row, Segmented, Text } from '../../shared/ui/index.js';
-import { useToday } from '../due/hooks.js';
+import { useToday } from '../../shared/useToday.js';
 import { memberOption } from '../household/labels.js';
 import { overviewOf } from './api.js';
 import { isSharedLoan } from './changes.js';

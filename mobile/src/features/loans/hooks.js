@@ -1,6 +1,6 @@
 import { including } from '../../shared/store/directory.js';
 import { nullUnless, useDirectory, useRecord, useStoreQuery } from '../../shared/store/hooks.js';
-import { useToday } from '../due/hooks.js';
+import { useToday } from '../../shared/useToday.js';
 import { loadDealings, loadLoans } from './api.js';
 
 const TYPES = ['loan', 'entry'];

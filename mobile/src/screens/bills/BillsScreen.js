@@ -4,9 +4,10 @@ import { useUnpaidBills } from '../../features/bills/hooks.js';
 import { SettledBills } from '../../features/bills/SettledBills.js';
 import { useUnpaidCardBills } from '../../features/cards/hooks.js';
 import { DueRow } from '../../features/due/DueRow.js';
-import { useToday } from '../../features/due/hooks.js';
+import { RemindersOffNotice } from '../../features/due/RemindersOffNotice.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, Card, EmptyState, Gradually, HeaderButton, Loaded, Screen } from '../../shared/ui/index.js';
+import { useToday } from '../../shared/useToday.js';
 
 const rowsOf = (bills) => bills.map((bill) => <BillRow key={bill.id} bill={bill} />);
 
@@ -48,6 +49,7 @@ export default function BillsScreen({ navigation }) {
         !isViewer(me) && <Button label="Add planned payment" onPress={() => navigation.navigate('NewBill')} />
       }
     >
+      <RemindersOffNotice />
       <Loaded query={queries}>
         {(bills, cardBills) => (
           <Gradually first={1}>

@@ -4,11 +4,11 @@ import { BudgetFields } from '../../features/budgets/BudgetFields.js';
 import { useMayKeep } from '../../features/budgets/hooks.js';
 import { useSaveBudget } from '../../features/budgets/useSaveBudget.js';
 import { blankBudget, budgetSchema, valuesOf } from '../../features/budgets/values.js';
-import { useToday } from '../../features/due/hooks.js';
 import { newId } from '../../shared/store/changes.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { NewOrSaved } from '../../shared/store/NewOrSaved.js';
 import { FormScreen, Interlude } from '../../shared/ui/index.js';
+import { useToday } from '../../shared/useToday.js';
 
 function BudgetForm({ saved }) {
   const [navigation, { household }] = [useNavigation(), useDirectory()];

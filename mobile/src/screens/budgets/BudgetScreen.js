@@ -8,11 +8,11 @@ import { BudgetSummary } from '../../features/budgets/BudgetSummary.js';
 import { budgetTitle, describeCoverage, describePeriod } from '../../features/budgets/describe.js';
 import { useBillsToCome, useBudget, useMayKeep } from '../../features/budgets/hooks.js';
 import { entriesBehind } from '../../features/budgets/sums.js';
-import { useToday } from '../../features/due/hooks.js';
 import { LatestEntries } from '../../features/entries/LatestEntries.js';
 import { dotted } from '../../shared/format.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, Found, Gradually, HeaderButton, Screen, Stepper, Text } from '../../shared/ui/index.js';
+import { useToday } from '../../shared/useToday.js';
 
 function BudgetPeriod({ navigation, standing, today, showDay }) {
   const { find } = useDirectory();

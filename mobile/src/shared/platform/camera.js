@@ -2,6 +2,7 @@ import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { duringErrand } from '../errands.js';
+import { onWake } from './wake';
 
 /**
  * Asks for the camera. `status` is `asking`, `denied`, `broken`, `starting` or `ready`, and `preview` is what it
@@ -9,7 +10,7 @@ import { duringErrand } from '../errands.js';
  */
 export function useCamera() {
   const view = useRef(null);
-  const [, requestPermission] = useCameraPermissions({ get: false });
+  const [, requestPermission, getPermission] = useCameraPermissions({ get: false });
   const [status, setStatus] = useState('asking');
 
   useEffect(() => {
@@ -18,6 +19,12 @@ export function useCamera() {
       () => setStatus('broken'),
     );
   }, [requestPermission]);
+
+  useEffect(() => {
+    if (status !== 'denied') return undefined;
+    // The person may be back from allowing it in the phone's settings.
+    return onWake(async () => (await getPermission()).granted && setStatus('starting'));
+  }, [status, getPermission]);
 
   const preview = ['starting', 'ready'].includes(status) && (
     <CameraView

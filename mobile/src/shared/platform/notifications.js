@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 
 // A notification here is `{ id, title, body, path, at }`. `at` is in milliseconds, or null for now.
 
+export const hasNotifications = true;
+
 const CHANNEL = 'reminders';
 
 // Without a handler, nothing shows while the app is open.

@@ -1,10 +1,14 @@
 import pLimit from 'p-limit';
+import { observable } from '../observable.js';
 import * as phone from '../platform/notifications';
 import { planReminders, toNotice } from './plan.js';
 
 // Each call reads the phone's state and then changes it, so calls take turns.
 const inTurn = pLimit(1);
 let hasAsked = false;
+
+/** Whether there is something to remind of, and the person has refused notifications. */
+export const areRemindersBlocked = observable(false);
 
 /** Someone who said no is not asked again after every sync. */
 async function mayNotify(ask = true) {
@@ -19,7 +23,6 @@ const remove = (pending, shown) =>
 /**
  * Makes the phone's reminders equal to `reminders`, the complete list of `{ id, day, title, body, path }`.
  * Each comes at 09:00 on its day. `discreet` leaves out their words, for when the app is locked.
- * Resolves to `{ blocked }`: true if there is something to remind of, and no permission to.
  */
 export const scheduleReminders = (reminders, { discreet = false } = {}) =>
   inTurn(async () => {
@@ -27,13 +30,13 @@ export const scheduleReminders = (reminders, { discreet = false } = {}) =>
     const plan = planReminders(reminders, { pending, shown, discreet, now: Date.now() });
     await remove(plan.toCancel, plan.toDismiss);
 
-    if (plan.upcoming.length === 0) return { blocked: false };
-    if (!(await mayNotify())) return { blocked: true };
+    const isBlocked = plan.upcoming.length > 0 && !(await mayNotify());
+    areRemindersBlocked.set(isBlocked && phone.hasNotifications);
+    if (isBlocked) return;
     for (const notification of plan.toSchedule) {
       // The hour may have come while the question was on screen, and iOS refuses a time in the past.
       if (notification.at > Date.now()) await phone.schedule(notification);
     }
-    return { blocked: false };
   });
 
 /**
