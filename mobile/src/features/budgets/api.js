@@ -96,12 +96,10 @@ const unsharedSpending = async (store, { unsharedIds }, periods) =>
   periods.length > 0 ? spendingFrom(store, unsharedIds, spanOf(periods)) : [];
 
 /** It also has `otherCurrencies`, and `onlyMine`: what a shared budget counts from non-shared accounts. */
-const standingOf = ({ watch, otherCurrencies }, course, unshared) => ({
-  ...watch,
-  ...course.at(-1),
-  otherCurrencies,
-  onlyMine: isShared(watch) ? sumCountedIn(watch, unshared) : 0,
-});
+function standingOf({ watch, otherCurrencies }, course, unshared) {
+  const onlyMine = isShared(watch) ? sumCountedIn(watch, unshared) : 0;
+  return { otherCurrencies, onlyMine, budget: watch.budget, coverage: watch.coverage, ...course.at(-1) };
+}
 
 /**
  * The standings on `day` of the budgets in these `phases`, by name. One that is not running on that day
