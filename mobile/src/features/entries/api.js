@@ -24,9 +24,9 @@ export async function listEntries(store, filter, { after, limit = PAGE_SIZE } = 
   );
   const rows = await store.select(
     `SELECT page.*, body FROM (
-       ${runs.map(([sql]) => `SELECT e.day, e.updated_at, e.id FROM entries e WHERE ${sql}`).join(' UNION ALL ')}
+       ${runs.map(([sql]) => `SELECT e.day, e.updated_at, e.id, e.record FROM entries e WHERE ${sql}`).join(' UNION ALL ')}
        ORDER BY 1 DESC, 2 DESC, 3 DESC LIMIT ?
-     ) page JOIN records USING (id) ORDER BY 1 DESC, 2 DESC, 3 DESC`,
+     ) page JOIN records ON records.rowid = page.record ORDER BY 1 DESC, 2 DESC, 3 DESC`,
     [...runs.flatMap(([, ...params]) => params), limit],
   );
   const last = rows[limit - 1];

@@ -40,12 +40,14 @@ const entries = {
       shop_key TEXT, -- folded
       tag_keys TEXT, -- folded, as a JSON list
       search TEXT,
+      record INTEGER, -- its rowid in records, which spares a list the index of ids
       PRIMARY KEY (${NEWEST_FIRST})
     ) WITHOUT ROWID;
-    CREATE INDEX entries_by_account ON entries (account_id, ${NEWEST_FIRST});
+    CREATE INDEX entries_by_account ON entries (account_id, ${NEWEST_FIRST}, record);
     CREATE INDEX entries_by_target ON entries (to_account_id, ${NEWEST_FIRST}) WHERE to_account_id NOT NULL;
     CREATE INDEX entries_by_shop ON entries (shop_key, ${NEWEST_FIRST}) WHERE shop_key NOT NULL;
     CREATE INDEX loan_advances ON entries (loan_id, member_id, kind) WHERE loan_id NOT NULL AND kind != 'repayment';`,
+  lookups: ['(SELECT rowid FROM records WHERE id = value->>2)'],
   ofRecords: AMONG_ENTRIES,
   rowsOf(type, entry) {
     if (type !== 'entry') return [];
@@ -107,5 +109,8 @@ const links = {
       .map((link) => [link.id, record.id]),
 };
 
-/** `ofRecords` is the condition that a row comes from a stored record whose id is in a JSON list. */
+/**
+ * `lookups` are SQL for the columns after those that `rowsOf` gives, where `value` is that row as JSON.
+ * `ofRecords` is the condition that a row comes from a stored record whose id is in a JSON list.
+ */
 export const INDEXES = [entries, postings, links];

@@ -3,19 +3,19 @@ import { JSON_LIST } from './connection.js';
 import { INDEXES } from './indexes.js';
 
 /** One statement for any number of rows: each statement is a trip to another thread. */
-function insertAll(sql, table, rows) {
+function insertAll(sql, { table, lookups = [] }, rows) {
   if (rows.length === 0) return undefined;
-  const columns = rows[0].map((_, index) => `value->>${index}`);
+  const columns = rows[0].map((_, index) => `value->>${index}`).concat(lookups);
   return sql.run(`INSERT INTO ${table} SELECT ${columns} FROM json_each(?)`, [JSON.stringify(rows)]);
 }
 
 export async function indexRows(sql, rows) {
-  for (const { table, rowsOf, keepsDeleted } of INDEXES) {
-    const indexed = rows.filter((row) => keepsDeleted || !row.deleted);
+  for (const index of INDEXES) {
+    const indexed = rows.filter((row) => index.keepsDeleted || !row.deleted);
     await insertAll(
       sql,
-      table,
-      indexed.flatMap(({ type, record }) => rowsOf(type, record)),
+      index,
+      indexed.flatMap(({ type, record }) => index.rowsOf(type, record)),
     );
   }
 }

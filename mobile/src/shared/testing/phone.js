@@ -65,10 +65,13 @@ export async function assertLikeFreshPhone({ store }, person) {
   const held = await store.select('SELECT id, body FROM records');
   assert.deepEqual(new Map(held.map(({ id, body }) => [id, JSON.parse(body)])), await person.pull());
 
+  const astray = 'SELECT id FROM entries e WHERE id IS NOT (SELECT id FROM records WHERE rowid = e.record)';
+  assert.deepEqual(await store.select(astray), []);
+
   const fresh = await openPhone(person);
   for (const table of ['confirmed', ...INDEXES.map((index) => index.table)]) {
     const rowsIn = async ({ select }) =>
-      (await select(`SELECT * FROM ${table}`)).map((row) => JSON.stringify(row)).sort();
+      (await select(`SELECT * FROM ${table}`)).map(({ record, ...row }) => JSON.stringify(row)).sort();
     assert.deepEqual(await rowsIn(store), await rowsIn(fresh.store), table);
   }
 }
