@@ -60,9 +60,19 @@ function mostProminent(rows) {
   return (signed.length > 0 ? signed : prominent).sort((a, b) => b.minor - a.minor)[0]?.minor ?? null;
 }
 
+/** A text reader may drop a decimal mark or take it for a digit. The change shows that "17592" was 17.92. */
+function mendedByChange(figures) {
+  const payments = resultsOf(figures).filter(({ label, minor }) => label === 'change' && minor >= 100);
+  return figures.map((figure) => {
+    const isMisreading = ({ minor }) =>
+      new RegExp(`^${String(minor).replace(/\d\d$/, '\\d?$&')}00$`).test(String(figure.minor));
+    return { ...figure, minor: payments.find(isMisreading)?.minor ?? figure.minor };
+  });
+}
+
 /** The amount paid in minor units, or null. */
 export function findTotal(rows) {
-  const figures = labelledFigures(rows);
+  const figures = mendedByChange(labelledFigures(rows));
   const printed = new Set(rows.flatMap(({ prices }) => prices.map(({ minor }) => minor)));
   const evidence = [...figures, ...resultsOf(figures)].filter(({ minor, weight }) => minor > 0 && weight > 0);
   // A figure printed twice under one label counts once.

@@ -35,7 +35,12 @@ export const LABELS = [
   ['total', new RegExp(`(?:${TOTAL}|amount|amt).*(?:\\binc|with|c/ ?iva|com iva)`)],
   ['tax', anyOf(`${TAX} service_(?:charge|chg) svc`)],
   ['tip', anyOf('tip grat(?:uity)? gorjeta')],
-  ['cash', anyOf('cash tender(?:ed)? tunai numerario dinheiro entregue efectivo especes gegeben')],
+  [
+    'cash',
+    anyOf(
+      'cash tender(?:ed)? tunai numerario dinheiro entregue efectivo especes gegeben geg bargeld barzahlung',
+    ),
+  ],
   [
     'paid',
     anyOf(`paid pago payment pagamento visa master(?:card)? amex debit(?:ed|o)? credit card cartao multibanco compra
