@@ -6,6 +6,7 @@ import { LatestEntries } from '../../features/entries/LatestEntries.js';
 import { QuickAddBar } from '../../features/home/QuickAddBar.js';
 import { TILES } from '../../features/home/sections.js';
 import { TotalCard } from '../../features/home/TotalCard.js';
+import { FormerHouseholdNotice } from '../../features/household/FormerHouseholdNotice.js';
 import { SyncButton } from '../../features/sync/SyncButton.js';
 import { UpdateNotice } from '../../features/updates/UpdateNotice.js';
 import { useDirectory } from '../../shared/store/hooks.js';
@@ -30,6 +31,7 @@ export default function HomeScreen({ navigation }) {
       headerRight={headerRight}
       footer={mayRecord && hasAccounts && <QuickAddBar />}
     >
+      <FormerHouseholdNotice />
       {hasAccounts ? <TotalCard /> : mayRecord && <FirstAccount />}
       <TileGrid>
         {TILES.map(({ route, ...tile }) => (
