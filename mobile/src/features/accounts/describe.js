@@ -8,7 +8,9 @@ const ordinalOf = (day) =>
 function subtitleOf(account, { me, find }) {
   if (!isOpen(account, me)) return `Only ${find(account.ownerMemberId)?.displayName} sees the entries`;
   if (account.visibility === 'private') return 'Hidden from everyone else';
-  return account.dueDay ? `Due on the ${ordinalOf(account.dueDay)}` : ACCOUNT_KINDS[account.type].label;
+  if (account.dueDay) return `Due on the ${ordinalOf(account.dueDay)}`;
+  const { label } = ACCOUNT_KINDS[account.type];
+  return label === account.name ? undefined : label;
 }
 
 /** An account, or the card of a balance-only one, as a Row's props. */

@@ -37,7 +37,8 @@ export async function answer(store, client, { question, history = [], today, inc
   for (let round = 0; round < MOST_ROUNDS; round += 1) {
     const reply = await client.ask(messages, briefing);
     if (reply.isCutOff) throw new Error('The answer was cut off. Ask for less, or start a new chat.');
-    const text = reply.text.trim();
+    // Models put figures in Markdown's bold even when asked not to, and a voice would read the stars out.
+    const text = reply.text.replace(/\*\*(.+?)\*\*/g, '$1').trim();
     if (reply.calls.length === 0) {
       if (!text && proposals.length === 0) throw new Error('The model gave no answer. Try other words.');
       // Providers refuse a history that holds an empty message.

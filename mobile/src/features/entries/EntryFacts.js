@@ -9,7 +9,9 @@ import { WHO } from './describe.js';
 
 function rateLine({ rate, rateSource, rateDate, currency }) {
   const source =
-    rateSource === 'reference' ? `reference rate${rateDate ? ` of ${day(rateDate)}` : ''}` : 'set by hand';
+    rateSource === 'reference'
+      ? `reference rate${rateDate ? ` of ${day(rateDate, { relative: false })}` : ''}`
+      : 'set by hand';
   return `${amountToText(rate, locale)} per ${currency}, ${source}`;
 }
 

@@ -34,7 +34,10 @@ export function ConvertedTotal({ totals, currency }) {
             value={rate && money(minor, currency)}
           />
         ))}
-        <Text variant="caption" tone="muted">{`With ${money(own, currency, { style: 'code' })}.`}</Text>
+        <Text
+          variant="caption"
+          tone="muted"
+        >{`Plus ${money(own, currency, { style: 'code' })}, which needs no rate.`}</Text>
       </Card>
     );
   }

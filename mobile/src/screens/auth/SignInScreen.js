@@ -18,7 +18,7 @@ export default function SignInScreen({ navigation }) {
       </HeroCard>
       {isExpired && (
         <Notice tone="warning" icon="⏳">
-          You were signed out. Anything that you had not sent is still here, and goes once you are back.
+          You were signed out. Anything that you had not sent is still here, and is sent once you sign in.
         </Notice>
       )}
     </>
