@@ -137,6 +137,6 @@ test('any lines give valid fields or null', () => {
 });
 
 test('a total whose comma was misread gives way to the cash and the change', () => {
-  const text = 'REWE\nSUMME EUR 17592\nGeg. BAR 20,00\nRückgeld 2,08';
+  const text = 'REWE\nSUMME EUR 17592,\nGeg. BAR 20,00\nRiickgeld 2,08';
   assert.equal(read(text, { currency: 'EUR', locale: 'de-DE' }).total, '17.92');
 });

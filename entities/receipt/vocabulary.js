@@ -19,7 +19,7 @@ export const LABELS = [
       'savings? saved poupanca poupou ^(?!.*after).*disc(?:ount)?s?(?!.*total) descontos? descuento rabatt remise coupon',
     ),
   ],
-  ['change', anyOf('change cg troco cambio ruckgeld rendu baki')],
+  ['change', anyOf('change cg troco cambio r(?:ue?|ii)ckgeld rendu baki')],
   [
     'subtotal',
     anyOf(
