@@ -1,2 +1,1 @@
-export { ACCOUNT_TYPES } from './record.js';
 export * from './totals.js';

@@ -4,7 +4,7 @@ import { invalid } from '../errors.js';
 import { declareRecord, total } from '../records/declare.js';
 import { amount, choice, currency, fixed, flag, name, optional, wholeNumber } from '../records/fields.js';
 
-export const ACCOUNT_TYPES = ['bank', 'cash', 'wallet', 'savings', 'joint', 'card', 'loan'];
+const ACCOUNT_TYPES = ['bank', 'cash', 'wallet', 'savings', 'joint', 'card', 'loan'];
 
 const CARD_FIELDS = ['id', 'name', 'type', 'currency', 'visibility', 'ownerMemberId', 'archived', 'balance'];
 const HISTORY_TYPES = ['entry', 'loan', 'pocket'];

@@ -17,7 +17,7 @@ export function coverageOf({ scope, scopeId, categoryIds, exceptCategoryIds }, c
 }
 
 /** Whether a posting is watched, whatever its day and currency. */
-export const covers = ({ memberId, only, except }, posting) =>
+const covers = ({ memberId, only, except }, posting) =>
   (!memberId || memberId === posting.memberId) &&
   (!only || only.includes(posting.categoryId)) &&
   !except.includes(posting.categoryId);

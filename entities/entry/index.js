@@ -1,5 +1,4 @@
 export { isOneSided, maskEntry } from './bridges.js';
-export { LOAN_FLOWS } from './check.js';
 export * from './movements.js';
 export * from './postings.js';
 export * from './search.js';

@@ -37,7 +37,7 @@ export function accountsCalled(words, accounts, { allowPrefix = false } = {}) {
 }
 
 /** Of accounts that fit equally, the only one, or the only one in the currency. */
-export function onlyAccount(accounts, currency) {
+function onlyAccount(accounts, currency) {
   const left = accounts.length > 1 ? accounts.filter((account) => account.currency === currency) : accounts;
   return left.length === 1 ? left[0] : null;
 }

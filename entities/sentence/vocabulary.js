@@ -2,7 +2,7 @@ import { keysOf, setOf } from './words.js';
 
 export const DETERMINERS = setOf('the a an my our his her their some');
 
-export const PREPOSITIONS = setOf('at from to into onto in on with by using via for of off out');
+const PREPOSITIONS = setOf('at from to into onto in on with by using via for of off out');
 
 /** Words that carry nothing once the fields are filled. */
 export const FILLERS = new Set([

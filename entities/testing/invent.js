@@ -32,7 +32,7 @@ const inventValue = (kind, source, siblings) =>
     : kind.unset;
 
 /** A Ledger over a list of rows. */
-export const ledgerOver = (rows) =>
+const ledgerOver = (rows) =>
   new Ledger({
     byIds: (ids) => rows.filter(({ record }) => ids.includes(record.id)),
     ofType: (wanted) => rows.filter(({ type }) => type === wanted),

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { bodyOf, createFamily, make } from '../../testing/index.js';
 
-export const NAMES = ['owner', 'admin', 'member', 'viewer'];
+const NAMES = ['owner', 'admin', 'member', 'viewer'];
 export const SECRETIVE = 'member';
 
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;

@@ -16,7 +16,7 @@ import { conversionRules, conversionValues, readConversion } from '../rates/conv
 
 const NO_GIVING = { recipient: '', deductible: false, receiptReceived: false, reference: '' };
 
-export const readTags = (text) => {
+const readTags = (text) => {
   const tags = text.split(/[,،、#]/).map((tag) => tag.trim());
   return [...new Map(tags.filter(Boolean).map((tag) => [foldText(tag), tag])).values()];
 };

@@ -2,7 +2,7 @@ import { addDays } from '@household-budget/entities';
 
 export const money = (minor, currency = 'USD') => ({ minor, currency });
 
-export const COLUMNS = [
+const COLUMNS = [
   { label: 'Date', type: 'date' },
   { label: 'Shop' },
   { label: 'Note' },
