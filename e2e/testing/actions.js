@@ -33,4 +33,4 @@ export async function sees(page, ...contents) {
 /** Waits until this is not on screen. First wait with `sees` for something that proves the screen is there. */
 export const seesNo = (page, content) => text(page, content).first().waitFor({ state: 'detached' });
 
-export const goBack = (page) => page.getByRole('link', { name: /back/i }).click();
+export const goBack = (page) => tap(page, 'Go back');

@@ -1,5 +1,5 @@
 import { isViewer } from '@household-budget/entities';
-import { useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EntryList } from '../../features/entries/EntryList.js';
 import { EntrySums } from '../../features/entries/EntrySums.js';
@@ -10,24 +10,22 @@ import { SearchSuggestions } from '../../features/entries/SearchSuggestions.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, EmptyState, Input, Screen, Stack } from '../../shared/ui/index.js';
 
-export default function EntriesScreen({ navigation, route }) {
-  const { me, find } = useDirectory();
-  const [text, setText] = useState('');
-  const [isChoosing, setChoosing] = useState(false);
-  const filter = { ...route.params, text: useDeferredValue(text) };
+/** Kept apart from the search box, so that a key shows at once and the list follows. */
+const Matches = memo(function Matches({ params, text, setText, setParams }) {
+  const { find } = useDirectory();
+  const filter = { ...params, text };
   const query = useEntryPages(filter);
-  const isNarrowed = Boolean(filter.text.trim()) || activeFilters(filter, find).length > 0;
-  const add = <Button label="Add entry" onPress={() => navigation.navigate('NewEntry')} />;
+  const isNarrowed = Boolean(text.trim()) || activeFilters(filter, find).length > 0;
 
   function narrowTo(suggested) {
     setText('');
-    navigation.setParams(suggested);
+    setParams(suggested);
   }
 
   const header = (
     <Stack>
       <SearchSuggestions text={text} onChoose={narrowTo} />
-      <FilterChips filter={filter} onChange={navigation.setParams} />
+      <FilterChips filter={filter} onChange={setParams} />
       {isNarrowed && <EntrySums filter={filter} list={query} />}
     </Stack>
   );
@@ -40,6 +38,15 @@ export default function EntriesScreen({ navigation, route }) {
       message="What the household spends and earns is listed here."
     />
   );
+  return <EntryList query={query} header={header} empty={empty} />;
+});
+
+export default function EntriesScreen({ navigation, route: { params } }) {
+  const { me } = useDirectory();
+  const [text, setText] = useState('');
+  const [isChoosing, setChoosing] = useState(false);
+  const { setParams } = navigation;
+  const add = <Button label="Add entry" onPress={() => navigation.navigate('NewEntry')} />;
 
   return (
     <Screen title="Entries" scroll={false} footer={!isViewer(me) && add}>
@@ -55,9 +62,9 @@ export default function EntriesScreen({ navigation, route }) {
         />
         <Button variant="secondary" label="Filters" onPress={() => setChoosing(true)} />
       </Stack>
-      <EntryList query={query} header={header} empty={empty} />
+      <Matches {...{ params, setParams, setText }} text={useDeferredValue(text)} />
       {isChoosing && (
-        <FilterSheet filter={filter} onChange={navigation.setParams} onClose={() => setChoosing(false)} />
+        <FilterSheet filter={params ?? {}} onChange={setParams} onClose={() => setChoosing(false)} />
       )}
     </Screen>
   );

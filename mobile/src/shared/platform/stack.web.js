@@ -1,19 +1,7 @@
-import { HeaderBackButton } from '@react-navigation/elements';
-import { size, space } from '../theme/index.js';
+import { NavigationBar } from '../ui/NavigationBar.js';
 
-const BACK = {
-  width: size.target,
-  height: size.target,
-  justifyContent: 'center',
-  marginHorizontal: space.xs,
-};
-
-/** The library's bar has a back arrow too small for a thumb, and draws a long title over the buttons. */
-export const barOptions = {
-  headerLeft: (props) => props.canGoBack && <HeaderBackButton {...props} style={BACK} />,
-  headerTitleContainerStyle: { flexShrink: 1, marginEnd: 0 },
-  headerRightContainerStyle: { flexBasis: 'auto', maxWidth: '60%', marginStart: 'auto' },
-};
+/** The library's bar measures itself and draws each screen a second time, and its back arrow is too small for a thumb. */
+export const barOptions = { header: (props) => <NavigationBar {...props} /> };
 
 // The buttons that a keyboard has reached, the latest first.
 let reached = [];

@@ -28,35 +28,29 @@ export function useToneColor(tone) {
 // The web compiles a style sheet once, but an inline style at each render of each text.
 const inkOf = memoize((color, textAlign) => StyleSheet.create({ ink: { color, textAlign } }).ink);
 
-function PlainText({ style, children, ...props }) {
-  // What can be selected is the person's own writing, which keeps its own direction.
-  const shown = typeof children === 'string' && !props.selectable ? inWrittenOrder(children) : children;
-  return (
-    <NativeText {...props} {...useScaledText(style, props)}>
-      {shown}
-    </NativeText>
-  );
-}
-
 /** Half a figure reads as another, so text that holds one is never cut, and grows only while the figure fits a line. */
-function TextWithFigure({ length, style, ...props }) {
-  const { width, scale } = useRoom();
-  const fontSize = Math.max(SMALLEST, Math.floor((width - MARGINS) / (length * DIGIT_WIDTH)));
-  const fits =
-    StyleSheet.flatten(style).fontSize * Math.min(scale, props.maxFontSizeMultiplier ?? scale) <= fontSize;
+function keepingFiguresWhole(props, { width, scale }) {
+  const { children, style, maxFontSizeMultiplier = scale } = props;
+  const figures = typeof children === 'string' && children.match(FIGURE);
+  if (!figures) return props;
+  const longest = Math.max(...figures.map(({ length }) => length));
+  const fontSize = Math.max(SMALLEST, Math.floor((width - MARGINS) / (longest * DIGIT_WIDTH)));
+  const fits = StyleSheet.flatten(style).fontSize * Math.min(scale, maxFontSizeMultiplier) <= fontSize;
   const fitted = { allowFontScaling: false, style: [style, { fontSize, lineHeight: fontSize * 1.3 }] };
-  return <PlainText {...props} {...(fits ? { style } : fitted)} numberOfLines={undefined} />;
+  return { ...props, ...(!fits && fitted), numberOfLines: undefined };
 }
 
 /** Without `align`, a name in Arabic or Hebrew would go to the far side of its row. */
 export function Text({ variant = 'body', tone, align = 'left', style, ...rest }) {
-  const props = variant === 'display' ? { maxFontSizeMultiplier: LARGEST_DISPLAY, ...rest } : rest;
-  const color = useToneColor(tone);
-  const styled = [styles.text, styles[variant], inkOf(color, align), style];
-  const figures = typeof props.children === 'string' && props.children.match(FIGURE);
-  if (!figures) return <PlainText style={styled} {...props} />;
+  const styled = [styles.text, styles[variant], inkOf(useToneColor(tone), align), style];
+  const limit = variant === 'display' && { maxFontSizeMultiplier: LARGEST_DISPLAY };
+  const { children, ...props } = keepingFiguresWhole({ ...limit, ...rest, style: styled }, useRoom());
+  // What can be selected is the person's own writing, which keeps its own direction.
+  const shown = typeof children === 'string' && !props.selectable ? inWrittenOrder(children) : children;
   return (
-    <TextWithFigure length={Math.max(...figures.map(({ length }) => length))} style={styled} {...props} />
+    <NativeText {...props} {...useScaledText(props.style, props)}>
+      {shown}
+    </NativeText>
   );
 }
 
