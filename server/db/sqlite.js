@@ -43,8 +43,8 @@ export function connect({ dataDir, inMemory }) {
   database.pragma('journal_mode = WAL');
   // In WAL mode only FULL puts a commit on disk before it is acknowledged.
   database.pragma('synchronous = FULL');
-  // Index pages that many commits rewrite are then copied out of the log once, not after each.
-  database.pragma('wal_autocheckpoint = 8000');
+  // Every request waits while the log is copied out. A shorter log would copy the same index pages more often.
+  database.pragma('wal_autocheckpoint = 2000');
   database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
   // What a person erases must not linger in the file's free pages.
