@@ -1,6 +1,6 @@
 import { money } from '../../shared/format.js';
 import { Figure, Figures, Loaded } from '../../shared/ui/index.js';
-import { isAnswered, useEntrySums } from './hooks.js';
+import { useEntrySums } from './hooks.js';
 
 const FLOWS = {
   spent: { label: 'Spent', tone: 'neutral' },
@@ -8,10 +8,9 @@ const FLOWS = {
   inKind: { label: 'Given in kind', tone: 'primary' },
 };
 
-/** Sums read all that matches, so they wait for `list`, the query for its first page. */
-export function EntrySums({ filter, list }) {
+export function EntrySums({ filter }) {
   return (
-    <Loaded query={useEntrySums(filter, { enabled: isAnswered(list) })}>
+    <Loaded query={useEntrySums(filter)}>
       {(sums) => (
         <Figures>
           {sums.map(({ flow, currency, minor }) => (

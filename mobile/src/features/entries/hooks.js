@@ -6,26 +6,28 @@ import { listEntries, sumEntries } from './api.js';
 
 const TYPES = ['entry', 'category'];
 
-const allEntries = ({ pages }) => pages.flatMap(({ entries }) => entries);
+const joinPages = ({ pages }) => ({
+  filter: pages[0].filter,
+  entries: pages.flatMap(({ entries }) => entries),
+});
 
-/** The matching entries, newest first, a page at a time. */
+/** `{ filter, entries }`, newest first, a page at a time. The last filter's stay until the next one's are read. */
 export function useEntryPages(filter) {
   const store = useStore();
   return useInfiniteQuery({
     queryKey: [STORE_KEY, 'entry pages', filter],
-    queryFn: ({ pageParam }) =>
-      listEntries(store, { ...filter, locale, byPerson: true }, { after: pageParam }),
+    queryFn: async ({ pageParam }) => ({
+      filter,
+      ...(await listEntries(store, { ...filter, locale, byPerson: true }, { after: pageParam })),
+    }),
     initialPageParam: null,
     getNextPageParam: ({ next }) => next,
-    select: allEntries,
+    select: joinPages,
     placeholderData: keepPreviousData,
     gcTime: 0,
     meta: { types: [...TYPES, 'loan'] },
   });
 }
-
-/** Whether a `useEntryPages` query shows its own filter's entries, and no longer the last one's. */
-export const isAnswered = (query) => !query.isPending && !query.isPlaceholderData;
 
 export const useLatestEntries = (filter, limit) =>
   useStoreQuery(
@@ -34,8 +36,8 @@ export const useLatestEntries = (filter, limit) =>
     async (store) => (await listEntries(store, filter, { limit })).entries,
   );
 
-export const useEntrySums = (filter, options) =>
-  useStoreQuery(['entry sums', filter], TYPES, (store) => sumEntries(store, { ...filter, locale }), options);
+export const useEntrySums = (filter) =>
+  useStoreQuery(['entry sums', filter], TYPES, (store) => sumEntries(store, { ...filter, locale }));
 
 export const useRefundsOf = (id) =>
   useStoreQuery(['refunds', id], ['entry'], async (store) =>

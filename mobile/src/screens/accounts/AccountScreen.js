@@ -45,7 +45,7 @@ function OpenAccount({ account }) {
   const [isCorrecting, setCorrecting] = useState(false);
   const actions = useAccountActions(account, { onCorrect: () => setCorrecting(true) });
   const query = useEntryPages({ accountIds: [account.id] });
-  const balances = useMemo(() => runningBalances(account, query.data ?? []), [account, query.data]);
+  const balances = useMemo(() => runningBalances(account, query.data?.entries ?? []), [account, query.data]);
   const mayAdd = mayRecordOn(account, me) && !account.archived;
 
   const add = { label: 'Add entry', onPress: () => openForm({ entry: { accountId: account.id } }) };

@@ -1,5 +1,5 @@
 import { monthOf } from '@household-budget/entities';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDaysWithEntries } from '../../features/calendar/hooks.js';
 import { MonthGrid } from '../../features/calendar/MonthGrid.js';
 import { DueRow } from '../../features/due/DueRow.js';
@@ -27,8 +27,9 @@ export default function CalendarScreen() {
   const [chosen, setChosen] = useState(today);
   const month = monthOf(chosen);
   const [entryDays, due] = [useDaysWithEntries(month), useDue(month)];
+  const toToday = useMemo(() => <HeaderButton label="Today" onPress={() => setChosen(today())} />, []);
   return (
-    <Screen title="Calendar" headerRight={<HeaderButton label="Today" onPress={() => setChosen(today())} />}>
+    <Screen title="Calendar" headerRight={toToday}>
       <Loaded query={[entryDays, due]}>
         {(days, items) => (
           <>

@@ -1,5 +1,5 @@
 import { isViewer } from '@household-budget/entities';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EntryList } from '../../features/entries/EntryList.js';
 import { EntrySums } from '../../features/entries/EntrySums.js';
@@ -10,11 +10,12 @@ import { SearchSuggestions } from '../../features/entries/SearchSuggestions.js';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Button, EmptyState, Input, Screen, Stack } from '../../shared/ui/index.js';
 
-/** Kept apart from the search box, so that a key shows at once and the list follows. */
-const Matches = memo(function Matches({ params, text, setText, setParams }) {
+const isStillReading = (_, { query }) => query.isPlaceholderData;
+
+/** Kept apart from the search box, so that a key shows at once and the list is drawn only when it has been read. */
+const Matches = memo(function Matches({ query, filter, setText, setParams }) {
   const { find } = useDirectory();
-  const filter = { ...params, text };
-  const query = useEntryPages(filter);
+  const { text } = filter;
   const isNarrowed = Boolean(text.trim()) || activeFilters(filter, find).length > 0;
 
   function narrowTo(suggested) {
@@ -26,7 +27,7 @@ const Matches = memo(function Matches({ params, text, setText, setParams }) {
     <Stack>
       <SearchSuggestions text={text} onChoose={narrowTo} />
       <FilterChips filter={filter} onChange={setParams} />
-      {isNarrowed && <EntrySums filter={filter} list={query} />}
+      {isNarrowed && <EntrySums filter={filter} />}
     </Stack>
   );
   const empty = isNarrowed ? (
@@ -39,13 +40,15 @@ const Matches = memo(function Matches({ params, text, setText, setParams }) {
     />
   );
   return <EntryList query={query} header={header} empty={empty} />;
-});
+}, isStillReading);
 
 export default function EntriesScreen({ navigation, route: { params } }) {
   const { me } = useDirectory();
   const [text, setText] = useState('');
   const [isChoosing, setChoosing] = useState(false);
   const { setParams } = navigation;
+  const filter = { ...params, text };
+  const query = useEntryPages(filter);
   const add = <Button label="Add entry" onPress={() => navigation.navigate('NewEntry')} />;
 
   return (
@@ -62,7 +65,7 @@ export default function EntriesScreen({ navigation, route: { params } }) {
         />
         <Button variant="secondary" label="Filters" onPress={() => setChoosing(true)} />
       </Stack>
-      <Matches {...{ params, setParams, setText }} text={useDeferredValue(text)} />
+      <Matches {...{ query, filter, setParams, setText }} />
       {isChoosing && (
         <FilterSheet filter={params ?? {}} onChange={setParams} onClose={() => setChoosing(false)} />
       )}

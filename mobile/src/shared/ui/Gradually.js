@@ -1,17 +1,13 @@
 import { Children, startTransition, useEffect, useState } from 'react';
 
-/** Turns true once what `isReady` has reached the screen. A deferred value could be drawn before that frame. */
-export function useIsPainted(isReady = true) {
-  const [isPainted, setPainted] = useState(false);
+/** Whether a frame has reached the screen since `content` last changed. A deferred value could be drawn before it. */
+export function useIsPainted(content = true) {
+  const [painted, setPainted] = useState(null);
   useEffect(() => {
-    if (!isReady) return undefined;
-    const frame = requestAnimationFrame(() => startTransition(() => setPainted(true)));
-    return () => {
-      cancelAnimationFrame(frame);
-      setPainted(false);
-    };
-  }, [isReady]);
-  return isReady && isPainted;
+    const frame = requestAnimationFrame(() => startTransition(() => setPainted(content)));
+    return () => cancelAnimationFrame(frame);
+  }, [content]);
+  return painted === content;
 }
 
 /** Shows the `first` children at once, and those that start below the fold a moment later. */
