@@ -6,8 +6,8 @@ import { cursorReset, readCursor, writeCursor } from './cursor.js';
 import { readNewer, readOlder, SECTIONS } from './feed.js';
 import { RecordStore } from './RecordStore.js';
 
-// Between this many records, other requests get their turn.
-const SLICE = 100;
+// Between this many records other requests get their turn, so a busy server slows a download rather than them.
+const SLICE = 10;
 
 const readFeed = compiledOnce((db, memberId) =>
   db
