@@ -7,19 +7,6 @@ const LARGEST_MESSAGE = 8192;
 const userRoom = (id) => `user:${id}`;
 const sessionRoom = (id) => `session:${id}`;
 
-async function adapterFor(pool) {
-  if (!pool) return undefined;
-  const { createAdapter } = await import('@socket.io/postgres-adapter');
-  return createAdapter({
-    query: (...args) => pool.query(...args),
-    // The adapter never hands a lost connection back, so each outage would shrink the pool for good.
-    async connect() {
-      const client = await pool.connect();
-      return client.once('end', () => client.release(true));
-    },
-  });
-}
-
 function refusalOf(error) {
   const { code, message } =
     error instanceof RuleError ? error : { code: 'unavailable', message: 'Try later.' };
@@ -28,8 +15,9 @@ function refusalOf(error) {
 
 /** Tells phones when to pull. On PostgreSQL it reaches the sockets of every server. */
 export async function openSockets(app, pool) {
+  const relay = pool && (await import('./relay.js')).relayThrough(pool);
   const io = new Server(app.server, {
-    adapter: await adapterFor(pool),
+    adapter: relay?.adapter,
     cors: { origin: '*' },
     maxHttpBufferSize: LARGEST_MESSAGE,
     serveClient: false,
@@ -50,7 +38,10 @@ export async function openSockets(app, pool) {
 
   // Closing the transports, rather than disconnecting, lets phones reconnect to the next server.
   app.addHook('preClose', async () => void io.engine.close());
-  app.addHook('onClose', async () => io.of('/').adapter.close());
+  app.addHook('onClose', async () => {
+    await relay?.whenSettled();
+    io.of('/').adapter.close();
+  });
 
   /** People with the same news get one event between them, since on PostgreSQL each is a query. */
   function announce(news) {
