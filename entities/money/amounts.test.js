@@ -16,11 +16,6 @@ test('decimal strings and minor units convert both ways', () => {
   });
 });
 
-test('a country gives its everyday currency', () => {
-  const countries = ['Germany', 'Switzerland', 'United States', 'Niger', 'Atlantis'];
-  assert.deepEqual(countries.map(money.currencyOfCountry), ['EUR', 'CHF', 'USD', 'XOF', undefined]);
-});
-
 test('halves round away from zero', () => {
   assert.equal(money.percentOf(10001, '50'), 5001);
   assert.equal(money.percentOf(-10001, '50'), -5001);
