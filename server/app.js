@@ -18,7 +18,7 @@ import { VALIDATION_OPTIONS } from './http/schemas.js';
 import { statusRoutes } from './http/statusRoutes.js';
 import { webApp } from './http/webApp.js';
 import { rateRoutes } from './rates/routes.js';
-import { hasDatabaseFile } from './settings.js';
+import { keepsBackups } from './settings.js';
 import { syncRoutes } from './sync/routes.js';
 import { openSockets } from './sync/sockets.js';
 
@@ -50,7 +50,7 @@ export async function buildApp({ db, transact, pool }, settings) {
   // Most replies hold one change, which takes longer to compress than to send.
   await app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
 
-  if (hasDatabaseFile(settings)) app.register(dailyBackups);
+  if (keepsBackups(settings)) app.register(dailyBackups);
   app.register(webApp);
   app.register(async (api) => {
     api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));

@@ -8,14 +8,14 @@ const HELP = `Usage: household-budget [COMMAND] [--help] [--version]
 With no command, serves the Family Household Budget API and web app, and prints the address.
 
 Commands:
-  backup [FILE]    copy the SQLite database, even while it is being served
+  backup [FILE]    copy the database to a file, even while it is being served
   restore FILE     put a backup in its place; stop the server first
-  migrate-to URL   copy it into an empty PostgreSQL database; stop the server first
+  migrate-to URL   copy SQLite into an empty PostgreSQL database; stop the server first
   openapi          print the description of the API
 
 Environment:
   PORT, HOST       where to listen (4100, 127.0.0.1)
-  DATA_DIR         the folder of the SQLite database (your user's data folder)
+  DATA_DIR         the folder of the SQLite database and of backups (your user's data folder)
   DATABASE_URL     use this PostgreSQL database instead; several servers may share it
   ECB_URL, NBP_URL where exchange rates come from; empty turns a bank off
   RATE_LIMITS      "off" lifts the limits on guessing, for load tests
@@ -28,6 +28,7 @@ const PLAIN_CAUSES = {
   EADDRINUSE: ({ port }) => `Port ${port} is already in use. Stop what is using it, or set PORT to another.`,
   EADDRNOTAVAIL: ({ address }) => `This computer has no address ${address}. Check HOST.`,
   EACCES: ({ port, path }) => `Not allowed to use ${path ?? `port ${port}`}.`,
+  ECONNREFUSED: () => 'PostgreSQL did not answer. Check DATABASE_URL.',
   ENOENT: ({ path }) => `The folder of ${path} does not exist.`,
   ENOTFOUND: ({ hostname }) => `The name ${hostname} was not found. Check HOST.`,
 };

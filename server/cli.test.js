@@ -37,7 +37,7 @@ test('start-up errors are one plain line', async (t) => {
     [[], { DATA_DIR: join(fileURLToPath(import.meta.url), 'data') }, /Cannot open the database/],
     [['--bogus'], {}, /--bogus/],
     [['bakup'], {}, /no command "bakup"/],
-    [['backup'], { DATABASE_URL: 'postgres://127.0.0.1/unused' }, /pg_dump/],
+    [['backup'], { DATA_DIR: join(dataDir, 'mistyped') }, /no database in/],
   ];
   for (const [args, env, expected] of cases) {
     const { errors, code } = await runCommand(args, { DATA_DIR: dataDir, ...env });

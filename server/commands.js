@@ -1,29 +1,24 @@
 // What the command does besides serving. Each gives the text to print.
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { copyDatabase, takeBackup } from './backups/backups.js';
+import { backUpTo, takeBackup } from './backups/backups.js';
 import { existingDatabaseIn } from './backups/idle.js';
-import { moveToPostgres } from './backups/moveToPostgres.js';
+import { moveToPostgres } from './backups/intoPostgres.js';
 import { restore } from './backups/restore.js';
 import { describeApi } from './http/openApi.js';
 import { startServer } from './start.js';
 
-function checkIsSqlite({ databaseUrl }, advice) {
-  if (databaseUrl) throw new Error(`DATABASE_URL is set, and this command is for SQLite. ${advice}`);
-}
-
 export const COMMANDS = {
   async backup(settings, file) {
-    checkIsSqlite(settings, 'Use: pg_dump --format=custom --file=budget.dump "$DATABASE_URL"');
-    const live = existingDatabaseIn(settings.dataDir);
+    // Checked first, so that a mistyped folder is not created.
+    if (!settings.databaseUrl) existingDatabaseIn(settings.dataDir);
     if (!file) return `Backed up to ${await takeBackup(settings, 'manual')}`;
     if (existsSync(file)) throw new Error(`${file} already exists. Give the name of a new file.`);
-    await copyDatabase(live, file);
+    await backUpTo(settings, file);
     return `Backed up to ${resolve(file)}`;
   },
 
   async restore(settings, file) {
-    checkIsSqlite(settings, 'Use pg_restore, then change the epoch as docs/hosting.md shows.');
     if (!file) throw new Error('Name the backup: household-budget restore FILE');
     const { replaced, toldOfMembers } = await restore(settings, file);
     return [

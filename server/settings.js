@@ -31,6 +31,7 @@ export const settingsFrom = (env) => ({
   port: portOf(env.PORT?.trim() || '4100'),
   host: env.HOST || '127.0.0.1',
   dataDir: env.DATA_DIR || envPaths('household-budget', { suffix: '' }).data,
+  isDataDirChosen: Boolean(env.DATA_DIR),
   databaseUrl: env.DATABASE_URL || null,
   inMemory: false,
   rateLimits: switchOf('RATE_LIMITS', env.RATE_LIMITS || 'on'),
@@ -45,4 +46,6 @@ export const settingsFrom = (env) => ({
   clock: () => Date.now(),
 });
 
-export const hasDatabaseFile = ({ databaseUrl, inMemory }) => !databaseUrl && !inMemory;
+/** A server on PostgreSQL may have no disk of its own, so it keeps backups only when given a folder. */
+export const keepsBackups = ({ databaseUrl, isDataDirChosen, inMemory }) =>
+  databaseUrl ? isDataDirChosen : !inMemory;

@@ -31,16 +31,12 @@ export async function prune(dataDir, kind) {
   }
 }
 
-/** Copies one moment of a database, a few pages at a time, into one file that appears only when whole. */
-export async function copyDatabase(from, to) {
+/** Runs `write(path)` to make a database file, which appears at `to` only when whole. */
+async function writeWhole(to, write) {
   const partial = `${to}.partial`;
-  const source = new Database(from, { readonly: true });
   try {
     await writeFile(partial, '', { mode: 0o600 });
-    // Outside a read transaction the copy would start again after each write to the source.
-    source.exec('begin; select count(*) from sqlite_schema');
-    await source.backup(partial);
-    new Database(partial).exec('pragma journal_mode = DELETE').close();
+    await write(partial);
     await rename(partial, to);
   } catch (cause) {
     if (!NO_ROOM.test(cause.code)) throw cause;
@@ -49,15 +45,35 @@ export async function copyDatabase(from, to) {
       { cause },
     );
   } finally {
-    source.close();
     for (const suffix of ['', '-journal']) await rm(partial + suffix, { force: true });
   }
+}
+
+async function copyPages(from, to) {
+  const source = new Database(from, { readonly: true });
+  try {
+    // Outside a read transaction the copy would start again after each write to the source.
+    source.exec('begin; select count(*) from sqlite_schema');
+    await source.backup(to);
+    new Database(to).exec('pragma journal_mode = DELETE').close();
+  } finally {
+    source.close();
+  }
+}
+
+export const copySqlite = (from, to) => writeWhole(to, (partial) => copyPages(from, partial));
+
+/** Copies one moment of the database in use, a little at a time. */
+export async function backUpTo(settings, path) {
+  if (!settings.databaseUrl) return copySqlite(databaseFileIn(settings.dataDir), path);
+  const { copyOutOfPostgres } = await import('./outOfPostgres.js');
+  return writeWhole(path, (partial) => copyOutOfPostgres(settings, partial));
 }
 
 /** Adds a dated backup to the data folder, and gives its path. */
 export async function takeBackup(settings, kind) {
   const path = await newBackupPath(settings, kind);
-  await copyDatabase(databaseFileIn(settings.dataDir), path);
+  await backUpTo(settings, path);
   await prune(settings.dataDir, kind);
   return path;
 }

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import Database from 'better-sqlite3';
+import { sql } from 'kysely';
 import { databaseFileIn } from '../db/sqlite.js';
 
 export function existingDatabaseIn(dataDir) {
@@ -21,4 +22,12 @@ export function openAlone(dataDir) {
     if (error.code !== 'SQLITE_BUSY') throw error;
     throw new Error(`A server is using ${dataDir}. Stop it first.`);
   }
+}
+
+/** A server listens for the others' socket events for as long as it runs. */
+export async function checkPostgresIsIdle(db) {
+  const listeners = sql`select 1 from pg_stat_activity
+    where datname = current_database() and query like 'LISTEN "socket.io%'`;
+  const { rows } = await listeners.execute(db);
+  if (rows.length > 0) throw new Error('A server is using that database. Stop every server first.');
 }

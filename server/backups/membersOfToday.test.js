@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { backUp } from '../testing/backUp.js';
-import { temporaryFolder } from '../testing/command.js';
+import { backUp, lastingDatabase } from '../testing/backUp.js';
 import { addMember, assertHas, bodyOf, createFamily, make, startTestServer } from '../testing/index.js';
 
 async function startFamily(t) {
-  const server = await startTestServer(t, { dataDir: temporaryFolder() });
+  const server = await startTestServer(t, await lastingDatabase());
   return { server, ...(await createFamily(server)) };
 }
 

@@ -5,8 +5,9 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { migrationNames } from '../db/migrate.js';
 import { databaseFileIn } from '../db/sqlite.js';
-import { copyDatabase, newBackupPath, prune } from './backups.js';
+import { backUpTo, copySqlite, newBackupPath, prune } from './backups.js';
 import { openAlone } from './idle.js';
+import { copyIntoPostgres, withIdlePostgres } from './intoPostgres.js';
 import { bringMembersUpToDate } from './membersOfToday.js';
 
 const MEMBERS = `select data ->> 'record' from memberships
@@ -51,7 +52,7 @@ function bringSignInsUpToDate(database, { users, sessions }) {
 
 async function prepareCopy(file, copy, signIns) {
   const known = await migrationNames();
-  await copyDatabase(file, copy);
+  await copySqlite(file, copy);
   const database = new Database(copy);
   try {
     if (database.pragma('integrity_check', { simple: true }) !== 'ok') throw unusable(file);
@@ -79,28 +80,55 @@ async function setAside(settings, live) {
   return path;
 }
 
-/** Makes a backup the data folder's database. Gives where the `replaced` one, if any, now is, and whether it `toldOfMembers`. */
-export async function restore(settings, file) {
-  const { dataDir } = settings;
-  if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
-  const signIns = readSignIns(dataDir);
-  const live = databaseFileIn(dataDir);
-  const workshop = join(dataDir, 'restoring');
-  const copy = databaseFileIn(workshop);
-  await rm(workshop, { recursive: true, force: true });
-  await mkdir(workshop, { recursive: true, mode: 0o700 });
+/** Runs `work(folder)` in an empty folder, on the disk of the data folder. */
+async function inWorkshop(dataDir, work) {
+  const folder = join(dataDir, 'restoring');
+  await rm(folder, { recursive: true, force: true });
+  await mkdir(folder, { recursive: true, mode: 0o700 });
   try {
+    return await work(folder);
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+async function restoreFolder(settings, file, folder) {
+  const signIns = readSignIns(folder);
+  const live = databaseFileIn(folder);
+  return inWorkshop(folder, async (workshop) => {
+    const copy = databaseFileIn(workshop);
     await prepareCopy(file, copy, signIns);
     await bringMembersUpToDate(workshop, signIns.members, Date.now());
     const replaced = existsSync(live) ? await setAside(settings, live) : null;
     // The log of a lost database must not be replayed onto this one.
     for (const suffix of ['-wal', '-shm']) await rm(live + suffix, { force: true });
     await rename(copy, live);
-    await prune(dataDir, 'before-restore');
     return { replaced, toldOfMembers: signIns.members.length > 0 };
+  });
+}
+
+/** Takes today's database out, restores over it as on SQLite, and puts the result back. */
+const restorePostgres = (settings, file) =>
+  withIdlePostgres(settings, (db) =>
+    inWorkshop(settings.dataDir, async (folder) => {
+      await backUpTo(settings, databaseFileIn(folder));
+      const outcome = await restoreFolder(settings, file, folder);
+      await copyIntoPostgres(db, folder);
+      return outcome;
+    }),
+  );
+
+/** Makes a backup the database in use. Gives where the `replaced` one, if any, now is, and whether it `toldOfMembers`. */
+export async function restore(settings, file) {
+  const { databaseUrl, dataDir } = settings;
+  if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
+  try {
+    const outcome = await (databaseUrl
+      ? restorePostgres(settings, file)
+      : restoreFolder(settings, file, dataDir));
+    await prune(dataDir, 'before-restore');
+    return outcome;
   } catch (error) {
     throw isDamage(error) ? unusable(file) : error;
-  } finally {
-    await rm(workshop, { recursive: true, force: true });
   }
 }

@@ -19,9 +19,26 @@ async function loadMigrations(engine) {
   return migrations;
 }
 
+const migratorOf = (db, engine) =>
+  new Migrator({ db, provider: { getMigrations: () => loadMigrations(engine) } });
+
+/** Gives an empty database the tables of `model`, which may be an earlier release's. */
+export async function migrateAsFarAs(model, db, engine) {
+  const last = (await migratorOf(model).getMigrations()).findLast(({ executedAt }) => executedAt);
+  if (!last) throw new Error('That database is empty. Check DATABASE_URL.');
+  const later = await model
+    .selectFrom('kysely_migration')
+    .select('name')
+    .where('name', '>', last.name)
+    .execute();
+  if (later.length > 0) throw new Error('That database was made by a later release. Upgrade first.');
+  const { error } = await migratorOf(db, engine).migrateTo(last.name);
+  if (error) throw error;
+}
+
 /** `beforeUpgrade` runs first if the database was made by an earlier release. */
 export async function migrate(db, engine, beforeUpgrade) {
-  const migrator = new Migrator({ db, provider: { getMigrations: () => loadMigrations(engine) } });
+  const migrator = migratorOf(db, engine);
   const isApplied = (await migrator.getMigrations()).map(({ executedAt }) => Boolean(executedAt));
   if (isApplied.includes(true) && isApplied.includes(false)) await beforeUpgrade();
   const { error } = await migrator.migrateToLatest();

@@ -1,6 +1,6 @@
 import { Kysely } from 'kysely';
 import { takeBackup } from '../backups/backups.js';
-import { hasDatabaseFile } from '../settings.js';
+import { keepsBackups } from '../settings.js';
 import { migrate } from './migrate.js';
 
 /**
@@ -13,11 +13,7 @@ export async function openDatabase(settings) {
   try {
     const { dialect, pool } = engine.connect(settings);
     db = new Kysely({ dialect });
-    await migrate(
-      db,
-      engine.TRAITS,
-      () => hasDatabaseFile(settings) && takeBackup(settings, 'before-upgrade'),
-    );
+    await migrate(db, engine.TRAITS, () => keepsBackups(settings) && takeBackup(settings, 'before-upgrade'));
     return { db, pool, transact: engine.transactionsOn(db) };
   } catch (cause) {
     await db?.destroy();

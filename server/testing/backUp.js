@@ -1,7 +1,23 @@
 import { join } from 'node:path';
+import { after } from 'node:test';
 import { COMMANDS } from '../commands.js';
 import { temporaryFolder } from './command.js';
-import { startTestServer } from './server.js';
+import { createTestDatabase, startTestServer } from './server.js';
+
+const databases = [];
+after(() => Promise.all(databases.map(({ drop }) => drop())));
+
+/** The settings of an empty database that outlasts its servers: on PostgreSQL when TEST_DATABASE_URL is set. */
+export async function lastingDatabase() {
+  const database = process.env.TEST_DATABASE_URL ? await createTestDatabase() : null;
+  if (database) databases.push(database);
+  return {
+    dataDir: temporaryFolder(),
+    isDataDirChosen: true,
+    databaseUrl: database?.url ?? null,
+    clock: Date.now,
+  };
+}
 
 /**
  * Runs `backup` on a test server that has a `dataDir`. Gives a function that stops it, runs `restore`,
