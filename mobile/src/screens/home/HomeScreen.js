@@ -1,4 +1,5 @@
 import { isViewer } from '@household-budget/entities';
+import { StyleSheet } from 'react-native';
 import { FirstAccount } from '../../features/accounts/FirstAccount.js';
 import { BudgetsToWatch } from '../../features/budgets/BudgetsToWatch.js';
 import { DueSoon } from '../../features/due/DueSoon.js';
@@ -18,7 +19,7 @@ export default function HomeScreen({ navigation }) {
   const mayRecord = !isViewer(me);
 
   const headerRight = (
-    <Stack row wrap={false} gap="xs">
+    <Stack row wrap={false} gap="xs" style={styles.actions}>
       <SyncButton />
       <HeaderButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
     </Stack>
@@ -52,3 +53,5 @@ export default function HomeScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexShrink: 1 } });

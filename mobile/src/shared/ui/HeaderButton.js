@@ -12,4 +12,4 @@ export function HeaderButton({ icon, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ word: { paddingHorizontal: space.md } });
+const styles = StyleSheet.create({ word: { flexShrink: 1, paddingHorizontal: space.md } });

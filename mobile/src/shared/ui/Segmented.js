@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: '100%',
     justifyContent: 'center',
+    minWidth: size.target,
     minHeight: size.target,
     paddingHorizontal: space.sm,
     borderWidth: 1,

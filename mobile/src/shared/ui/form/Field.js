@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
   whole: { width: '100%', flexShrink: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   // Keeps a full-size target without making the label's line taller.
-  action: { marginTop: -19, marginBottom: -6, paddingTop: 13, paddingBottom: 0 },
+  action: { maxWidth: '65%', marginTop: -19, marginBottom: -6, paddingTop: 13, paddingBottom: 0 },
 });
