@@ -1,5 +1,5 @@
 import { screenshot, violationsOn, WCAG_AA } from './browser.js';
-import { lookChanger, LOOKS, misfitsOn, settle, smallTargetsOn } from './layout.js';
+import { addPhoneFont, lookChanger, LOOKS, misfitsOn, settle, smallTargetsOn } from './layout.js';
 
 // Names and roles are the same in every look, so only the colours are checked twice.
 const RULES = { light: WCAG_AA, dark: ['color-contrast'] };
@@ -9,6 +9,7 @@ const RULES = { light: WCAG_AA, dark: ['color-contrast'] };
  * does not fit. A screen at fault leaves a screenshot. The page must not be loaded again.
  */
 export async function inspectorOf(page) {
+  await addPhoneFont(page);
   const changeLook = await lookChanger(page);
   const looks = Object.keys(LOOKS);
   const faults = [];

@@ -1,3 +1,9 @@
+import { readFile } from 'node:fs/promises';
+
+const ROBOTO = new URL(
+  import.meta.resolve('@fontsource-variable/roboto/files/roboto-latin-wght-normal.woff2'),
+);
+
 export const LOOKS = {
   light: { colorScheme: 'light', width: 390, height: 844, fontSize: 16 },
   dark: { colorScheme: 'dark', width: 320, height: 640, fontSize: 32 },
@@ -17,6 +23,17 @@ export const settle = (page) =>
       before = top;
     }
   });
+
+/** What fits depends on the typeface, so the page gets Android's in place of whichever this computer has. */
+export async function addPhoneFont(page) {
+  await page.evaluate(
+    async (base64) => {
+      const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+      document.fonts.add(await new FontFace('Roboto', bytes, { weight: '100 900' }).load());
+    },
+    await readFile(ROBOTO, 'base64'),
+  );
+}
 
 /** Gives a function that changes the browser's theme, window and font size under the running app. */
 export async function lookChanger(page) {
