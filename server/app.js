@@ -7,7 +7,7 @@ import { profileRoutes } from './auth/profileRoutes.js';
 import { createSessions, requireSignIn } from './auth/sessions.js';
 import { signInRoutes } from './auth/signInRoutes.js';
 import { socialRoutes } from './auth/social/routes.js';
-import { dailyBackups } from './backups/backups.js';
+import { dailyBackups } from './backups/daily.js';
 import { inviteRoutes } from './household/inviteRoutes.js';
 import { householdRoutes } from './household/routes.js';
 import { acceptOnlyJson } from './http/bodies.js';

@@ -6,13 +6,11 @@ import { databaseFileIn } from '../db/sqlite.js';
 
 // How many of each kind stay. Those that a person asked for are theirs to delete.
 const KEPT = { daily: 14, 'before-upgrade': 3, 'before-restore': 3, manual: Infinity };
-const FIRST_CHECK_MS = 60_000;
-const CHECK_EVERY_MS = 3_600_000;
 
 // Copying gives no detail with an I/O error, which is how SQLite reports a used-up quota.
 const NO_ROOM = /^(SQLITE_(FULL|IOERR)|ENOSPC|EDQUOT)/;
 
-const folderIn = (dataDir) => join(dataDir, 'backups');
+export const folderIn = (dataDir) => join(dataDir, 'backups');
 
 /** A path such as `backups/daily-2027-01-31T093000.000Z.sqlite`. Names of one kind sort by age. */
 export async function newBackupPath({ dataDir, clock }, kind) {
@@ -20,7 +18,7 @@ export async function newBackupPath({ dataDir, clock }, kind) {
   return join(folderIn(dataDir), `${kind}-${new Date(clock()).toISOString().replaceAll(':', '')}.sqlite`);
 }
 
-async function namesOf(dataDir, kind, ending = /\.sqlite$/) {
+export async function namesOf(dataDir, kind, ending = /\.sqlite$/) {
   const names = existsSync(folderIn(dataDir)) ? await readdir(folderIn(dataDir)) : [];
   return names.filter((name) => name.startsWith(`${kind}-`) && ending.test(name)).sort();
 }
@@ -76,32 +74,4 @@ export async function takeBackup(settings, kind) {
   await backUpTo(settings, path);
   await prune(settings.dataDir, kind);
   return path;
-}
-
-export async function backUpIfDue(settings) {
-  const today = `daily-${new Date(settings.clock()).toISOString().slice(0, 10)}`;
-  const names = await namesOf(settings.dataDir, 'daily');
-  if (names.some((name) => name.startsWith(today))) return;
-  // A server that was killed during its backup left one as large as the database.
-  for (const name of await namesOf(settings.dataDir, 'daily', /\.partial/)) {
-    await rm(join(folderIn(settings.dataDir), name));
-  }
-  await takeBackup(settings, 'daily');
-}
-
-/** Keeps one backup for each day on which the server runs. */
-export async function dailyBackups(app) {
-  let running;
-  const check = () => {
-    // A copy's errors quote nobody's data, so unlike others they may be logged in words.
-    running = backUpIfDue(app.settings).catch(({ message }) =>
-      app.log.error({ reason: message }, 'daily_backup_failed'),
-    );
-    timer = setTimeout(check, CHECK_EVERY_MS);
-  };
-  let timer = setTimeout(check, FIRST_CHECK_MS);
-  app.addHook('onClose', async () => {
-    clearTimeout(timer);
-    await running;
-  });
 }

@@ -9,7 +9,8 @@ import { databaseFileIn } from '../db/sqlite.js';
 import { runCommand, temporaryFolder } from '../testing/command.js';
 import { limitFiles, NEEDS_FILE_LIMITS } from '../testing/disk.js';
 import { assertHas, assertRefused, bodyOf, make, register, send, startTestServer } from '../testing/index.js';
-import { backUpIfDue, takeBackup } from './backups.js';
+import { takeBackup } from './backups.js';
+import { backUpIfDue } from './daily.js';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
@@ -102,9 +103,9 @@ test('a bad backup changes nothing, and a good one replaces a ruined database', 
 test('one backup is kept a day, for two weeks', async (t) => {
   const { settings, dataDir } = await startHousehold(t);
   await takeBackup(settings, 'manual');
-  for (let halfDays = 0; halfDays < 32; halfDays++) {
-    await backUpIfDue({ dataDir, clock: () => Date.UTC(2027, 0, 1) + (halfDays * DAY_MS) / 2 });
-  }
+  const onDay = (days) => ({ dataDir, clock: () => Date.UTC(2027, 0, 1) + days * DAY_MS });
+  for (let days = 0; days < 14; days++) await takeBackup(onDay(days), 'daily');
+  for (const days of [13.5, 14, 14.5, 15, 15.5]) await backUpIfDue(onDay(days));
   const names = await backupsIn(dataDir);
   assert.equal(names.length, 15);
   assert.match(names[0], /^daily-2027-01-03T00/);
