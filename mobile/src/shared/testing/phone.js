@@ -60,11 +60,8 @@ export async function openPhone(person, { device = createDevice(), sync = true }
   return phone;
 }
 
-/** The phone holds just what the server gives `person`, and its indexes are those of a new phone. */
-export async function assertLikeFreshPhone({ store }, person) {
-  const held = await store.select('SELECT id, body FROM records');
-  assert.deepEqual(new Map(held.map(({ id, body }) => [id, JSON.parse(body)])), await person.pull());
-
+/** The phone's indexes are those of a new phone of `person`. */
+export async function assertFreshIndexes({ store }, person) {
   const astray = 'SELECT id FROM entries e WHERE id IS NOT (SELECT id FROM records WHERE rowid = e.record)';
   assert.deepEqual(await store.select(astray), []);
 
@@ -74,4 +71,11 @@ export async function assertLikeFreshPhone({ store }, person) {
       (await select(`SELECT * FROM ${table}`)).map(({ record, ...row }) => JSON.stringify(row)).sort();
     assert.deepEqual(await rowsIn(store), await rowsIn(fresh.store), table);
   }
+}
+
+/** The phone holds just what the server gives `person`, indexed as on a new phone. */
+export async function assertLikeFreshPhone(phone, person) {
+  const held = await phone.store.select('SELECT id, body FROM records');
+  assert.deepEqual(new Map(held.map(({ id, body }) => [id, JSON.parse(body)])), await person.pull());
+  await assertFreshIndexes(phone, person);
 }
