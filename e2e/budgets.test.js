@@ -107,7 +107,7 @@ test('a manager covers overspending, raises a limit and changes the period, and 
   await sees(page, '$350.00 limit');
   await page.waitForURL((url) => !url.pathname.includes(fuel.id));
   await page.goto('/budgets');
-  await choose(page, 'Members');
+  await choose(page, 'Member');
   await sees(page, 'No budgets of this kind');
   await seesNo(page, 'Groceries');
 });

@@ -7,7 +7,7 @@ import {
 } from '../mobile/src/features/assistant/testing/mockProvider.js';
 import { startProvider } from '../server/auth/social/testing/provider.js';
 import { account } from '../server/testing/records.js';
-import { button, field, fill, goBack, sees, seesNo, tap, tapInSheet } from './testing/actions.js';
+import { button, field, fill, goBack, press, sees, seesNo, tap, tapInSheet } from './testing/actions.js';
 import { assertAccessible, openPhone, screenshot, startApp } from './testing/browser.js';
 import { phoneOf, startFamily } from './testing/family.js';
 
@@ -125,7 +125,7 @@ test('a sentence fills the form with no key, and the assistant proposes with a k
   await sees(page, 'What the provider gets');
   await fill(page, { Address: model.address, Key: KEY });
   await tap(page, 'List models');
-  await page.getByRole('dialog').getByText('small').click();
+  await press(page.getByRole('dialog').getByText('small'));
   await seesNo(page, /^small$/);
   await screenshot(page, 'assistant-setup');
   await assertAccessible(page);

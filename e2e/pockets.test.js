@@ -1,7 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { make } from '../server/testing/index.js';
-import { button, choose, field, fill, goBack, sees, seesNo, tap, tapInSheet } from './testing/actions.js';
+import {
+  button,
+  choose,
+  field,
+  fill,
+  goBack,
+  press,
+  sees,
+  seesNo,
+  tap,
+  tapInSheet,
+} from './testing/actions.js';
 import { assertAccessible, screenshot } from './testing/browser.js';
 import { phoneOf, startFamily } from './testing/family.js';
 
@@ -58,7 +69,7 @@ test('a plan of 10%, 5% and a fixed 100 puts 100, 50 and 100 of an income of 100
   for (const [index, [name, value]] of Object.entries(rules).entries()) {
     if (index > 0) await tap(page, 'Add a rule');
     await tap(page, /pays into: Choose/);
-    await page.getByRole('dialog').getByRole('radio', { name }).click();
+    await press(page.getByRole('dialog').getByRole('radio', { name }));
     if (index === 2) await choose(page, 'Fixed amount', 'Rule 3');
     await field(page, index === 2 ? 'Amount' : 'Percent')
       .last()

@@ -1,3 +1,22 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DOUBLE_TAP } from '../../mobile/src/shared/ui/strayTaps.js';
+
+const lastTaps = new WeakMap();
+
+/** Clicks, but never so soon on the spot of the last click that the app would take the two for a double tap. */
+export async function press(locator) {
+  const last = lastTaps.get(locator.page());
+  await locator.click({ trial: true });
+  const [x, y] = await locator.evaluate((element) => {
+    const { left, top, width, height } = element.getBoundingClientRect();
+    return [left + width / 2, top + height / 2];
+  });
+  if (last && Math.hypot(x - last.x, y - last.y) < 2 * DOUBLE_TAP.reach)
+    await sleep(Math.max(0, last.at + DOUBLE_TAP.ms - Date.now()));
+  await locator.click();
+  lastTaps.set(locator.page(), { x, y, at: Date.now() });
+}
+
 // Screens beneath the top of the stack stay in the page, hidden, so these look only at what shows.
 const shown = (locator) => locator.filter({ visible: true });
 
@@ -9,16 +28,19 @@ export const field = (page, label) =>
 
 export const text = (page, content) => shown(page.getByText(content));
 
-export const tap = (page, name) => button(page, name).first().click();
+export const tap = (page, name) => press(button(page, name).first());
 
 /** Taps a button in the open sheet. */
 export const tapInSheet = (page, name) => tap(page.getByRole('dialog').last(), name);
 
 /** Picks a chip or segment, within the group of that label if one is given. */
 export const choose = (page, name, group) =>
-  (group ? page.getByRole('radiogroup', { name: group, exact: true }) : page)
-    .getByRole('radio', { name, exact: true })
-    .click();
+  press(
+    (group ? page.getByRole('radiogroup', { name: group, exact: true }) : page).getByRole('radio', {
+      name,
+      exact: true,
+    }),
+  );
 
 /** Types into each field of `{ label: value }`. */
 export async function fill(page, values) {

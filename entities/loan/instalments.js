@@ -4,7 +4,7 @@ import { addDays, dayOf } from '../dates/days.js';
 import { occurrence, occurrenceIndex, REPEAT_STEPS } from '../dates/repeats.js';
 import { LIMITS } from '../limits.js';
 import { toMinor } from '../money/amounts.js';
-import { isAdvance, owedOn } from './history.js';
+import { isAdvance, lessForgivenExcess, owedOn } from './history.js';
 
 const LAST_DAY = dayOf(LIMITS.lastYear, 12, 31);
 
@@ -55,12 +55,12 @@ export function instalmentsOf({ principal, repaid, currency, dueDate, instalment
 }
 
 /** The loan with what is `owed` and `overdue`, and its `next` unpaid instalment or null. */
-export function loanStanding(loan, today) {
+export function loanStanding(loan, today, forgiven = 0) {
   const plan = instalmentsOf(loan);
   const isRunning = plan && plan.paidCount < plan.count;
   return {
     ...loan,
-    owed: owedOn(loan),
+    owed: lessForgivenExcess(owedOn(loan), forgiven),
     overdue: isRunning ? plan.before(today).left : 0,
     next: isRunning ? plan.at(plan.paidCount) : null,
   };

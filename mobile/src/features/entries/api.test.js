@@ -35,7 +35,7 @@ test('search covers shop, notes, tags, items and amount, whatever the case, acce
   );
   await phone.save('entry', make.expense(bank, { shop: 'Other' }));
 
-  for (const text of ['CAFE', ' ψωμι ', 'strasse', 'brulee cafe', '12,50', '١٢٫٥', '%']) {
+  for (const text of ['CAFE', ' ψωμι ', 'strasse', 'brulee cafe', '12,50', '$12.50', '12,50€', '١٢٫٥', '%']) {
     assert.deepEqual(await found({ text, locale: 'en-US' }), ['Café'], text);
   }
   for (const text of ['_', "'; DROP TABLE entries --", 'cafe other'])

@@ -18,6 +18,8 @@ import { ALL_FLOWS, AMONG_ENTRIES, ENTRY_KEY, keyIn } from '../../shared/storage
 
 export const NO_CATEGORY = 'none';
 
+const CURRENCY_SIGN = /^\p{Sc}|\p{Sc}$/u;
+
 const CATEGORY = `ifnull(p.category_id, '${NO_CATEGORY}')`;
 
 function joined(operator, conditions) {
@@ -30,9 +32,9 @@ export const allOf = (conditions) => joined(' AND ', conditions);
 
 const among = (column, values) => values?.length > 0 && [`${column} IN ${JSON_LIST}`, JSON.stringify(values)];
 
-/** A word matches as text, as the number that it spells ("12,50" finds 12.50), or as the person on a loan. */
+/** A word matches as text, as the number that it spells ("€12,50" finds 12.50), or as the person on a loan. */
 function matching(word, locale, loans) {
-  const number = parseDecimal(word, { locale }).value;
+  const number = parseDecimal(word.replace(CURRENCY_SIGN, ''), { locale }).value;
   const loanIds = loans.filter((loan) => personKeyOf(loan).includes(word)).map(({ id }) => id);
   const [sql, ...params] = joined(' OR ', [
     ['instr(e.search, ?)', word],

@@ -1,4 +1,4 @@
-import { fromMinor, isLoanEntry, mayRecordOn, sum, toMinor, apportion } from '@household-budget/entities';
+import { fromMinor, isLoanEntry, mayRecordOn, toMinor, apportion } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
 import { today } from '../../shared/format.js';
 import { remove } from '../../shared/store/changes.js';
@@ -8,6 +8,8 @@ import { useConfirm } from '../../shared/ui/index.js';
 import { useOpenEntryForm } from '../entryForm/handoff.js';
 import { useDeleteWithLoan } from '../loans/useDeleteWithLoan.js';
 import { nameOfEntry } from './describe.js';
+import { leftToRefund } from './refunds.js';
+import { useDeleteTogether } from './useDeleteTogether.js';
 
 const DELETE_FOR_GOOD = {
   title: 'Delete this entry?',
@@ -41,7 +43,7 @@ function duplicateOf(entry) {
 function refundOf(purchase, refunds) {
   const { currency } = purchase;
   const minorOf = ({ amount }) => toMinor(amount, currency);
-  const left = minorOf(purchase) - sum(refunds.filter((refund) => refund.currency === currency).map(minorOf));
+  const left = leftToRefund(purchase, refunds);
   const minor = left > 0 ? left : minorOf(purchase);
   const splits = apportion(minor, purchase.splits.map(minorOf))
     .map((part, index) => ({ ...purchase.splits[index], amount: fromMinor(part, currency) }))
@@ -65,6 +67,7 @@ export function useEntryActions(entry, refunds) {
   const { mayChange, mayDelete, isPending } = usePermissions('entry', entry.id);
   const [openForm, deleteWithUndo, confirm] = [useOpenEntryForm(), useDelete(), useConfirm()];
   const deleteWithLoan = useDeleteWithLoan(entry);
+  const deleteTogether = useDeleteTogether(entry, refunds);
 
   // A sheet keeps the actions that it opened with, so none are offered until all are known.
   if (isPending) return { others: [] };
@@ -97,7 +100,13 @@ export function useEntryActions(entry, refunds) {
         icon: '↩️',
         onPress: () => openCopy(refundOf(entry, refunds), 'Record a refund'),
       },
-      mayDelete && { label: 'Delete', icon: '🗑️', danger: true, onPress: deleteWithLoan || deleteEntry },
+      deleteTogether,
+      mayDelete && {
+        label: deleteTogether ? 'Delete only this' : 'Delete',
+        icon: '🗑️',
+        danger: true,
+        onPress: deleteWithLoan || deleteEntry,
+      },
     ].filter(Boolean),
   };
 }

@@ -4,7 +4,6 @@ import {
   AmountField,
   ChipsField,
   DateField,
-  Notice,
   SegmentedField,
   Stack,
   Suggestions,
@@ -22,6 +21,7 @@ import { CategoryFields } from './CategoryFields.js';
 import { DetailFields } from './DetailFields.js';
 import { useShopHabit } from './hooks.js';
 import { ItemsWarning } from './ItemFields.js';
+import { RefundNotice } from './RefundNotice.js';
 import { TransferFields } from './TransferFields.js';
 
 const KINDS = [
@@ -77,11 +77,7 @@ export function EntryFields({ entry, saved, habits, notice }) {
         autoFocus={!initialValues.amount}
         onChange={onTyped.amount}
       />
-      {entry.isRefund && initialValues.isRefund && (
-        <Notice tone="positive" icon="↩️">
-          A refund: this comes back to the account, and off your spending.
-        </Notice>
-      )}
+      {entry.isRefund && initialValues.isRefund && <RefundNotice entry={entry} />}
       {!isTransfer && !entry.isCorrection && <CategoryFields entry={entry} usedIds={usedIds} />}
       <ChipsField
         name="accountId"

@@ -46,6 +46,7 @@ export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
     return draft ? { ...fresh, values: { ...fresh.values, ...draft }, isDraft: true } : fresh;
   });
 
+  const base = saved ? begin(saved).base : start.base;
   const isFilled = !saved && Boolean(start.values.amount || start.values.photo);
 
   async function startOver(entry) {
@@ -54,7 +55,7 @@ export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
   }
 
   async function submit(values, { intent }) {
-    const entry = entryOf(values, start.base, find);
+    const entry = entryOf(values, base, find);
     const label = nameOfEntry(entry, directory);
     const { changes, mayLose } = await prepare(entry);
     const { record } = changes.find(({ type }) => type === 'entry');
@@ -79,6 +80,8 @@ export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
       key={`${start.values.id} ${start.isDraft}`}
       title={handoff.title ?? (saved ? 'Edit entry' : 'New entry')}
       initialValues={start.values}
+      saved={saved}
+      valuesOf={(entry) => begin(entry).values}
       schema={schemaOf(find)}
       onSubmit={submit}
       actions={
@@ -89,7 +92,7 @@ export function EntryForm({ saved, handoff = {}, draft, draftKey, habits }) {
       }
     >
       {({ values }) => {
-        const entry = entryOf(values, start.base, find);
+        const entry = entryOf(values, base, find);
         return (
           <>
             {draftKey && <DraftKeeper draftKey={draftKey} isResumed={start.isDraft} isFilled={isFilled} />}

@@ -52,7 +52,7 @@ export function RecipientsCard({ total: { currency, byRecipient }, range, missin
     const lacking = missing.filter((gift) => gift.recipientKey === key && gift.currency === currency).length;
     const subtitle = (
       <>
-        {gifts.every(({ isPrivate }) => isPrivate) && '🔒 '}
+        {gifts.some(({ isPrivate }) => isPrivate) && '🔒 '}
         {describeGroup(recipient, currency)}
         {lacking > 0 && (
           <Text variant="caption" tone="warning">{` · ${countOf(lacking, 'receipt')} missing`}</Text>

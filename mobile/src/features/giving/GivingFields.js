@@ -22,12 +22,13 @@ function FamilyNotice({ entry }) {
   );
 }
 
-/** Only an entry that is giving as a whole can move no money. */
-const flagIfInKind = (noCash, { setFieldValue }) => noCash && setFieldValue('isGiving', true);
-
 function GiftDetails({ entry }) {
-  const { values } = useForm();
+  const { find } = useDirectory();
+  const { values, initialValues, setFieldValue } = useForm();
   const { deductible, receiptReceived, reference } = values.giving;
+  // Only an entry that is giving as a whole can move no money.
+  const needsNoFlag = !initialValues.isGiving && entry.splits.length === 1 && hasGivingCategory(entry, find);
+  const flagIfInKind = (noCash) => setFieldValue('isGiving', noCash || !needsNoFlag);
   return (
     <>
       <TextField
@@ -62,7 +63,12 @@ function useLeadsWithGiving(entry) {
   return isGift(entry, find) && (initialValues.isGiving || hasGivingCategory(entry, find));
 }
 
+const IsGivingSwitch = () => (
+  <SwitchField name="isGiving" label="This is giving" hint="It counts in the yearly giving summary." />
+);
+
 export function GivingFields({ entry }) {
+  const { find } = useDirectory();
   if (!useLeadsWithGiving(entry)) return null;
   return (
     <Card icon="💝" title="Giving">
@@ -73,6 +79,7 @@ export function GivingFields({ entry }) {
           hint="Otherwise only the parts in a giving category count."
         />
       )}
+      {entry.splits.length === 1 && !hasGivingCategory(entry, find) && <IsGivingSwitch />}
       <GiftDetails entry={entry} />
     </Card>
   );
@@ -85,7 +92,7 @@ export function GivingSwitch({ entry }) {
   if (entry.kind !== 'expense' || entry.isCorrection || hasGivingCategory(entry, find)) return null;
   return (
     <>
-      <SwitchField name="isGiving" label="This is giving" hint="It counts in the yearly giving summary." />
+      {!(leads && entry.splits.length > 0) && <IsGivingSwitch />}
       {entry.isGiving && !leads && <GiftDetails entry={entry} />}
     </>
   );

@@ -8,7 +8,9 @@ export function MissingReceiptRow({ gift }) {
   const { mayChange } = usePermissions('entry', gift.id);
   async function received() {
     await mark(gift);
-    toast('Receipt received', { action: { label: 'Undo', onPress: () => mark(gift, false) } });
+    toast(`Got the receipt from ${gift.recipient}`, {
+      action: { label: 'Undo', onPress: () => mark(gift, false) },
+    });
   }
   const label = `Got it: the receipt from ${gift.recipient}`;
   const tick = <Button variant="link" label="Got it" aria-label={label} onPress={received} />;

@@ -14,7 +14,7 @@ import {
   useForm,
 } from '../../shared/ui/index.js';
 import { categoryOption, offeredCategories } from '../categories/labels.js';
-import { useGivingKinds, useRecipients } from './hooks.js';
+import { isKnownToAll, useGivingKinds, useRecipients } from './hooks.js';
 
 const BASES = [
   { value: 'amount', label: 'An amount' },
@@ -33,10 +33,7 @@ export function PledgeFields({ saved }) {
   const isShared = values.visibility === 'shared';
   const optionsOf = (categories) => categories.map((category) => categoryOption(category, find));
   const kinds = optionsOf(useGivingKinds(values.categoryIds));
-  // A name from private gifts is not offered for something that everyone will read.
-  const recipients = useRecipients().filter(
-    ({ gifts }) => !isShared || gifts.some((gift) => !gift.isPrivate),
-  );
+  const recipients = useRecipients().filter((recipient) => !isShared || isKnownToAll(recipient));
 
   return (
     <>

@@ -2,7 +2,7 @@ import { countOf, foldText, LIMITS } from '@household-budget/entities';
 import { object, string } from 'yup';
 import { useStoreAction } from '../../shared/store/hooks.js';
 import { Form, FormError, Sheet, SubmitButton, TextField, useToast } from '../../shared/ui/index.js';
-import { useRecipients } from './hooks.js';
+import { isKnownToAll, useRecipients } from './hooks.js';
 import { renameRecipient } from './rename.js';
 
 const SCHEMA = object({
@@ -21,7 +21,10 @@ function outcomeOf({ renamedIds, left }) {
 /** Renames the recipient of `gift`. `onRenamed` gets the id of a gift that has the new name. */
 export function RenameSheet({ gift, onRenamed, onClose }) {
   const [rename, toast] = [useStoreAction(renameRecipient), useToast()];
-  const others = useRecipients().filter(({ key }) => key !== gift.recipientKey);
+  const recipients = useRecipients();
+  const others = recipients.filter(({ key }) => key !== gift.recipientKey);
+  const isShared = recipients.some((each) => each.key === gift.recipientKey && isKnownToAll(each));
+  const offered = isShared ? others.filter(isKnownToAll) : others;
   const namesakeOf = (name) => others.find(({ key }) => key === foldText(name));
 
   async function submit({ name }) {
@@ -40,7 +43,7 @@ export function RenameSheet({ gift, onRenamed, onClose }) {
               name="name"
               label="New name"
               hint="Another recipient’s name merges the two. Pledges and planned gifts follow, and whoever sees any of them will see the name."
-              suggestions={others.map(({ name }) => name)}
+              suggestions={offered.map(({ name }) => name)}
               submitOnEnter
             />
             <FormError />

@@ -34,6 +34,9 @@ export const usePledges = (which, options) =>
 
 export const usePledge = (id) => usePledges({ id }, { select: ([progress]) => progress ?? null });
 
+/** Whether the others know of a recipient. A name from private gifts is not offered for what they will read. */
+export const isKnownToAll = ({ gifts }) => gifts.some((gift) => !gift.isPrivate);
+
 /** Named recipients as `{ key, name, gifts }`, the latest given to first. */
 export function useRecipients() {
   const { data } = useGifts();

@@ -19,6 +19,8 @@ export function EditLoanForm({ loan }) {
     <FormScreen
       title="Edit loan"
       initialValues={initialValues}
+      saved={loan}
+      valuesOf={(version) => loanValues(version, directory)}
       schema={loanSchema(() => loan.currency)}
       onSubmit={(values) => saveAndClose([put('loan', edited(values))], loanTitle(values))}
     >

@@ -53,6 +53,8 @@ export function StepForm(task) {
     <FormScreen
       title={titleOf(task)}
       initialValues={initialValues}
+      saved={saved}
+      valuesOf={(version) => stepValues({ ...task, saved: version }, directory)}
       schema={stepSchema(loan.currency)}
       onSubmit={submit}
     >

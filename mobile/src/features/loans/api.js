@@ -7,12 +7,26 @@ import {
   loanTotals,
   mayChange,
   mayDelete,
+  owedOn,
   personKeyOf,
 } from '@household-budget/entities';
 import { JSON_LIST } from '../../shared/storage/connection.js';
 import { isSharedLoan } from './changes.js';
 
 const ascending = (orderOf) => (a, b) => (orderOf(a) < orderOf(b) ? -1 : 1);
+
+/** What was forgiven matters only where more has come off a loan than was lent. */
+async function forgivenByLoan(store, loans) {
+  const exceeded = loans.filter((loan) => owedOn(loan) < 0);
+  const entries =
+    exceeded.length > 0
+      ? await store.linkedTo(
+          exceeded.map(({ id }) => id),
+          'entry',
+        )
+      : [];
+  return new Map(loanHistory(exceeded, entries).map(({ loan, forgiven }) => [loan.id, forgiven]));
+}
 
 /** Adds the `date` and `memberId` of each loan's first entry, and its standing. Oldest first. */
 async function withStandings(store, loans, today) {
@@ -21,6 +35,7 @@ async function withStandings(store, loans, today) {
      WHERE loan_id IN ${JSON_LIST} AND loan_id NOT NULL AND kind != 'repayment' ORDER BY day DESC, id DESC`,
     [JSON.stringify(loans.map(({ id }) => id))],
   );
+  const forgiven = await forgivenByLoan(store, loans);
   const creatorOf = new Map(loans.map(({ id, createdBy }) => [id, createdBy]));
   const firstOf = new Map();
   for (const advance of advances) {
@@ -32,7 +47,7 @@ async function withStandings(store, loans, today) {
   return loans
     .map((loan) => {
       const { day = today, member_id: memberId = loan.createdBy } = firstOf.get(loan.id) ?? {};
-      return { ...loanStanding(loan, today), date: day, memberId };
+      return { ...loanStanding(loan, today, forgiven.get(loan.id)), date: day, memberId };
     })
     .sort(ascending(({ date, updatedAt }) => date + updatedAt));
 }

@@ -75,6 +75,21 @@ test('a loan is in exactly one list: settled when repaid or overpaid, and open a
   assert.deepEqual(await lists(), [['Robin'], []]);
 });
 
+test('money that comes back while it is being forgiven is no overpayment, unless it is more than was lent', async (t) => {
+  const { alex, sam, cash, sync } = await setUp(t);
+  const loan = await alex.lend(cash, '100');
+  await sync();
+  await alex.record(loan, 'forgive', '100');
+  await sam.record(loan, 'repay', '40');
+  await sync();
+  const settled = await alex.dealings(loan);
+  assert.deepEqual([settled.loan.owed, settled.history.at(-1).owed], [0, 0]);
+
+  await alex.record(loan, 'repay', '70');
+  const overpaid = await alex.dealings(loan);
+  assert.deepEqual([overpaid.loan.owed, overpaid.history.at(-1).owed], [-1000, -1000]);
+});
+
 test('deleting a loan takes its entries, and putting them back restores it on every phone', async (t) => {
   const { alex, sam, cash, sync } = await setUp(t);
   const loan = await alex.lend(cash, '200');

@@ -53,7 +53,7 @@ export function describePerson(person, { find }, today) {
     subtitleTone,
     ...(first ?? describeSettled(loans)),
     ...(others.length > 0 && {
-      detail: [first.detail, ...others.map(({ value, detail }) => `${detail} ${value}`)].join('\n'),
+      detail: [first.detail, ...others.map(({ value, detail }) => `and ${detail} ${value}`)].join('\n'),
     }),
   };
 }

@@ -1,3 +1,4 @@
+import { foldText } from '@household-budget/entities';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { ChipsField, TextField, useForm } from '../../shared/ui/index.js';
 import { likeliestAccounts } from '../accounts/choices.js';
@@ -6,11 +7,18 @@ import { namesOn } from './api.js';
 import { useLoanRecords } from './hooks.js';
 
 export function PersonField(props) {
+  const { activeMembers } = useDirectory();
+  const key = foldText(useForm().getFieldMeta(props.name).value ?? '');
+  const member = activeMembers.find(({ displayName }) => foldText(displayName) === key);
   return (
     <TextField
       suggestions={namesOn(useLoanRecords())}
       autoCapitalize="words"
       autoCorrect={false}
+      hint={
+        member &&
+        `If this is the ${member.displayName} in your household, a transfer moves both balances. A loan moves one.`
+      }
       {...props}
     />
   );

@@ -31,6 +31,8 @@ export default function AccountFormScreen({ navigation, route }) {
     <FormScreen
       title={saved ? 'Edit account' : 'New account'}
       initialValues={initialValues}
+      saved={saved}
+      valuesOf={valuesOf}
       schema={accountSchema}
       onSubmit={submit}
     >

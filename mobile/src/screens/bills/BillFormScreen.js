@@ -35,6 +35,8 @@ function BillForm({ saved }) {
     <FormScreen
       title={saved ? 'Edit planned payment' : 'New planned payment'}
       initialValues={initialValues}
+      saved={saved}
+      valuesOf={valuesOf}
       schema={schemaOf(directory.find)}
       onSubmit={submit}
     >

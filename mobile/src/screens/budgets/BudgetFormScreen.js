@@ -42,6 +42,8 @@ function BudgetForm({ saved }) {
       title={saved ? 'Edit budget' : 'New budget'}
       schema={budgetSchema}
       initialValues={initialValues}
+      saved={saved}
+      valuesOf={(budget) => valuesOf(budget, today)}
       onSubmit={submit}
     >
       <BudgetFields saved={saved} today={today} />

@@ -6,8 +6,8 @@ import { Button, Disclosure, Screen, Segmented } from '../../shared/ui/index.js'
 const SCOPES = [
   { value: null, label: 'All' },
   { value: 'household', label: 'Household' },
-  { value: 'member', label: 'Members' },
-  { value: 'category', label: 'Categories' },
+  { value: 'member', label: 'Member' },
+  { value: 'category', label: 'Category' },
 ];
 
 export default function BudgetsScreen({ navigation }) {

@@ -59,6 +59,8 @@ export default function CategoryFormScreen({ navigation, route }) {
     <FormScreen
       title={saved ? 'Edit category' : 'New category'}
       initialValues={initialValues}
+      saved={saved}
+      valuesOf={(category) => category}
       schema={schemaOf(categories)}
       onSubmit={submit}
     >

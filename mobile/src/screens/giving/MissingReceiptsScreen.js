@@ -15,10 +15,10 @@ export default function MissingReceiptsScreen({ route }) {
   const [thresholds] = useReceiptThresholds();
   const [isSetting, setSetting] = useState(false);
   const currencies = [...new Set([baseCurrency, ...(query.data ?? []).map(({ currency }) => currency)])];
-  const amounts = currencies
-    .filter((code) => thresholds[code])
-    .map((code) => money(toMinor(thresholds[code], code), code));
-  const size = amounts.length > 0 ? `above ${amounts.join(' or ')}` : 'of any amount';
+  const amounts = currencies.map((code) => money(toMinor(thresholds[code] ?? '0', code), code));
+  const size = currencies.some((code) => thresholds[code])
+    ? `above ${amounts.join(' or ')}`
+    : 'of any amount';
 
   const header = (
     <Notice icon="🧾" action={{ label: 'Set amount', onPress: () => setSetting(true) }}>

@@ -29,8 +29,10 @@ function PledgeForm({ saved }) {
     <FormScreen
       title={saved ? 'Edit pledge' : 'New pledge'}
       initialValues={initialValues}
+      saved={saved}
+      valuesOf={pledgeValuesOf}
       schema={pledgeSchema}
-      onSubmit={(values) => save('pledge', pledgeOf(values), saved && initialValues).then(navigation.goBack)}
+      onSubmit={(values) => save('pledge', pledgeOf(values), saved).then(navigation.goBack)}
     >
       <PledgeFields saved={saved} />
     </FormScreen>

@@ -64,6 +64,8 @@ function PlanForm({ saved, planning }) {
     <FormScreen
       title={saved ? 'Edit income plan' : 'New income plan'}
       initialValues={initialValues}
+      saved={saved}
+      valuesOf={(plan) => valuesOf(plan, find)}
       schema={planSchema(find)}
       onSubmit={submit}
       actions={(form) =>

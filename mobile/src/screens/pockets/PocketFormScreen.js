@@ -22,15 +22,17 @@ import {
   TextField,
 } from '../../shared/ui/index.js';
 
+const valuesOf = ({ id, name, accountId, target, targetDate = null }) => ({
+  id,
+  name,
+  accountId,
+  target: amountText(target),
+  targetDate,
+});
+
 function PocketForm({ saved, accounts, accountId }) {
   const [navigation, store, { find, household }] = [useNavigation(), useStore(), useDirectory()];
-  const [initialValues] = useState(() => ({
-    id: saved?.id ?? newId(),
-    name: saved?.name ?? '',
-    accountId,
-    target: amountText(saved?.target),
-    targetDate: saved?.targetDate ?? null,
-  }));
+  const [initialValues] = useState(() => valuesOf(saved ?? { id: newId(), name: '', accountId }));
   const currencyOf = (values) => (find(values.accountId) ?? accounts[0])?.currency;
   const schema = object({
     name: string().trim().required('Enter a name.'),
@@ -45,7 +47,11 @@ function PocketForm({ saved, accounts, accountId }) {
   }
 
   return (
-    <FormScreen title={saved ? 'Edit pocket' : 'New pocket'} {...{ initialValues, schema }} onSubmit={submit}>
+    <FormScreen
+      title={saved ? 'Edit pocket' : 'New pocket'}
+      {...{ initialValues, saved, valuesOf, schema }}
+      onSubmit={submit}
+    >
       {({ values }) => (
         <>
           <TextField name="name" label="Name" placeholder="Holiday" autoFocus={!saved} />
@@ -72,7 +78,7 @@ export default function PocketFormScreen({ route }) {
   if (id) {
     return (
       <Found query={query} noun="pocket">
-        {(saved) => <PocketForm saved={saved} accounts={accounts} accountId={saved.accountId} />}
+        {(saved) => <PocketForm saved={saved} accounts={accounts} />}
       </Found>
     );
   }

@@ -19,13 +19,18 @@ function ListForm({ saved }) {
   const currencies = [...new Set([household.baseCurrency, ...accounts.map(({ currency }) => currency)])];
 
   async function submit(list) {
-    await saveWithVisibility(store, 'shoppingList', list, saved && initialValues);
+    await saveWithVisibility(store, 'shoppingList', list, saved);
     if (saved) navigation.goBack();
     else navigation.replace('ShoppingList', { id: list.id });
   }
 
   return (
-    <FormScreen title={saved ? 'Edit list' : 'New list'} {...{ initialValues, schema }} onSubmit={submit}>
+    <FormScreen
+      title={saved ? 'Edit list' : 'New list'}
+      {...{ initialValues, saved, schema }}
+      valuesOf={(list) => list}
+      onSubmit={submit}
+    >
       {({ values: { visibility } }) => (
         <>
           <TextField name="name" label="Name" placeholder="Groceries" autoFocus={!saved} />

@@ -7,8 +7,7 @@ export const remove = (type, { id }) => ({ type, record: { id, deleted: true } }
 
 /**
  * Saves an account, budget, pledge or list. A change of its visibility goes straight to the server,
- * and shows once that agrees. Unless the person has confirmed that change, `saved` is what their form
- * opened with: against a record that was hidden since, an untouched form would share it again.
+ * and shows once that agrees. `saved` is the record as this phone has it.
  */
 export function saveWithVisibility(store, type, record, saved) {
   const change = put(type, record);

@@ -21,6 +21,7 @@ export function NavigationBar({ back, navigation, options: { title, headerRight 
           icon="back"
           iconOnly
           label="Go back"
+          series="back"
           onPress={navigation.goBack}
         />
       )}

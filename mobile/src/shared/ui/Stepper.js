@@ -11,6 +11,7 @@ export function Stepper({ label, unit = 'period', onPrevious, onNext }) {
       iconOnly
       icon={icon}
       label={`${word} ${unit}`}
+      series={word}
       disabled={!onPress}
       onPress={onPress}
     />

@@ -5,6 +5,7 @@ import { observable } from '../../observable.js';
 import { FormContext } from './FormContext.js';
 import { FormError } from './FormError.js';
 import { LeaveGuard } from './LeaveGuard.js';
+import { useFollowSaved } from './useFollowSaved.js';
 import { useSubmit } from './useSubmit.js';
 
 function useFormState(initialValues, validationSchema) {
@@ -33,10 +34,12 @@ function trackMountedFields() {
 
 /**
  * `onSubmit(values, form)` runs once the Yup `schema` passes. What it throws is shown beside the
- * field named by `error.field`, or else in the FormError notice.
+ * field named by `error.field`, or else in the FormError notice. A form that edits a record gets it as
+ * `saved`, with the `valuesOf` that makes its values.
  */
-export function Form({ initialValues, schema, onSubmit, confirmLeave = true, children }) {
+export function Form({ initialValues, saved, valuesOf, schema, onSubmit, confirmLeave = true, children }) {
   const formik = useFormState(initialValues, schema);
+  useFollowSaved(formik, saved, valuesOf);
   const [{ fields, register }] = useState(trackMountedFields);
   const inNavigator = Boolean(useContext(NavigationRouteContext));
   const leavingAllowed = useRef(false);

@@ -1,4 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { askBeforeUnload } from '../../platform/unload';
 import { useConfirm } from '../DialogProvider.js';
 
 const QUESTION = {
@@ -16,5 +18,6 @@ export function LeaveGuard({ active, mayLeave }) {
   usePreventRemove(active, async ({ data }) => {
     if (mayLeave() || (await confirm(QUESTION))) navigation.dispatch(data.action);
   });
+  useEffect(() => (active ? askBeforeUnload() : undefined), [active]);
   return null;
 }
