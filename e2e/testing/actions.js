@@ -1,20 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DOUBLE_TAP } from '../../mobile/src/shared/ui/strayTaps.js';
 
-const lastTaps = new WeakMap();
+const lastTapAt = new WeakMap();
 
-/** Clicks, but never so soon on the spot of the last click that the app would take the two for a double tap. */
+/** Clicks, but never so soon after the last click that the app could take the two for a double tap. */
 export async function press(locator) {
-  const last = lastTaps.get(locator.page());
-  await locator.click({ trial: true });
-  const [x, y] = await locator.evaluate((element) => {
-    const { left, top, width, height } = element.getBoundingClientRect();
-    return [left + width / 2, top + height / 2];
-  });
-  if (last && Math.hypot(x - last.x, y - last.y) < 2 * DOUBLE_TAP.reach)
-    await sleep(Math.max(0, last.at + DOUBLE_TAP.ms - Date.now()));
+  const page = locator.page();
+  await sleep(Math.max(0, (lastTapAt.get(page) ?? 0) + DOUBLE_TAP.ms - Date.now()));
   await locator.click();
-  lastTaps.set(locator.page(), { x, y, at: Date.now() });
+  lastTapAt.set(page, Date.now());
 }
 
 // Screens beneath the top of the stack stay in the page, hidden, so these look only at what shows.
