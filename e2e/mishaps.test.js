@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { localDayOf } from '#entities';
 import { make } from '../server/testing/index.js';
-import { button, field, fill, goBack, sees, seesNo, tap, tapInSheet } from './testing/actions.js';
+import { button, choose, field, fill, goBack, sees, seesNo, tap, tapInSheet } from './testing/actions.js';
 import { phoneOf, startFamily } from './testing/family.js';
 
 const date = localDayOf(new Date());
@@ -111,6 +111,27 @@ test('both sides of an offset are deleted together', async (t) => {
   await sees(page, '$0.00 of $100.00 repaid');
   await page.goto(`/loans/${borrowed.id}`);
   await sees(page, '$0.00 of $40.00 repaid');
+});
+
+test('trying the goods switch leaves no giving behind when the category changes', async (t) => {
+  const { owner } = await setUp(t);
+  const page = await phoneOf(t, owner);
+  await tap(page, 'Add entry');
+  await fill(page, { Amount: '12' });
+  async function chooseCategory(name) {
+    await tap(page, 'All…');
+    await fill(page, { Search: name });
+    await choose(page.getByRole('dialog'), new RegExp(name));
+  }
+  await chooseCategory('Giving');
+  const goods = page.getByRole('switch', { name: /Goods or payroll/ });
+  await goods.check();
+  await goods.uncheck();
+  await chooseCategory('Groceries');
+  await tap(page, 'Save');
+  await sees(page, 'USD 88.00', 'Up to date');
+  const [entry] = (await owner.pull('entry')).values();
+  assert.deepEqual([entry.isGiving, entry.noCash], [false, false]);
 });
 
 test('renaming a recipient that everyone knows does not suggest a private one', async (t) => {
