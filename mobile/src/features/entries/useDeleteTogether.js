@@ -1,12 +1,12 @@
-import { countOf, mayChange, offsetAround } from '@household-budget/entities';
+import { countOf, offsetAround } from '@household-budget/entities';
 import { useNavigation } from '@react-navigation/native';
 import { useStoreQuery } from '../../shared/store/hooks.js';
 import { useDelete } from '../../shared/store/useDelete.js';
 import { useDealings } from '../loans/hooks.js';
 
 async function mayChangeAll(store, entries) {
-  const [me, { find }] = await Promise.all([store.me(), store.ledgerOf(entries.map(({ id }) => id))]);
-  return entries.every((entry) => mayChange('entry', entry, me, find));
+  const permissions = await Promise.all(entries.map(({ id }) => store.permissionsOf(id)));
+  return permissions.every(({ mayChange }) => mayChange);
 }
 
 function groupOf(entry, refunds, history) {

@@ -1,14 +1,14 @@
-import { foldText, hasGivingCategory, isGift } from '@household-budget/entities';
+import { hasGivingCategory, isGift } from '@household-budget/entities';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { Card, Notice, SwitchField, TextField, useForm } from '../../shared/ui/index.js';
 import { accountForGift } from '../accounts/choices.js';
+import { memberCalled } from '../household/labels.js';
 import { useRecipients } from './hooks.js';
 
 function FamilyNotice({ entry }) {
   const directory = useDirectory();
   const { setValues } = useForm();
-  const key = foldText(entry.giving?.recipient ?? '');
-  const member = directory.activeMembers.find(({ displayName }) => foldText(displayName) === key);
+  const member = memberCalled(entry.giving?.recipient, directory.activeMembers);
   if (!member) return null;
 
   const target = accountForGift(directory, member, entry.currency);

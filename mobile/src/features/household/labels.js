@@ -1,3 +1,5 @@
+import { foldText } from '@household-budget/entities';
+
 export const ROLE_LABELS = {
   owner: {
     label: 'Owner',
@@ -17,3 +19,6 @@ export const offeredMembers = (members, chosenId) =>
   members.filter(({ id, leftAt }) => !leftAt || id === chosenId).map(memberOption);
 
 export const memberName = (id, find) => find(id)?.displayName ?? 'A former member';
+
+export const memberCalled = (name, members) =>
+  members.find(({ displayName }) => foldText(displayName) === foldText(name ?? ''));

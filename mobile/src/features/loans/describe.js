@@ -1,5 +1,5 @@
 // Loans, people and steps as Rows' props.
-import { countOf, isAdvance, isOpenLoan, listOf, loanStepOf, sum, toMinor } from '@household-budget/entities';
+import { countOf, isAdvance, isOpenLoan, listOf, loanStepOf, toMinor } from '@household-budget/entities';
 import { day, dotted, money, plainDay } from '../../shared/format.js';
 import { accountLabel } from '../accounts/labels.js';
 import { describeDueDay } from '../due/describe.js';
@@ -124,7 +124,7 @@ export function describeStep(step, { find }, isAmongOthers) {
 /** "$300.00 of $1,000.00 repaid · $50.00 forgiven · $100.00 monthly". */
 export function progressLine({ principal, repaid, currency, instalment }, history) {
   const format = (amount) => money(toMinor(amount, currency), currency);
-  const forgiven = sum(history.map(({ entry, minor }) => (entry.forgiven ? minor : 0)));
+  const forgiven = history.at(-1)?.forgiven ?? 0;
   return dotted(
     `${money(toMinor(repaid, currency) - forgiven, currency)} of ${format(principal)} repaid`,
     forgiven > 0 && `${money(forgiven, currency)} forgiven`,

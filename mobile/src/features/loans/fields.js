@@ -1,15 +1,14 @@
-import { foldText } from '@household-budget/entities';
 import { useDirectory } from '../../shared/store/hooks.js';
 import { ChipsField, TextField, useForm } from '../../shared/ui/index.js';
 import { likeliestAccounts } from '../accounts/choices.js';
 import { accountOption } from '../accounts/labels.js';
+import { memberCalled } from '../household/labels.js';
 import { namesOn } from './api.js';
 import { useLoanRecords } from './hooks.js';
 
 export function PersonField(props) {
   const { activeMembers } = useDirectory();
-  const key = foldText(useForm().getFieldMeta(props.name).value ?? '');
-  const member = activeMembers.find(({ displayName }) => foldText(displayName) === key);
+  const member = memberCalled(useForm().getFieldMeta(props.name).value, activeMembers);
   return (
     <TextField
       suggestions={namesOn(useLoanRecords())}
